@@ -1,0 +1,34 @@
+import { clamp, lerp } from './math';
+
+/** `#RRGGBB` or `#RRGGBBAA`. */
+export type HexColor = string;
+
+/** Returns red, green, blue and alpha in [0, 1]. */
+export function parseColor(color: HexColor): number[] {
+  if (!/^#([0-9a-f]{2}){3,4}$/i.test(color)) {
+    throw new Error(`Expected color as #RRGGBB or #RRGGBBAA, received "${color}".`);
+  }
+  const digits = color.padEnd(9, 'f');
+  return [1, 3, 5, 7].map((index) => parseInt(digits.slice(index, index + 2), 16) / 255);
+}
+
+function formatColor(channels: number[]): HexColor {
+  const bytes = channels.map((channel) => Math.round(clamp(channel) * 255));
+  return `#${Buffer.from(bytes).toString('hex')}`;
+}
+
+export function mixColors(from: HexColor, to: HexColor, fraction: number): HexColor {
+  const target = parseColor(to);
+  return formatColor(parseColor(from).map((value, index) => lerp(value, target[index], fraction)));
+}
+
+export function withAlpha(color: HexColor, alpha: number): HexColor {
+  return formatColor([...parseColor(color).slice(0, 3), alpha]);
+}
+
+/** Samples evenly spaced `colors` at `fraction` in [0, 1]. */
+export function sampleColors(colors: readonly HexColor[], fraction: number): HexColor {
+  const position = clamp(fraction) * (colors.length - 1);
+  const index = Math.min(Math.floor(position), colors.length - 2);
+  return mixColors(colors[index], colors[index + 1], position - index);
+}

@@ -1,0 +1,42 @@
+import { lerp, smoothstep } from './math';
+import type { Random } from './random';
+
+export type NoiseField = (x: number, y: number) => number;
+
+/** Fractal gradient noise in about [-1, 1]. Features are 1 unit wide; it tiles every `period`. */
+export function createNoise(random: Random, octaveCount = 4, period = 64): NoiseField {
+  const angles = Array.from({ length: period * period }, () => random.jitter(Math.PI));
+  const gradientsX = angles.map(Math.cos);
+  const gradientsY = angles.map(Math.sin);
+  const wrapIndex = (index: number): number => ((index % period) + period) % period;
+
+  function projectGradient(column: number, row: number, x: number, y: number): number {
+    const index = wrapIndex(row) * period + wrapIndex(column);
+    return gradientsX[index] * (x - column) + gradientsY[index] * (y - row);
+  }
+
+  function sampleOctave(x: number, y: number): number {
+    const left = Math.floor(x);
+    const top = Math.floor(y);
+    const weightX = smoothstep(0, 1, x - left);
+    return lerp(
+      lerp(projectGradient(left, top, x, y), projectGradient(left + 1, top, x, y), weightX),
+      lerp(projectGradient(left, top + 1, x, y), projectGradient(left + 1, top + 1, x, y), weightX),
+      smoothstep(0, 1, y - top),
+    );
+  }
+
+  const octaveGain = 0.58;
+  // Shifting each octave keeps their zero crossings off a common grid.
+  const octaveShift = 1.37;
+  return (x, y) => {
+    let sum = 0;
+    for (let octave = 0, frequency = 1, amplitude = 1.4; octave < octaveCount; octave++) {
+      const shift = octave * octaveShift;
+      sum += amplitude * sampleOctave(x * frequency + shift, y * frequency - shift);
+      frequency *= 2;
+      amplitude *= octaveGain;
+    }
+    return sum;
+  };
+}
