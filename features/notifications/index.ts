@@ -1,0 +1,3 @@
+export * from './notificationSync';
+export * from './permissionPrompts';
+export * from './permissionStore';

@@ -1,0 +1,4 @@
+export const pondStrings = {
+  unlocked: (name: string): string => `${name} unlocked`,
+  place: 'Place',
+} as const;

@@ -1,0 +1,4 @@
+export * from './createHapticPlayer';
+export * from './preferencesRepository';
+export * from './preferencesSchema';
+export * from './preferencesStore';

@@ -1,0 +1,5 @@
+export * from './reconcileSession';
+export * from './sessionLifecycle';
+export * from './sessionRepository';
+export * from './sessionRules';
+export * from './sessionStore';

@@ -1,0 +1,86 @@
+import { BREATHING_PATTERN_IDS } from '@/features/preferences';
+import { SESSION_MINUTE_LIMITS } from '@/shared/constants/sessionKinds';
+import { MINUTE_SECONDS } from '@/shared/constants/time';
+import type { Database, SqlValue } from '@/shared/services/Database';
+import { clampNumber } from '@/shared/utils/clampNumber';
+
+import type { Session } from './sessionRules';
+
+const COLUMNS = [
+  'id',
+  'kind',
+  'state',
+  'source',
+  'plannedSeconds',
+  'elapsedSeconds',
+  'startedAt',
+  'endsAt',
+  'endedAt',
+  'endedLocalDate',
+  'foodAwarded',
+  'soundId',
+  'breathPattern',
+  'isSoundPaused',
+] as const satisfies (keyof Session)[];
+
+const COLUMN_LIST = COLUMNS.join(', ');
+const PLACEHOLDER_LIST = COLUMNS.map(() => '?').join(', ');
+
+type SessionRow = Omit<Session, 'isSoundPaused'> & { isSoundPaused: number };
+
+function parseRow(row: SessionRow): Session {
+  const { min, max } = SESSION_MINUTE_LIMITS[row.kind];
+  return {
+    ...row,
+    plannedSeconds: clampNumber(row.plannedSeconds, min * MINUTE_SECONDS, max * MINUTE_SECONDS),
+    breathPattern: BREATHING_PATTERN_IDS.find((id) => id === row.breathPattern) ?? null,
+    isSoundPaused: row.isSoundPaused === 1,
+  };
+}
+
+function serializeSession(session: Session): SqlValue[] {
+  const row: SessionRow = { ...session, isSoundPaused: Number(session.isSoundPaused) };
+  return COLUMNS.map((column) => row[column]);
+}
+
+function selectSessions(database: Database, clause: string): Session[] {
+  return database
+    .selectRows<SessionRow>(`SELECT ${COLUMN_LIST} FROM sessions ${clause}`)
+    .map(parseRow);
+}
+
+export function readActiveSession(database: Database): Session | null {
+  return selectSessions(database, "WHERE state IN ('running', 'paused')")[0] ?? null;
+}
+
+/** The latest completed session whose result the user has not dismissed. */
+export function readPendingResult(database: Database): Session | null {
+  return (
+    selectSessions(database, 'WHERE isResultPending = 1 ORDER BY endedAt DESC LIMIT 1')[0] ?? null
+  );
+}
+
+export function insertSession(database: Database, session: Session): void {
+  database.runStatement(
+    `INSERT INTO sessions (${COLUMN_LIST}) VALUES (${PLACEHOLDER_LIST})`,
+    serializeSession(session),
+  );
+}
+
+export function updateSession(database: Database, session: Session): void {
+  database.runStatement(
+    `UPDATE sessions SET (${COLUMN_LIST}) = (${PLACEHOLDER_LIST}) WHERE id = ?`,
+    [...serializeSession(session), session.id],
+  );
+}
+
+export function writeResultPending(
+  database: Database,
+  sessionId: string,
+  isPending: boolean,
+): void {
+  database.runStatement('UPDATE sessions SET isResultPending = ? WHERE id = ?', [
+    Number(isPending),
+    sessionId,
+  ]);
+}

@@ -1,0 +1,4 @@
+export * from './components/AppProviders';
+export * from './createRuntime';
+export * from './launchStore';
+export * from './recoverSessionInBackground';

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { DURATION_MS } from '@/shared/constants/tokens';
+import { useAccessibilitySettings } from '@/shared/hooks/useAccessibilitySettings';
+import { usePalette } from '@/shared/hooks/usePalette';
+import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
+
+import { OverlayPortal } from './OverlayPortal';
+
+const BACKDROP_OPACITY = 0.6;
+const OPAQUE_BACKDROP_OPACITY = 0.96;
+
+interface ModalFrameProps {
+  label: string;
+  /** Called for Back, the screen reader's escape gesture and a tap on the backdrop. */
+  onClose: () => void;
+  /** Replaces the default dimming with a backdrop that hides the screen. */
+  isBackdropOpaque?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The dimmed backdrop and the safe area that dialogs and sheets share. */
+export function ModalFrame({
+  label,
+  onClose,
+  isBackdropOpaque = false,
+  style,
+  children,
+}: ModalFrameProps): ReactElement {
+  const palette = usePalette();
+  const { top, padding } = useScreenLayout();
+  const { isTransparencyReduced } = useAccessibilitySettings();
+  const opacity =
+    isBackdropOpaque || isTransparencyReduced ? OPAQUE_BACKDROP_OPACITY : BACKDROP_OPACITY;
+  return (
+    <OverlayPortal onClose={onClose}>
+      <Animated.View
+        entering={FadeIn.duration(DURATION_MS.fast)}
+        exiting={FadeOut.duration(DURATION_MS.fast)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim, opacity }]}
+        />
+        <View
+          role="dialog"
+          aria-label={label}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.area,
+            {
+              paddingTop: top + padding.top,
+              paddingBottom: padding.bottom,
+              paddingLeft: padding.left,
+              paddingRight: padding.right,
+            },
+            style,
+          ]}
+        >
+          {children}
+        </View>
+      </Animated.View>
+    </OverlayPortal>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { alignItems: 'center', flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+});

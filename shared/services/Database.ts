@@ -1,0 +1,15 @@
+export type SqlValue = string | number | null;
+
+/** One synchronous SQLite connection. Every method throws on failure. */
+export interface Database {
+  /** Runs one or more statements that have no parameters. */
+  executeScript(sql: string): void;
+  /** Runs one statement and returns the number of changed rows. */
+  runStatement(sql: string, parameters?: SqlValue[]): number;
+  selectRows<Row>(sql: string, parameters?: SqlValue[]): Row[];
+}
+
+export interface DatabaseFile {
+  /** Returns the process's only connection, opening or creating the file on the first call. */
+  openConnection(): Database;
+}

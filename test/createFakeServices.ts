@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+
+import { createStore } from 'zustand';
+
+import type { AppStatus } from '@/shared/services/AppStatus';
+import { FLAT_POSTURE } from '@/shared/services/Posture';
+import type { Services } from '@/shared/services/Services';
+
+import { createFakeClock } from './fakes/fakeClock';
+import { createFakeDatabaseFile } from './fakes/fakeDatabaseFile';
+import { createFakeKeyValueStore } from './fakes/fakeKeyValueStore';
+import { createFakeNotifier } from './fakes/fakeNotifier';
+import { createFakeSystemUi } from './fakes/fakeSystemUi';
+import { fileImageLoader } from './fileImageLoader';
+
+/** A Wednesday. */
+export const TEST_START_TIME_MS = Date.parse('2027-01-13T10:00:00Z');
+
+/** One simulated phone. Pass the same object to a second launch to keep its stored data. */
+export async function createFakeServices() {
+  const databaseFile = await createFakeDatabaseFile();
+  jest.useFakeTimers({ now: TEST_START_TIME_MS, doNotFake: ['nextTick', 'queueMicrotask'] });
+  return {
+    accessibility: {
+      settings: createStore(() => ({
+        fontScale: 1,
+        isMotionReduced: false,
+        isScreenReaderEnabled: false,
+        isTransparencyReduced: false,
+      })),
+      announceMessage: jest.fn(),
+      moveFocus: jest.fn(),
+    },
+    appState: createStore<AppStatus>(() => 'active'),
+    clock: createFakeClock(),
+    databaseFile,
+    haptics: { playHaptic: jest.fn(async () => {}) },
+    imageLoader: fileImageLoader,
+    keyValueStore: createFakeKeyValueStore(),
+    notifier: createFakeNotifier(),
+    posture: createStore(() => FLAT_POSTURE),
+    systemUi: createFakeSystemUi(),
+    createUuid: () => randomUUID(),
+    logError: jest.fn(),
+  } satisfies Services;
+}
+
+export type FakeServices = Awaited<ReturnType<typeof createFakeServices>>;
