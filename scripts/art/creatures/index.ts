@@ -1,0 +1,27 @@
+import type { ImageJob, SpriteDefinition } from '../toolkit';
+import { DRAGONFLY_BLUE, DRAGONFLY_RED, DRAGONFLY_WINGS } from './dragonfly';
+import { DUCK, DUCK_HEAD, DUCKLING } from './duck';
+import { EFFECT_SPRITES } from './effects';
+import { FROG_JUMPING, FROG_SITTING } from './frog';
+import { KOI_SPRITES } from './koi/sprites';
+import { MANDARIN_DUCK, MANDARIN_DUCK_HEAD } from './mandarinDuck';
+import { TURTLE, TURTLE_FLIPPER } from './turtle';
+
+export const CREATURE_SPRITES: SpriteDefinition[] = [
+  ...KOI_SPRITES,
+  DUCK,
+  DUCK_HEAD,
+  DUCKLING,
+  MANDARIN_DUCK,
+  MANDARIN_DUCK_HEAD,
+  FROG_SITTING,
+  FROG_JUMPING,
+  TURTLE,
+  TURTLE_FLIPPER,
+  DRAGONFLY_BLUE,
+  DRAGONFLY_RED,
+  DRAGONFLY_WINGS,
+  ...EFFECT_SPRITES,
+];
+
+export const CREATURE_TILES: ImageJob[] = [];
