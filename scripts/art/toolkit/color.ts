@@ -1,4 +1,4 @@
-import { clamp, lerp } from './math';
+import { clamp, createRange, lerp } from './math';
 
 /** `#RRGGBB` or `#RRGGBBAA`. */
 export type HexColor = string;
@@ -31,4 +31,14 @@ export function sampleColors(colors: readonly HexColor[], fraction: number): Hex
   const position = clamp(fraction) * (colors.length - 1);
   const index = Math.min(Math.floor(position), colors.length - 2);
   return mixColors(colors[index], colors[index + 1], position - index);
+}
+
+const RAMP_SIZE = 512;
+
+/** A lookup table of `sampleColors` that returns parsed channels, for per-pixel use. */
+export function createColorRamp(colors: readonly HexColor[]): (fraction: number) => number[] {
+  const table = createRange(RAMP_SIZE).map((fraction) =>
+    parseColor(sampleColors(colors, fraction)),
+  );
+  return (fraction) => table[Math.round(clamp(fraction) * (RAMP_SIZE - 1))];
 }

@@ -1,3 +1,4 @@
+export * from './atlas';
 export * from './canvasKit';
 export * from './collectionTile';
 export * from './color';

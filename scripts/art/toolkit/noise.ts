@@ -1,7 +1,15 @@
-import { lerp, smoothstep } from './math';
 import type { Random } from './random';
 
 export type NoiseField = (x: number, y: number) => number;
+
+const FIRST_OCTAVE_AMPLITUDE = 1.4;
+const OCTAVE_GAIN = 0.58;
+/** Shifting each octave keeps their zero crossings off a common grid. */
+const OCTAVE_SHIFT = 1.37;
+
+function interpolateSmoothly(from: number, to: number, fraction: number): number {
+  return from + (to - from) * fraction * fraction * (3 - 2 * fraction);
+}
 
 /** Fractal gradient noise in about [-1, 1]. Features are 1 unit wide; it tiles every `period`. */
 export function createNoise(random: Random, octaveCount = 4, period = 64): NoiseField {
@@ -18,24 +26,32 @@ export function createNoise(random: Random, octaveCount = 4, period = 64): Noise
   function sampleOctave(x: number, y: number): number {
     const left = Math.floor(x);
     const top = Math.floor(y);
-    const weightX = smoothstep(0, 1, x - left);
-    return lerp(
-      lerp(projectGradient(left, top, x, y), projectGradient(left + 1, top, x, y), weightX),
-      lerp(projectGradient(left, top + 1, x, y), projectGradient(left + 1, top + 1, x, y), weightX),
-      smoothstep(0, 1, y - top),
+    return interpolateSmoothly(
+      interpolateSmoothly(
+        projectGradient(left, top, x, y),
+        projectGradient(left + 1, top, x, y),
+        x - left,
+      ),
+      interpolateSmoothly(
+        projectGradient(left, top + 1, x, y),
+        projectGradient(left + 1, top + 1, x, y),
+        x - left,
+      ),
+      y - top,
     );
   }
 
-  const octaveGain = 0.58;
-  // Shifting each octave keeps their zero crossings off a common grid.
-  const octaveShift = 1.37;
   return (x, y) => {
     let sum = 0;
-    for (let octave = 0, frequency = 1, amplitude = 1.4; octave < octaveCount; octave++) {
-      const shift = octave * octaveShift;
+    for (
+      let octave = 0, frequency = 1, amplitude = FIRST_OCTAVE_AMPLITUDE;
+      octave < octaveCount;
+      octave++
+    ) {
+      const shift = octave * OCTAVE_SHIFT;
       sum += amplitude * sampleOctave(x * frequency + shift, y * frequency - shift);
       frequency *= 2;
-      amplitude *= octaveGain;
+      amplitude *= OCTAVE_GAIN;
     }
     return sum;
   };

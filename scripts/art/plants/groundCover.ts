@@ -1,0 +1,95 @@
+import {
+  createNoise,
+  fillCircle,
+  fillWatercolor,
+  FULL_TURN,
+  type HexColor,
+  movePoint,
+  type PaintContext,
+  type Point,
+  type Polyline,
+  type Random,
+  sampleColors,
+  withClip,
+} from '../toolkit';
+import { FOLIAGE_SHADE } from './foliage';
+
+const MOSS_COLORS = ['#1B4A37', '#2F6A3B', '#558F3F', '#86B14A', '#BCD368'];
+const DABS_PER_SQUARE_POINT = 0.55;
+const CUSHION_SIZE = 17;
+const FLOWER_PETAL_COUNT = 5;
+
+/** Fills `outline` with cushions of moss, built from small dabs that are lit by their slope. */
+export function paintMoss(context: PaintContext, outline: Polyline): void {
+  const { canvas, random } = context;
+  const [cushions, patches] = [createNoise(random, 1), createNoise(random, 2)];
+  const getHeight = (x: number, y: number): number =>
+    Math.abs(cushions(x / CUSHION_SIZE, y / CUSHION_SIZE));
+  const [xValues, yValues] = [0, 1].map((axis) => outline.map((point) => point[axis]));
+  const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
+  const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
+  fillWatercolor(context, outline, { fill: MOSS_COLORS[2] });
+  withClip(canvas, outline, () => {
+    for (let index = 0; index < (right - left) * (bottom - top) * DABS_PER_SQUARE_POINT; index++) {
+      const [x, y] = [random.between(left, right), random.between(top, bottom)];
+      const light = getHeight(x + 1, y + 1.4) - getHeight(x - 1, y - 1.4);
+      const level = 0.42 + 0.4 * getHeight(x, y) + 0.6 * light + 0.35 * patches(x / 45, y / 45);
+      fillCircle(
+        canvas,
+        [x, y],
+        random.between(0.5, 1.4),
+        sampleColors(MOSS_COLORS, level + random.jitter(0.13)),
+        { opacity: 0.85 },
+      );
+    }
+  });
+}
+
+export interface FlowerPatch {
+  center: Point;
+  radius: number;
+  count: number;
+  colors: readonly HexColor[];
+}
+
+function pickPatchPoint(random: Random, { center, radius }: FlowerPatch): Point {
+  return movePoint(center, random.jitter(Math.PI), radius * Math.sqrt(random.between(0, 1)));
+}
+
+/** Paints a drift of tiny five-petaled flowers over round leaves. */
+export function paintFlowerPatch({ canvas, random }: PaintContext, patch: FlowerPatch): void {
+  function paintRosette(
+    petalCount: number,
+    size: number,
+    color: HexColor,
+    eyeColor: HexColor,
+  ): void {
+    const center = pickPatchPoint(random, patch);
+    const rotation = random.jitter(Math.PI);
+    fillCircle(canvas, movePoint(center, 1, size * 0.5), size, FOLIAGE_SHADE, {
+      blur: 0.8,
+      opacity: 0.45,
+    });
+    for (let index = 0; index < petalCount; index++) {
+      const petalCenter = movePoint(
+        center,
+        rotation + (index / petalCount) * FULL_TURN,
+        size * 0.58,
+      );
+      fillCircle(canvas, petalCenter, (size * 1.9) / (petalCount - 0.4) ** 0.98, color);
+    }
+    fillCircle(canvas, center, size * 0.24, eyeColor);
+  }
+  for (let index = 0; index < patch.count * 1.5; index++) {
+    const color = sampleColors(['#2E7048', '#74B065'], random.between(0, 1));
+    paintRosette(4, random.between(2.6, 3.6), color, color);
+  }
+  for (let index = 0; index < patch.count; index++) {
+    paintRosette(
+      FLOWER_PETAL_COUNT,
+      random.between(1.7, 2.6),
+      random.pick(patch.colors),
+      '#F4C542',
+    );
+  }
+}

@@ -1,0 +1,92 @@
+import {
+  createArc,
+  createRange,
+  createTaperedOutline,
+  fillShape,
+  fillWatercolor,
+  FULL_TURN,
+  type HexColor,
+  mixColors,
+  movePoint,
+  type PaintContext,
+  type Point,
+  strokeLine,
+} from '../toolkit';
+import { FOLIAGE_SHADE, paintShadow, SUNLIGHT } from './foliage';
+
+export interface Hosta {
+  root: Point;
+  radius: number;
+  color: HexColor;
+  marginColor: HexColor;
+}
+
+const LEAF_WIDTHS = [0.06, 0.52, 0.66, 0.65, 0.54, 0.36, 0.15, 0];
+const VEIN_SPREADS = [0, 0.24, 0.48, 0.7];
+/** From the outer ring inward. Distances and lengths are fractions of the plant's radius. */
+const LEAF_RINGS = [
+  { count: 9, distance: 0.32, length: 0.68, shade: 0.26 },
+  { count: 6, distance: 0.14, length: 0.6, shade: 0.08 },
+  { count: 4, distance: 0.02, length: 0.42, shade: 0 },
+];
+
+function paintHostaLeaf(
+  context: PaintContext,
+  hosta: Hosta,
+  spine: Point[],
+  length: number,
+  shade: number,
+): void {
+  const { canvas, random } = context;
+  const createOutline = (spread: number, wobble = 0): Point[] =>
+    createTaperedOutline(
+      spine,
+      LEAF_WIDTHS.map((width) => width * length * (spread + random.jitter(wobble))),
+    );
+  const outline = createOutline(1);
+  const [from, to] = [spine[0], spine[spine.length - 1]];
+  const color = mixColors(hosta.color, FOLIAGE_SHADE, shade);
+  paintShadow(canvas, outline, { elevation: 3, opacity: 0.55 });
+  fillWatercolor(context, outline, {
+    fill: mixColors(hosta.marginColor, color, 0.1 + shade),
+    edgeColor: color,
+    edgeWidth: 0,
+    texture: 0.3,
+  });
+  fillWatercolor(context, createOutline(0.78, 0.07), {
+    fill: {
+      from,
+      to,
+      colors: [mixColors(color, FOLIAGE_SHADE, 0.35), color, mixColors(color, SUNLIGHT, 0.25)],
+    },
+    texture: 0.4,
+  });
+  fillShape(
+    canvas,
+    [...spine, ...outline.slice(spine.length)],
+    to[0] > from[0] ? FOLIAGE_SHADE : SUNLIGHT,
+    { opacity: 0.15 },
+  );
+  for (const spread of VEIN_SPREADS) {
+    strokeLine(canvas, createOutline(spread), 0.3, FOLIAGE_SHADE, { opacity: 0.3 });
+  }
+}
+
+export function paintHosta(context: PaintContext, hosta: Hosta): void {
+  const { random } = context;
+  for (const ring of LEAF_RINGS) {
+    const firstAngle = random.jitter(Math.PI);
+    for (const turn of createRange(ring.count, 0, 1 - 1 / ring.count)) {
+      const angle = firstAngle + turn * FULL_TURN + random.jitter(0.16);
+      const length = hosta.radius * ring.length * random.between(0.86, 1.08);
+      const base = movePoint(hosta.root, angle, hosta.radius * ring.distance);
+      paintHostaLeaf(
+        context,
+        hosta,
+        createArc(base, angle, length, random.jitter(0.5)),
+        length,
+        ring.shade,
+      );
+    }
+  }
+}

@@ -1,0 +1,210 @@
+import {
+  createNoise,
+  createSpline,
+  fillShape,
+  fillWatercolor,
+  type HexColor,
+  mixColors,
+  movePoint,
+  type PaintContext,
+  type Point,
+  type Random,
+  sampleColors,
+  type SpriteDefinition,
+  strokeLine,
+  transformPoints,
+} from '../toolkit';
+import { type Bark, growBranches, type Limb, listGrowthNodes, paintBranches } from './branch';
+import { paintShadow, type ShadowStyle } from './foliage';
+
+const AUTUMN_COLORS = ['#A81F2B', '#D23A28', '#EC6429', '#F59436', '#F8C453'];
+const MAPLE_SHADE = '#5A1420';
+const MAPLE_BARK: Bark = { color: '#5B4034', shadeColor: '#2C1D1C', lightColor: '#B0917A' };
+/** Seven lobes. Lengths are fractions of the middle lobe's. */
+const LOBES = [
+  { angle: -2.05, length: 0.42 },
+  { angle: -1.3, length: 0.72 },
+  { angle: -0.63, length: 0.93 },
+  { angle: 0, length: 1 },
+  { angle: 0.63, length: 0.93 },
+  { angle: 1.3, length: 0.72 },
+  { angle: 2.05, length: 0.42 },
+];
+const LOBE_EDGE: Point[] = [
+  [0.33, 0.108],
+  [0.5, 0.135],
+  [0.72, 0.075],
+  [1, 0],
+];
+
+export interface MapleLeaf {
+  /** Where the lobes meet the stalk. */
+  position: Point;
+  rotation: number;
+  /** Length of the middle lobe. */
+  size: number;
+  color: HexColor;
+  /** Below 1, the leaf is turned about its midrib. */
+  foreshortening?: number;
+  shadow?: ShadowStyle;
+}
+
+function createLobeEdges(random: Random, leaf: MapleLeaf): [Point[], Point[]][] {
+  const { position, rotation, size, foreshortening = 1 } = leaf;
+  return LOBES.map(({ angle, length }) => {
+    const curl = random.jitter(0.1);
+    const lobeTransform = {
+      rotation: angle + random.jitter(0.05),
+      scale: length * random.between(0.92, 1.06),
+    };
+    const createEdge = (side: number): Point[] => {
+      const edge = createSpline(LOBE_EDGE.map(([x, y]) => [x, side * y + curl * x ** 3]));
+      return transformPoints(transformPoints(edge, lobeTransform), {
+        position,
+        rotation,
+        scale: [size, size * foreshortening],
+      });
+    };
+    return [createEdge(-1), createEdge(1).reverse()];
+  });
+}
+
+export function paintMapleLeaf(context: PaintContext, leaf: MapleLeaf): void {
+  const { canvas, random } = context;
+  const { position, rotation, size, color } = leaf;
+  const lobes = createLobeEdges(random, leaf);
+  const outline = [
+    movePoint(position, rotation, -size * 0.06),
+    ...lobes.flatMap((edges) => edges.flat()),
+  ];
+  const edgeColor = mixColors(color, MAPLE_SHADE, 0.6);
+  if (leaf.shadow) paintShadow(canvas, outline, leaf.shadow);
+  strokeLine(
+    canvas,
+    [position, movePoint(position, rotation + random.jitter(0.3), -size * 0.55)],
+    size * 0.04,
+    edgeColor,
+  );
+  fillWatercolor(context, outline, {
+    fill: {
+      center: position,
+      radius: size,
+      colors: [mixColors(color, '#FFD970', 0.42), color, mixColors(color, '#B3202A', 0.4)],
+    },
+    edgeColor,
+    edgeWidth: 0,
+    outlineWidth: 0.25,
+    texture: 0.45,
+    textureSize: size,
+  });
+  for (const [, returningEdge] of lobes) {
+    fillShape(canvas, [position, ...returningEdge], edgeColor, { opacity: 0.16 });
+    strokeLine(canvas, [position, returningEdge[0]], 0.22, '#FFE3A0', { opacity: 0.4 });
+  }
+}
+
+export function paintFallenMapleLeaf(context: PaintContext, position: Point, size: number): void {
+  const rotation = context.random.jitter(Math.PI);
+  paintMapleLeaf(context, {
+    position,
+    rotation,
+    size,
+    color: AUTUMN_COLORS[2],
+    shadow: { elevation: 1 },
+  });
+}
+
+const LIMBS: Limb[] = [
+  {
+    points: [
+      [182, 38],
+      [160, 43],
+      [138, 56],
+      [112, 60],
+      [88, 76],
+      [62, 84],
+      [36, 104],
+    ],
+    baseWidth: 7.5,
+    twigCount: 6,
+  },
+  {
+    points: [
+      [140, 55],
+      [122, 40],
+      [100, 36],
+      [80, 28],
+      [58, 32],
+    ],
+    baseWidth: 3.4,
+    twigCount: 3,
+  },
+  {
+    points: [
+      [162, 42],
+      [150, 68],
+      [148, 94],
+      [132, 120],
+      [128, 142],
+      [116, 160],
+    ],
+    baseWidth: 4.4,
+    twigCount: 5,
+  },
+  {
+    points: [
+      [108, 62],
+      [100, 88],
+      [86, 108],
+      [80, 130],
+    ],
+    baseWidth: 2.6,
+    twigCount: 2,
+  },
+];
+/** From the back to the front. The branches are painted over the first layer. */
+const LEAF_LAYERS = [
+  { nodes: [0.35, 0.6, 0.8, 1], probability: 0.85, warmth: 0.14, shade: 0.3, size: 12 },
+  { nodes: [0.65, 1], probability: 0.85, warmth: 0.42, shade: 0.04, size: 13 },
+  { nodes: [0.85, 1], probability: 0.55, warmth: 0.7, shade: 0, size: 12 },
+];
+
+const mapleBough: SpriteDefinition = {
+  name: 'mapleBough',
+  width: 182,
+  height: 190,
+  anchor: [170, 40],
+  shadow: { blur: 4 },
+  paint(context) {
+    const { random } = context;
+    const branches = growBranches(random, LIMBS, 21);
+    const ripeness = createNoise(random, 1);
+    LEAF_LAYERS.forEach((layer, layerIndex) => {
+      if (layerIndex === 1) paintBranches(context, branches, MAPLE_BARK);
+      for (const { point, angle } of listGrowthNodes(branches, layer.nodes)) {
+        if (!random.chance(layer.probability)) continue;
+        const rotation = angle + random.jitter(1.3);
+        const hue =
+          layer.warmth + 0.45 * ripeness(point[0] / 50, point[1] / 50) + random.jitter(0.12);
+        paintMapleLeaf(context, {
+          position: movePoint(point, rotation, random.between(3, 7)),
+          rotation,
+          size: layer.size * random.between(0.72, 1.18),
+          foreshortening: random.between(0.72, 1),
+          color: mixColors(sampleColors(AUTUMN_COLORS, hue), MAPLE_SHADE, layer.shade),
+          shadow: { elevation: 2, color: MAPLE_SHADE, opacity: 0.5, isInternal: true },
+        });
+      }
+    });
+  },
+};
+
+const mapleLeaf: SpriteDefinition = {
+  name: 'mapleLeaf',
+  width: 18,
+  height: 18,
+  paint: (context) =>
+    paintMapleLeaf(context, { position: [7, 9], rotation: 0, size: 9.4, color: AUTUMN_COLORS[2] }),
+};
+
+export const MAPLE_SPRITES = [mapleBough, mapleLeaf];

@@ -1,0 +1,94 @@
+import {
+  createBlob,
+  fillShape,
+  fillWatercolor,
+  lerpPoint,
+  movePoint,
+  getAngle,
+  type PaintContext,
+  type Point,
+  type Polyline,
+  strokeLine,
+} from '../toolkit';
+import { paintShadow } from './foliage';
+import { paintMoss } from './groundCover';
+import { createStone, paintStone, type Stone, type StoneOptions } from './stone';
+
+const WATER_SHADE = '#0A4A50';
+const WATER_GLINT = '#EFFFF2';
+const SUBMERGED_COLORS = ['#B7D8B6', '#3F8C82'];
+
+function expandOutline({ outline, center }: Stone, distance: number): Point[] {
+  return outline.map((point) => movePoint(point, getAngle(center, point), distance));
+}
+
+function paintSubmergedPebbles(context: PaintContext, stone: Stone): void {
+  const { canvas, random } = context;
+  const size = Math.min(...stone.radius);
+  for (let index = 0; index < size / 3; index++) {
+    const center = lerpPoint(
+      stone.center,
+      random.pick(expandOutline(stone, 6)),
+      random.between(0.9, 1.08),
+    );
+    const radius = random.between(2, 5);
+    const outline = createBlob(random, {
+      center,
+      radius: [radius * 1.3, radius],
+      rotation: random.jitter(Math.PI),
+    });
+    paintShadow(canvas, outline, { elevation: 1.6, color: WATER_SHADE, opacity: 0.28 });
+    fillWatercolor(context, outline, {
+      fill: {
+        from: movePoint(center, 1, -radius),
+        to: movePoint(center, 1, radius * 1.4),
+        colors: SUBMERGED_COLORS,
+      },
+      opacity: random.between(0.45, 0.8),
+    });
+  }
+}
+
+/** Paints the part of a stone that is under water, its shadow and the rings where water meets it. */
+function paintWaterline({ canvas, random }: PaintContext, stone: Stone): void {
+  const size = Math.min(...stone.radius);
+  const foot = expandOutline(stone, 1.5 + size * 0.14);
+  paintShadow(canvas, foot, { elevation: 2 + size * 0.2, color: WATER_SHADE, opacity: 0.5 });
+  fillShape(canvas, foot, '#5E9E8C', { opacity: 0.5, blur: 0.6 });
+  strokeLine(canvas, expandOutline(stone, 0.7), 0.8, WATER_GLINT, { opacity: 0.6 });
+  for (const distance of [3.2, 6]) {
+    const ring = expandOutline(stone, distance);
+    const startIndex = Math.floor(random.between(0, ring.length));
+    const arc = [...ring, ...ring].slice(startIndex, startIndex + ring.length * 0.55);
+    const colors = [`${WATER_GLINT}00`, WATER_GLINT, `${WATER_GLINT}00`];
+    strokeLine(
+      canvas,
+      arc,
+      0.55,
+      { from: arc[0], to: arc[arc.length - 1], colors },
+      { opacity: 1.3 / distance },
+    );
+  }
+}
+
+/** Paints stones that stand in water, with mossy `land` behind them if it is given. */
+export function paintShore(
+  context: PaintContext,
+  stoneOptions: readonly StoneOptions[],
+  land?: Polyline,
+): void {
+  const { canvas, random } = context;
+  const stones = stoneOptions.map((options) => createStone(random, options));
+  if (land) {
+    paintShadow(canvas, land, { elevation: 9, color: WATER_SHADE });
+    stones.forEach((stone) => paintSubmergedPebbles(context, stone));
+  }
+  stones.forEach((stone) => paintWaterline(context, stone));
+  if (land) paintMoss(context, land);
+  for (const stone of stones) {
+    const size = Math.min(...stone.radius);
+    if (land)
+      paintShadow(canvas, expandOutline(stone, 1), { elevation: 1 + size * 0.14, opacity: 0.5 });
+    paintStone(context, stone);
+  }
+}

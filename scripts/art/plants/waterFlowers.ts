@@ -1,0 +1,142 @@
+import {
+  createArc,
+  createBlob,
+  createRange,
+  createTaperedOutline,
+  fillCircle,
+  fillShape,
+  fillWatercolor,
+  FULL_TURN,
+  mixColors,
+  movePoint,
+  type PaintContext,
+  type Point,
+  type SpriteDefinition,
+} from '../toolkit';
+import { paintPetal, paintPetalRing, type PetalStyle } from './petal';
+
+const LOTUS_PETAL: PetalStyle = {
+  widths: [0.08, 0.26, 0.42, 0.52, 0.52, 0.42, 0.24, 0],
+  colors: ['#FFF3CE', '#FFF0EC', '#FBC9D6', '#F59BBA', '#E4588F'],
+  edgeColor: '#D9558B',
+  shadeColor: '#A32C66',
+  veinOpacity: 0.2,
+};
+const LILY_PETAL: PetalStyle = {
+  widths: [0.08, 0.2, 0.3, 0.35, 0.33, 0.22, 0],
+  colors: ['#F6E59A', '#F6F4DA', '#FFFEF8', '#FFFFFF'],
+  edgeColor: '#A9BDB8',
+  shadeColor: '#5E8590',
+  veinOpacity: 0.14,
+};
+const SEPAL: PetalStyle = {
+  ...LILY_PETAL,
+  colors: ['#4F8A4A', '#86B264', '#D9D3A0'],
+  edgeColor: '#3E7445',
+};
+const LOTUS_RINGS = [
+  { count: 8, length: 37, rotation: 0.1, paleness: 0 },
+  { count: 8, length: 32.5, rotation: 0.5, paleness: 0.08 },
+  { count: 7, length: 25.5, rotation: 0.05, paleness: 0.18 },
+  { count: 6, length: 18.5, rotation: 0.6, paleness: 0.3 },
+];
+const LILY_RINGS = [
+  { count: 10, length: 31, rotation: 0 },
+  { count: 10, length: 27, rotation: 0.31 },
+  { count: 8, length: 21.5, rotation: 0.1 },
+  { count: 8, length: 15.5, rotation: 0.5 },
+];
+
+function paintStamens(
+  { canvas, random }: PaintContext,
+  center: Point,
+  radius: number,
+  count: number,
+): void {
+  fillCircle(canvas, center, radius * 0.85, '#D98A1C', { blur: radius * 0.14, opacity: 0.75 });
+  for (const angle of createRange(count, 0, FULL_TURN)) {
+    const spine = createArc(
+      movePoint(center, angle, radius * 0.35),
+      angle,
+      radius * random.between(0.45, 0.7),
+      random.jitter(0.6),
+    );
+    const colors = ['#E9981F', '#FFD23F', '#FFF0A8'];
+    fillShape(canvas, createTaperedOutline(spine, [0.5, 0.7, 1, 0.5]), {
+      center,
+      radius,
+      colors,
+      stops: [0.3, 0.7, 1],
+    });
+  }
+}
+
+function paintSeedPod(context: PaintContext, center: Point, radius: number): void {
+  const { canvas, random } = context;
+  fillCircle(canvas, movePoint(center, 1, 0.9), radius, '#9A5A12', { blur: 0.7, opacity: 0.6 });
+  fillWatercolor(context, createBlob(random, { center, radius, irregularity: 0.04 }), {
+    fill: {
+      center: movePoint(center, 1, -1.5),
+      radius: radius * 1.4,
+      colors: ['#F4F29A', '#C9CE52'],
+    },
+    edgeColor: '#9AA136',
+    edgeWidth: 0.8,
+    texture: 0.2,
+  });
+  const seeds = createRange(7, 0, FULL_TURN * (6 / 7)).map((angle) =>
+    movePoint(center, angle, radius * 0.6),
+  );
+  for (const seed of [center, ...seeds]) {
+    fillCircle(canvas, seed, 0.7, '#8F9A30');
+    fillCircle(canvas, movePoint(seed, 1, 0.15), 0.36, '#E8E88A');
+  }
+}
+
+export const pinkLotus: SpriteDefinition = {
+  name: 'pinkLotus',
+  width: 76,
+  height: 76,
+  shadow: { blur: 3 },
+  paint(context) {
+    const center: Point = [38, 38];
+    for (const ring of LOTUS_RINGS) {
+      const colors = LOTUS_PETAL.colors.map((color) => mixColors(color, '#FFF6F2', ring.paleness));
+      paintPetalRing(context, { ...ring, center }, { ...LOTUS_PETAL, colors });
+    }
+    paintStamens(context, center, 9.5, 56);
+    paintSeedPod(context, center, 4.8);
+  },
+};
+
+export const whiteWaterLily: SpriteDefinition = {
+  name: 'whiteWaterLily',
+  width: 64,
+  height: 64,
+  shadow: { blur: 3 },
+  paint(context) {
+    const center: Point = [32, 32];
+    paintPetalRing(context, { center, count: 5, length: 31, rotation: 0.31 }, SEPAL);
+    LILY_RINGS.forEach((ring) => paintPetalRing(context, { ...ring, center }, LILY_PETAL));
+    paintStamens(context, center, 8.5, 40);
+    paintStamens(context, center, 5, 20);
+  },
+};
+
+export const lotusBud: SpriteDefinition = {
+  name: 'lotusBud',
+  width: 24,
+  height: 24,
+  paint(context) {
+    const base: Point = [5, 19];
+    const angle = -Math.PI / 4;
+    const style = { ...LOTUS_PETAL, widths: [0.1, 0.42, 0.52, 0.48, 0.36, 0.18, 0] };
+    [-0.2, 0.2].forEach((offset) =>
+      paintPetal(context, { base, angle: angle + offset, length: 20 }, style),
+    );
+    paintPetal(context, { base, angle, length: 22 }, style);
+    [-0.55, 0.55].forEach((offset) =>
+      paintPetal(context, { base, angle: angle + offset, length: 12 }, SEPAL),
+    );
+  },
+};

@@ -1,0 +1,188 @@
+import {
+  createArc,
+  createRange,
+  createSpline,
+  fillCircle,
+  fillShape,
+  fillWatercolor,
+  type HexColor,
+  lerp,
+  mixColors,
+  movePoint,
+  type PaintContext,
+  type Point,
+  sampleColors,
+  samplePolyline,
+  sampleProfile,
+  type SpriteDefinition,
+  strokeLine,
+  transformPoints,
+  createClosedSpline,
+} from '../toolkit';
+import { type Bark, paintBranches } from './branch';
+import { paintBlade, paintShadow } from './foliage';
+
+const DOWNWARD = Math.PI / 2;
+const VINE_BARK: Bark = { color: '#6E5A48', shadeColor: '#352A26', lightColor: '#C0AC8E' };
+/** Florets open from the top of a raceme, so the pale ones are there and the buds at its tip. */
+const FLORET_COLORS = ['#EDE3FC', '#CDB8F4', '#A98BE6', '#7F5ED0'];
+const FLORET_SHADE = '#3B2580';
+const RACEME_HALF_WIDTHS = [5, 9, 8.5, 6.5, 3.8, 0.6];
+const FLORETS_PER_POINT = 0.8;
+const BANNER_OUTLINE = createClosedSpline([
+  [0.5, 0],
+  [0.3, 0.75],
+  [-0.3, 1],
+  [-0.85, 0.55],
+  [-0.8, 0],
+  [-0.85, -0.55],
+  [-0.3, -1],
+  [0.3, -0.75],
+]);
+const KEEL_OUTLINE = createClosedSpline([
+  [0, 0],
+  [0.5, 0.42],
+  [1.1, 0.3],
+  [1.35, 0],
+  [1.1, -0.3],
+  [0.5, -0.42],
+]);
+const LEAFLET_PAIR_COUNT = 5;
+
+const VINES: Point[][] = [
+  [
+    [92, -4],
+    [98, 10],
+    [82, 20],
+    [58, 16],
+    [38, 24],
+    [18, 20],
+  ],
+  [
+    [100, -4],
+    [92, 10],
+    [112, 20],
+    [134, 14],
+    [154, 22],
+    [174, 18],
+  ],
+];
+/** From the back to the front. */
+const RACEMES: { top: Point; length: number; shade: number }[] = [
+  { top: [40, 22], length: 62, shade: 0.3 },
+  { top: [78, 20], length: 84, shade: 0.3 },
+  { top: [118, 20], length: 76, shade: 0.3 },
+  { top: [152, 22], length: 66, shade: 0.3 },
+  { top: [22, 22], length: 54, shade: 0 },
+  { top: [58, 22], length: 100, shade: 0 },
+  { top: [98, 22], length: 122, shade: 0 },
+  { top: [135, 20], length: 96, shade: 0 },
+  { top: [169, 20], length: 50, shade: 0 },
+];
+
+function paintFloret(
+  context: PaintContext,
+  position: Point,
+  rotation: number,
+  size: number,
+  color: HexColor,
+): void {
+  const { canvas } = context;
+  const transform = { position, rotation, scale: size };
+  const banner = transformPoints(BANNER_OUTLINE, transform);
+  const keelColor = mixColors(color, '#5A38B5', 0.62);
+  paintShadow(canvas, banner, { elevation: 1.2, color: FLORET_SHADE, isInternal: true });
+  fillWatercolor(context, banner, {
+    fill: { center: position, radius: size, colors: [mixColors(color, '#FFFFFF', 0.55), color] },
+    edgeColor: keelColor,
+    edgeWidth: 0,
+    outlineWidth: 0.2,
+    texture: 0.2,
+  });
+  fillShape(canvas, transformPoints(KEEL_OUTLINE, transform), {
+    center: position,
+    radius: size * 1.3,
+    colors: [color, keelColor],
+  });
+  fillCircle(canvas, movePoint(position, rotation, -size * 0.15), size * 0.17, '#F3E27A', {
+    opacity: 0.85,
+  });
+}
+
+function paintRaceme(
+  context: PaintContext,
+  { top, length, shade }: (typeof RACEMES)[number],
+): void {
+  const { canvas, random } = context;
+  const stalk = createArc(top, DOWNWARD + random.jitter(0.08), length, random.jitter(0.25));
+  strokeLine(canvas, stalk, 0.6, '#7C8F58');
+  createRange(Math.round(length * FLORETS_PER_POINT), 1, 0.05).forEach((fraction, index) => {
+    const side = [-1, 0.35, 1, -0.35][index % 4] * random.between(0.6, 1.1);
+    const { point } = samplePolyline(stalk, fraction);
+    const position: Point = [
+      point[0] + side * sampleProfile(RACEME_HALF_WIDTHS, fraction),
+      point[1] + random.jitter(1.5),
+    ];
+    const color = mixColors(
+      sampleColors(FLORET_COLORS, fraction + random.jitter(0.2)),
+      '#6247B0',
+      shade,
+    );
+    paintFloret(
+      context,
+      position,
+      DOWNWARD - side * 0.7 + random.jitter(0.3),
+      lerp(4.4, 1.6, fraction ** 1.6),
+      color,
+    );
+  });
+}
+
+function paintCompoundLeaf(
+  context: PaintContext,
+  base: Point,
+  angle: number,
+  freshness: number,
+): void {
+  const { canvas, random } = context;
+  const stalk = createArc(base, angle, random.between(22, 30), Math.cos(angle) * 0.7);
+  const color = sampleColors(['#2F7548', '#6BA854', '#B2CF68'], freshness + random.jitter(0.15));
+  strokeLine(canvas, stalk, 0.5, '#6F8F48');
+  const leaflets = createRange(LEAFLET_PAIR_COUNT, 0.2, 0.95).flatMap((fraction) =>
+    [-1, 1].map((side) => ({ fraction, side })),
+  );
+  for (const { fraction, side } of [...leaflets, { fraction: 1, side: 0 }]) {
+    const node = samplePolyline(stalk, fraction);
+    paintBlade(context, {
+      spine: createArc(node.point, node.angle + side * 1.05, random.between(8.5, 11), -side * 0.4),
+      widths: [0.4, 3.3, 3.7, 2.2, 0],
+      colors: [color, mixColors(color, '#E6EC9C', 0.35)],
+      shadow: { elevation: 1.3, opacity: 0.3, isInternal: true },
+    });
+  }
+}
+
+export const wisteria: SpriteDefinition = {
+  name: 'wisteria',
+  width: 190,
+  height: 150,
+  anchor: [95, 0],
+  shadow: { blur: 4 },
+  paint(context) {
+    const { random } = context;
+    const vines = VINES.map((points) => ({ spine: createSpline(points), baseWidth: 6 }));
+    function paintLeaves(fractions: number[], freshness: number): void {
+      for (const { spine } of vines) {
+        fractions.forEach((fraction, index) => {
+          const { point, angle } = samplePolyline(spine, fraction);
+          const droop = Math.sign(Math.cos(angle)) * (index % 2 === 0 ? 0.9 : -0.3);
+          paintCompoundLeaf(context, point, angle + droop + random.jitter(0.2), freshness);
+        });
+      }
+    }
+    paintLeaves([0.3, 0.36, 0.5, 0.58, 0.7, 0.76, 0.84], 0.2);
+    RACEMES.forEach((raceme) => paintRaceme(context, raceme));
+    paintBranches(context, vines, VINE_BARK);
+    paintLeaves([0.34, 0.44, 0.64, 0.74], 0.75);
+  },
+};

@@ -1,0 +1,113 @@
+import {
+  createArc,
+  createBlob,
+  createNoise,
+  createTaperedOutline,
+  fillCanvas,
+  fillShape,
+  getDistance,
+  mixColors,
+  movePoint,
+  type NoiseField,
+  type PaintContext,
+  type Point,
+  type Random,
+  smoothstep,
+  transformPoints,
+} from '../toolkit';
+
+export const SAND_COLOR = '#A6A68C';
+const PEBBLE_COLORS = [
+  '#D9D5BC',
+  '#C9C2A4',
+  '#B4B6A6',
+  '#98A39C',
+  '#7C8B8A',
+  '#CDAE88',
+  '#BE9A7C',
+  '#EDE9D4',
+  '#8E9877',
+];
+const FLOOR_SHADE = '#33494A';
+const WEED_COLORS = ['#4F7F45', '#6C9A48', '#3E6B48'];
+/** From boulders to gravel. Each size fills the gaps that the larger ones leave. */
+const PEBBLE_SIZES = [
+  { radius: 21, attemptCount: 70 },
+  { radius: 12, attemptCount: 900 },
+  { radius: 7.5, attemptCount: 4200 },
+  { radius: 4.4, attemptCount: 9000 },
+  { radius: 2.4, attemptCount: 9000 },
+];
+const DRIFT_SIZE = 130;
+const WEED_ATTEMPT_COUNT = 60;
+
+interface Pebble {
+  center: Point;
+  radius: number;
+}
+
+function scatterPebbles(random: Random, size: number, getDepth: NoiseField): Pebble[] {
+  const drifts = createNoise(random, 2);
+  const pebbles: Pebble[] = [];
+  for (const pebbleSize of PEBBLE_SIZES) {
+    for (let attempt = 0; attempt < pebbleSize.attemptCount; attempt++) {
+      const [x, y] = [random.between(0, size), random.between(0, size)];
+      const radius = pebbleSize.radius * random.between(0.75, 1.2);
+      const density = smoothstep(
+        -0.3,
+        0.35,
+        drifts(x / DRIFT_SIZE, y / DRIFT_SIZE) + 0.7 * (0.55 - getDepth(x, y)),
+      );
+      const isOverlapping = (other: Pebble): boolean =>
+        Math.abs(other.center[0] - x) < other.radius + radius &&
+        getDistance(other.center, [x, y]) < (other.radius + radius) * 0.9;
+      if (random.chance(density) && !pebbles.some(isOverlapping))
+        pebbles.push({ center: [x, y], radius });
+    }
+  }
+  return pebbles.reverse();
+}
+
+function paintPebble({ canvas, random }: PaintContext, { center, radius }: Pebble): void {
+  const outline = createBlob(random, {
+    center,
+    radius: [radius * 1.12, radius * random.between(0.72, 0.95)],
+    rotation: random.jitter(Math.PI),
+    irregularity: 0.13,
+    pointCount: 7,
+  });
+  const color = random.pick(PEBBLE_COLORS);
+  const shadow = transformPoints(outline, { position: [radius * 0.14, radius * 0.24] });
+  fillShape(canvas, shadow, FLOOR_SHADE, { blur: radius * 0.18, opacity: 0.6 });
+  fillShape(canvas, outline, {
+    center: movePoint(center, 1, -radius * 0.4),
+    radius: radius * 1.5,
+    colors: [mixColors(color, '#FFFFF0', 0.3), color, mixColors(color, FLOOR_SHADE, 0.42)],
+  });
+}
+
+function paintWeed({ canvas, random }: PaintContext, root: Point): void {
+  const currentAngle = -0.7;
+  for (let index = 0; index < 13; index++) {
+    const spine = createArc(
+      root,
+      currentAngle + random.jitter(1.3),
+      random.between(22, 58),
+      random.normal(0.5, 0.7),
+    );
+    fillShape(canvas, createTaperedOutline(spine, [1, 3, 3, 2, 0]), random.pick(WEED_COLORS), {
+      opacity: 0.7,
+    });
+  }
+}
+
+/** Paints the pond's floor as it would look drained: sand, drifts of pebbles and eelgrass. */
+export function paintFloor(context: PaintContext, size: number, getDepth: NoiseField): void {
+  const { canvas, random } = context;
+  fillCanvas(canvas, SAND_COLOR);
+  scatterPebbles(random, size, getDepth).forEach((pebble) => paintPebble(context, pebble));
+  for (let attempt = 0; attempt < WEED_ATTEMPT_COUNT; attempt++) {
+    const root: Point = [random.between(0, size), random.between(0, size)];
+    if (Math.abs(getDepth(...root) - 0.5) < 0.16) paintWeed(context, root);
+  }
+}
