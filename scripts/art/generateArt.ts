@@ -1,4 +1,5 @@
 import { CREATURE_SPRITES, CREATURE_TILES } from './creatures';
+import { IDENTITY_IMAGES } from './identity';
 import { PLANT_SPRITES, PLANT_TILES } from './plants';
 import { loadCanvasKit, writeAtlas, writeImageJob } from './toolkit';
 import { WATER_IMAGES } from './water';
@@ -8,6 +9,7 @@ const GROUPS: Record<string, () => void | Promise<void>> = {
   water: () => WATER_IMAGES.forEach(writeImageJob),
   atlas: () => writeAtlas('assets/art/atlas', [...PLANT_SPRITES, ...CREATURE_SPRITES]),
   tiles: () => [...PLANT_TILES, ...CREATURE_TILES].forEach(writeImageJob),
+  identity: () => IDENTITY_IMAGES.forEach(writeImageJob),
 };
 
 /** Runs the groups named in `requestedNames`, or all of them if it is empty. */

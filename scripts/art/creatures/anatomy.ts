@@ -24,15 +24,13 @@ const ELLIPSE_POINT_COUNT = 40;
 const CAP_POINT_COUNT = 9;
 const EYE_COLOR = '#17141A';
 
-/** Parses `x,y` pairs separated by spaces, as in the `points` attribute of SVG. */
+/** Parses comma-separated tuples divided by spaces, as in the `points` attribute of SVG. */
+export function parseTuples(notation: string): number[][] {
+  return notation.split(' ').map((tuple) => tuple.split(',').map(Number));
+}
+
 export function parsePoints(notation: string): Point[] {
-  return notation
-    .trim()
-    .split(/\s+/)
-    .map((pair) => {
-      const [x, y] = pair.split(',').map(Number);
-      return [x, y];
-    });
+  return parseTuples(notation).map(([x, y]) => [x, y]);
 }
 
 export function parseCurve(notation: string): Point[] {

@@ -29,7 +29,7 @@ import {
 
 const GLOW = { radius: 32, stopCount: 16, falloff: 3.4 };
 const RING = { radius: 61, width: 1.3, haloWidth: 3, haloBlur: 1, haloOpacity: 0.35 };
-const MOON_RADIUS = 37;
+export const MOON_RADIUS = 37;
 const MARIA = [
   '-22,-16 -12,-25 -3,-20 -5,-10 -15,-7',
   '-31,-6 -22,-10 -14,-2 -10,8 -17,14 -27,8',
@@ -83,7 +83,7 @@ function paintRippleRing({ canvas }: PaintContext): void {
   strokeLine(canvas, ring, RING.width, '#FFFFFF', { blur: RING.width / 4 });
 }
 
-function paintMoonDisk(canvas: Canvas): void {
+export function paintMoonDisk(canvas: Canvas): void {
   const context = { canvas, random: createRandom('moonSurface') };
   const disk = createClosedSpline(createEllipse([0, 0], [MOON_RADIUS, MOON_RADIUS]).slice(1));
   paintBodyPart(context, disk, {

@@ -1,4 +1,4 @@
-import type { ImageJob, SpriteDefinition } from '../toolkit';
+import type { SpriteDefinition } from '../toolkit';
 import { DRAGONFLY_BLUE, DRAGONFLY_RED, DRAGONFLY_WINGS } from './dragonfly';
 import { DUCK, DUCK_HEAD, DUCKLING } from './duck';
 import { EFFECT_SPRITES } from './effects';
@@ -24,4 +24,4 @@ export const CREATURE_SPRITES: SpriteDefinition[] = [
   ...EFFECT_SPRITES,
 ];
 
-export const CREATURE_TILES: ImageJob[] = [];
+export { CREATURE_TILES } from './tiles';

@@ -9,14 +9,15 @@ import {
   type Point,
   renderImage,
   sampleProfile,
+  toRadians,
   withPaint,
   withTransform,
   type Transform,
 } from '../../toolkit';
 
 export interface KoiPose extends Transform {
-  /** The direction of the spine in radians, at even steps from snout to tail. */
-  headings: readonly number[];
+  /** The direction of the spine at even steps from snout to tail. */
+  headingDegrees: readonly number[];
   /** Resolution of the straight painting. Keep it near that of the result. */
   pixelsPerUnit: number;
 }
@@ -27,11 +28,11 @@ const LANE_COUNT = 13;
 /** Returns the spine's joints, centered on their bounds. */
 function createSpine(
   length: number,
-  headings: readonly number[],
+  headingDegrees: readonly number[],
 ): { point: Point; angle: number }[] {
   let point: Point = [0, 0];
   const joints = createRange(JOINT_COUNT).map((fraction) => {
-    const joint = { point, angle: sampleProfile(headings, fraction) };
+    const joint = { point, angle: toRadians(sampleProfile(headingDegrees, fraction)) };
     point = movePoint(point, joint.angle, length / (JOINT_COUNT - 1));
     return joint;
   });
@@ -55,7 +56,7 @@ function createGridIndices(): number[] {
     ]);
 }
 
-/** Paints a koi bent along `pose.headings`, centered on `pose.position`. */
+/** Paints a koi bent along `pose.headingDegrees`, centered on `pose.position`. */
 export function paintCurvedKoi(canvas: Canvas, variety: KoiVariety, pose: KoiPose): void {
   const { BlendMode, FilterMode, MakeVertices, MipmapMode, TileMode, VertexMode } = getCanvasKit();
   const [length, span] = variety.fins.size;
@@ -66,7 +67,7 @@ export function paintCurvedKoi(canvas: Canvas, variety: KoiVariety, pose: KoiPos
     ),
   );
   const lanes = createRange(LANE_COUNT);
-  const positions = createSpine(length, pose.headings).flatMap(({ point, angle }) =>
+  const positions = createSpine(length, pose.headingDegrees).flatMap(({ point, angle }) =>
     lanes.flatMap((lane) => movePoint(point, angle + Math.PI / 2, (lane - 0.5) * span)),
   );
   const textureCoordinates = createRange(JOINT_COUNT, 0, width).flatMap((x) =>

@@ -42,7 +42,7 @@ const SPINE = {
   blur: 0.4,
 };
 const BODY_SHADOW = { color: '#2A4A50', opacity: 0.4, blur: 2.2, endX: 150 };
-const DORSAL_OPACITY = 0.5;
+const DORSAL_OPACITY = 0.42;
 
 function paintFace(canvas: Canvas): void {
   strokeLine(canvas, LIP.line, LIP.width, CREASE_COLOR, LIP);

@@ -1,5 +1,6 @@
 import type { Image } from 'canvaskit-wasm';
 
+import { parseTuples } from '../anatomy';
 import { BODY_HALF_WIDTH, BODY_LENGTH, getHalfWidth } from './body';
 import { sampleScale } from './scaleGrid';
 import type { KoiVariety, Marking, Pigment } from './varieties';
@@ -9,7 +10,6 @@ import {
   createNoise,
   lerp,
   lerpPoint,
-  type NoiseField,
   parseColor,
   type Point,
   type Random,
@@ -42,18 +42,22 @@ function parsePigment({ light, deep, net, shade }: Pigment): Record<keyof Pigmen
   };
 }
 
-/** Returns how far the fused and warped patches of `marking` cover a point, in [0, 1]. */
-function getCoverage(marking: Marking, noise: NoiseField, [x, y]: Point): number {
+/** Returns a field of how far the fused and warped patches of `marking` cover a point, in [0, 1]. */
+function createCoverageField(random: Random, marking: Marking): (point: Point) => number {
   const { roughness = 1, softness = PATTERN.softness } = marking;
+  const noise = createNoise(random, 3);
+  const patches = parseTuples(marking.patches);
   const warp = PATTERN.warp * roughness;
-  const warpedX = x + warp * noise(x / PATTERN.warpSize, y / PATTERN.warpSize);
-  const warpedY = y + warp * noise(y / PATTERN.warpSize, -x / PATTERN.warpSize);
-  let field = 0;
-  for (const [centerX, centerY, radiusX, radiusY] of marking.patches) {
-    const radius = Math.hypot((warpedX - centerX) / radiusX, (warpedY - centerY) / radiusY);
-    field += Math.exp(-PATTERN.fusion * (radius - 1) * Math.min(radiusX, radiusY));
-  }
-  return smoothstep(-softness, softness, Math.log(field) / PATTERN.fusion);
+  return ([x, y]) => {
+    const warpedX = x + warp * noise(x / PATTERN.warpSize, y / PATTERN.warpSize);
+    const warpedY = y + warp * noise(y / PATTERN.warpSize, -x / PATTERN.warpSize);
+    let field = 0;
+    for (const [centerX, centerY, radiusX, radiusY] of patches) {
+      const radius = Math.hypot((warpedX - centerX) / radiusX, (warpedY - centerY) / radiusY);
+      field += Math.exp(-PATTERN.fusion * (radius - 1) * Math.min(radiusX, radiusY));
+    }
+    return smoothstep(-softness, softness, Math.log(field) / PATTERN.fusion);
+  };
 }
 
 /** Computes the pattern, scales and lighting of a body. The image spans the body's bounds. */
@@ -61,8 +65,7 @@ export function computeSkin(random: Random, variety: KoiVariety): Image {
   const mottleNoise = createNoise(random);
   const ground = parsePigment(variety.ground);
   const markings = variety.markings.map((marking) => ({
-    marking,
-    noise: createNoise(random, 3),
+    getCoverage: createCoverageField(random, marking),
     pigment: parsePigment(marking.pigment),
   }));
   const halfWidths = Array.from({ length: BODY_LENGTH * PIXELS_PER_UNIT }, (_, column) =>
@@ -96,8 +99,8 @@ export function computeSkin(random: Random, variety: KoiVariety): Image {
 
     const patternPoint = lerpPoint([x, y], scale.center, PATTERN.scaleSnap * scaleWeight);
     const color = markings.reduce(
-      (below, { marking, noise, pigment }) =>
-        mixChannels(below, shadePigment(pigment), getCoverage(marking, noise, patternPoint)),
+      (below, { getCoverage, pigment }) =>
+        mixChannels(below, shadePigment(pigment), getCoverage(patternPoint)),
       shadePigment(ground),
     );
     const sheen =

@@ -1,4 +1,5 @@
-import { type FinColors, type FinSet, LONG_FINS, STANDARD_FINS } from './fins';
+import type { FinColors } from './fins';
+import { type FinSet, LONG_FINS, STANDARD_FINS } from './finShapes';
 import type { HexColor } from '../../toolkit';
 
 export interface Pigment {
@@ -12,11 +13,10 @@ export interface Pigment {
   shade: HexColor;
 }
 
-type Patch = readonly [x: number, y: number, radiusX: number, radiusY: number];
-
 export interface Marking {
   pigment: Pigment;
-  patches: readonly Patch[];
+  /** Ellipses as `x,y,radiusX,radiusY`, separated by spaces. */
+  patches: string;
   /** Multiplies the warp of the edges. */
   roughness?: number;
   /** Half the width of the edge, in koi units. */
@@ -47,7 +47,12 @@ const TANGERINE: Pigment = {
 const GOLD: Pigment = { light: '#FFD246', deep: '#F6AE20', net: '#D07F1299', shade: '#BD7414' };
 const PLATINUM: Pigment = { light: '#FFFFFF', deep: '#EEEDF6', net: '#A9ABD073', shade: '#AEB0D0' };
 
-const WHITE_FINS: FinColors = { root: '#FBEBDA', membrane: '#FFF9EE', ray: '#FFFFFF' };
+const WHITE_FINS: FinColors = {
+  root: '#FAEEE0',
+  membrane: '#FFF9EE',
+  ray: '#FFFFFF',
+  shade: '#B9A9A6',
+};
 
 export const KOHAKU: KoiVariety = {
   name: 'koiKohaku',
@@ -55,16 +60,8 @@ export const KOHAKU: KoiVariety = {
   markings: [
     {
       pigment: RED,
-      patches: [
-        [29, 0, 13, 10],
-        [42, -6, 8, 8],
-        [70, -9, 16, 15],
-        [84, 7, 17, 15],
-        [62, 8, 7, 6],
-        [122, -3, 13, 12],
-        [133, 4, 8, 7],
-        [153, -1, 6, 5],
-      ],
+      patches:
+        '29,0,13,10 42,-6,8,8 70,-9,16,15 84,7,17,15 62,8,7,6 122,-3,13,12 133,4,8,7 153,-1,6,5',
     },
   ],
   luster: 0.2,
@@ -78,25 +75,12 @@ const SANKE: KoiVariety = {
   markings: [
     {
       pigment: RED,
-      patches: [
-        [27, -2, 12, 9],
-        [38, 5, 9, 9],
-        [78, 6, 17, 16],
-        [94, -5, 10, 10],
-        [135, 2, 12, 9],
-      ],
+      patches: '27,-2,12,9 38,5,9,9 78,6,17,16 94,-5,10,10 135,2,12,9',
     },
     {
       pigment: BLACK,
       roughness: 0.8,
-      patches: [
-        [56, -9, 7, 6],
-        [62, -3, 3, 3],
-        [87, 13, 5, 4],
-        [112, 5, 7, 5],
-        [120, -9, 4, 4],
-        [153, -2, 5, 3.5],
-      ],
+      patches: '56,-9,7,6 62,-3,3,3 87,13,5,4 112,5,7,5 120,-9,4,4 153,-2,5,3.5',
     },
   ],
   luster: 0.2,
@@ -110,26 +94,13 @@ const SHOWA: KoiVariety = {
   markings: [
     {
       pigment: RED,
-      patches: [
-        [22, -4, 15, 11],
-        [40, 4, 10, 11],
-        [82, -5, 19, 15],
-        [136, 2, 13, 11],
-      ],
+      patches: '22,-4,15,11 40,4,10,11 82,-5,19,15 136,2,13,11',
     },
     {
       pigment: BLACK,
       roughness: 1.25,
-      patches: [
-        [14, 6, 7, 4],
-        [26, 4, 8, 2.5],
-        [53, -12, 10, 13],
-        [62, 4, 6, 9],
-        [72, 18, 15, 7],
-        [108, 9, 9, 12],
-        [115, -9, 10, 9],
-        [161, 0, 11, 9],
-      ],
+      patches:
+        '14,6,7,4 26,4,8,2.5 53,-12,10,13 62,4,6,9 72,18,15,7 108,9,9,12 115,-9,10,9 161,0,11,9',
     },
   ],
   luster: 0.16,
@@ -140,9 +111,7 @@ const SHOWA: KoiVariety = {
 const TANCHO: KoiVariety = {
   name: 'koiTancho',
   ground: { ...WHITE, net: '#CDB8AE80' },
-  markings: [
-    { pigment: { ...RED, light: '#EE3A22' }, roughness: 0.15, patches: [[29, 0, 10.5, 9.5]] },
-  ],
+  markings: [{ pigment: { ...RED, light: '#EE3A22' }, roughness: 0.15, patches: '29,0,10.5,9.5' }],
   luster: 0.12,
   fins: STANDARD_FINS,
   finColors: WHITE_FINS,
@@ -156,23 +125,13 @@ const ASAGI: KoiVariety = {
       pigment: INDIGO,
       roughness: 0.3,
       softness: 3,
-      patches: [
-        [105, 0, 66, 19],
-        [62, 0, 22, 16],
-      ],
+      patches: '105,0,66,19 62,0,22,16',
     },
     {
       pigment: TANGERINE,
       roughness: 0.6,
       softness: 1.2,
-      patches: [
-        [30, 18, 15, 6],
-        [30, -18, 15, 6],
-        [78, 23, 40, 6],
-        [78, -23, 40, 6],
-        [128, 15, 22, 4],
-        [128, -15, 22, 4],
-      ],
+      patches: '30,18,15,6 30,-18,15,6 78,23,40,6 78,-23,40,6 128,15,22,4 128,-15,22,4',
     },
   ],
   luster: 0.14,
@@ -187,7 +146,7 @@ const ORANGE: KoiVariety = {
     {
       pigment: { ...RED, light: '#F55A1E', net: '#FFB060A6' },
       softness: 7,
-      patches: [[92, 0, 54, 10]],
+      patches: '92,0,54,10',
     },
   ],
   luster: 0.22,
@@ -195,7 +154,8 @@ const ORANGE: KoiVariety = {
   finColors: {
     root: '#F7761F',
     membrane: '#FFC391',
-    ray: '#FFF1DC',
+    ray: '#FFE2BC',
+    shade: '#E0561A',
     streak: { color: '#F7701C', frequency: 1, reach: 0.75 },
   },
 };
@@ -210,6 +170,7 @@ export const GOLDEN: KoiVariety = {
     root: '#FAC037',
     membrane: '#FFE08A',
     ray: '#FFF8D6',
+    shade: '#DE9218',
     streak: { color: '#FCC337', frequency: 1, reach: 0.75 },
   },
 };
@@ -220,31 +181,21 @@ export const BUTTERFLY: KoiVariety = {
   markings: [
     {
       pigment: { ...TANGERINE, light: '#FF9A38' },
-      patches: [
-        [25, 2, 13, 9],
-        [62, -11, 14, 11],
-        [76, 12, 17, 9],
-        [112, -4, 14, 10],
-        [146, 3, 10, 6],
-      ],
+      patches: '25,2,13,9 62,-11,14,11 76,12,17,9 112,-4,14,10 146,3,10,6',
     },
     {
       pigment: { ...INDIGO, light: '#39437E', deep: '#5A62A4' },
-      roughness: 0.5,
-      softness: 1.5,
-      patches: [
-        [66, 0, 18, 3],
-        [104, 0, 24, 3],
-        [142, 0, 14, 2],
-      ],
+      roughness: 0.7,
+      patches: '52,2,6,4 92,-3,9,6 128,4,7,4',
     },
   ],
   luster: 0.3,
   fins: LONG_FINS,
   finColors: {
-    root: '#FFE9D8',
+    root: '#FFF1E6',
     membrane: '#FBF3FF',
     ray: '#FFFFFF',
+    shade: '#A9A2E0',
     streak: { color: '#FFAE66', frequency: 0.7, reach: 0.55 },
   },
 };

@@ -1,0 +1,40 @@
+import {
+  createRange,
+  createTaperedOutline,
+  fillShape,
+  FULL_TURN,
+  type HexColor,
+  movePoint,
+  type PaintContext,
+  type Point,
+} from '../toolkit';
+
+interface Ripples {
+  center: Point;
+  radii: readonly number[];
+  /** Width and opacity of the innermost ring. The others are thinner and fainter. */
+  width: number;
+  opacity: number;
+  color?: HexColor;
+}
+
+const RING_POINT_COUNT = 120;
+const RING_WIDTHS = [0, 0.8, 1, 0.45, 0.9, 0.6, 0];
+const RING_TURNS = 0.94;
+const OUTER_FADE = 0.55;
+
+/** Paints concentric rings, each as one brush stroke that swells and thins. */
+export function paintRipples({ canvas, random }: PaintContext, ripples: Ripples): void {
+  const { center, radii, color = '#F0FFF8' } = ripples;
+  radii.forEach((radius, index) => {
+    const strength = 1 - (OUTER_FADE * index) / radii.length;
+    const startAngle = random.between(0, FULL_TURN);
+    const ring = createRange(RING_POINT_COUNT, 0, RING_TURNS * FULL_TURN).map((angle) =>
+      movePoint(center, startAngle + angle, radius),
+    );
+    const widths = RING_WIDTHS.map((ratio) => ratio * ripples.width * strength);
+    fillShape(canvas, createTaperedOutline(ring, widths), color, {
+      opacity: ripples.opacity * strength,
+    });
+  });
+}
