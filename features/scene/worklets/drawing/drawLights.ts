@@ -1,0 +1,128 @@
+'worklet';
+
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { getDistance, lerp, smoothstep, type Point } from '../math';
+import { getRandomBetween } from '../random';
+import { getPresence } from '../simulation/presence';
+import { getRippleSlope, listRefractingRipples } from '../simulation/ripples';
+import type { PondScene } from '../simulation/types';
+import { SPRITE_FRAMES } from '../sprites';
+import { addSprite } from './spriteBatch';
+import { divideEvenly, drawSpriteMesh, getSpriteMesh } from './spriteMesh';
+import type { PondRenderer, SpriteBatch } from './types';
+
+/** A point of light. Its position is a fraction of the window, and its motion a function of time. */
+interface Spark extends Point {
+  phase: number;
+  rate: number;
+}
+
+interface GlowStyle {
+  scale: number;
+  opacity: number;
+  tint: number[];
+}
+
+function createSparks(count: number, seed: number): Spark[] {
+  const random = { seed };
+  return Array.from({ length: count }, (_, index) => ({
+    x: getRandomBetween(random, 0.06, 0.94),
+    y: lerp(0.1, 0.85, (index + 0.5) / count),
+    phase: getRandomBetween(random, 0, 100),
+    rate: getRandomBetween(random, 0.7, 1.3),
+  }));
+}
+
+const FIREFLIES = createSparks(11, 20_240);
+const FIREFLY = { wanderRate: 0.17, wanderDistance: 46, blinkRate: 0.9 };
+const GLINTS = createSparks(9, 7_351);
+const GLINT = { twinkleRate: 0.8, threshold: 0.82, wanderRate: 0.05, wanderDistance: 60 };
+const GLOW_STYLES = {
+  fireflyHalo: { scale: 0.62, opacity: 0.55, tint: [0.8, 0.95, 0.3] },
+  fireflyCore: { scale: 0.13, opacity: 1, tint: [1, 1, 0.75] },
+  glint: { scale: 0.15, opacity: 0.9, tint: [1, 1, 0.92] },
+  moonHalo: { scale: 4, opacity: 0.3, tint: [0.55, 0.68, 1] },
+  lily: { scale: 1.7, opacity: 0.6, tint: [0.95, 0.95, 0.85] },
+};
+const MOON_GRID = { columns: [0, 1], rows: divideEvenly(0, 1, 12) };
+const MOON = { opacity: 0.82, swellRate: 1.1, swellPerRow: 1.1, swell: 1.3, rippleShift: 12 };
+
+function addGlow(batch: SpriteBatch, center: Point, style: GlowStyle, brightness: number): void {
+  const { scale, tint } = style;
+  const opacity = style.opacity * brightness;
+  addSprite(batch, SPRITE_FRAMES.glow, {
+    x: center.x,
+    y: center.y,
+    rotation: 0,
+    scale,
+    opacity,
+    tint,
+  });
+}
+
+function locateSpark(
+  scene: PondScene,
+  spark: Spark,
+  motion: { wanderRate: number; wanderDistance: number },
+): Point {
+  const phase = scene.timeSeconds * motion.wanderRate * spark.rate + spark.phase;
+  return {
+    x: spark.x * scene.layout.width + Math.sin(phase) * motion.wanderDistance,
+    y: spark.y * scene.layout.height + Math.sin(phase * 1.37) * motion.wanderDistance,
+  };
+}
+
+/** Sun glints by day and the moon's halo by night. */
+export function addReflections(batch: SpriteBatch, scene: PondScene): void {
+  const { glintOpacity, moonOpacity } = scene.lighting;
+  addGlow(batch, scene.anchors.moon, GLOW_STYLES.moonHalo, moonOpacity);
+  if (glintOpacity === 0) return;
+  for (const glint of GLINTS) {
+    const twinkle = Math.sin(scene.timeSeconds * GLINT.twinkleRate * glint.rate + glint.phase);
+    if (twinkle <= GLINT.threshold) continue;
+    const brightness = smoothstep(GLINT.threshold, 1, twinkle) * glintOpacity;
+    addGlow(batch, locateSpark(scene, glint, GLINT), GLOW_STYLES.glint, brightness);
+  }
+}
+
+/** Each row of the reflection slides with the swell and with passing ripples. */
+export function drawMoon(canvas: SkCanvas, scene: PondScene, renderer: PondRenderer): void {
+  if (scene.lighting.moonOpacity === 0) return;
+  const { moon } = scene.anchors;
+  const { rows } = MOON_GRID;
+  const size = (SPRITE_FRAMES.moon.width / SPRITE_FRAMES.moon.pixelsPerPoint) * moon.scale;
+  const mesh = getSpriteMesh(renderer, 'moon', MOON_GRID);
+  const ripples = listRefractingRipples(scene);
+  rows.forEach((row, index) => {
+    const center = { x: moon.x, y: moon.y + (row - 0.5) * size };
+    let shift =
+      Math.sin(scene.timeSeconds * MOON.swellRate + index * MOON.swellPerRow) * MOON.swell;
+    for (const ripple of ripples) {
+      shift += getRippleSlope(ripple, getDistance(ripple, center)) * MOON.rippleShift;
+    }
+    mesh.positions[index] = { x: center.x + shift - size / 2, y: center.y };
+    mesh.positions[rows.length + index] = { x: center.x + shift + size / 2, y: center.y };
+  });
+  const opacity = MOON.opacity * scene.lighting.moonOpacity;
+  drawSpriteMesh(canvas, renderer, mesh, renderer.paints.plainMesh, opacity);
+}
+
+/** Fireflies and the glow of the white water lily. */
+export function addNightLights(batch: SpriteBatch, scene: PondScene): void {
+  const { fireflyOpacity, moonOpacity } = scene.lighting;
+  if (fireflyOpacity === 0) return;
+  for (const flower of scene.flowers) {
+    if (flower.collectibleId !== 'whiteWaterLily') continue;
+    addGlow(batch, flower, GLOW_STYLES.lily, moonOpacity * getPresence(scene, 'whiteWaterLily'));
+  }
+  const { ring } = scene.layout;
+  for (const firefly of FIREFLIES) {
+    const position = locateSpark(scene, firefly, FIREFLY);
+    const blink = Math.sin(scene.timeSeconds * FIREFLY.blinkRate * firefly.rate + firefly.phase);
+    const ringFade = ring ? smoothstep(0.8, 1.1, getDistance(ring, position) / ring.radius) : 1;
+    const brightness = smoothstep(-0.6, 0.7, blink) * fireflyOpacity * ringFade;
+    addGlow(batch, position, GLOW_STYLES.fireflyHalo, brightness);
+    addGlow(batch, position, GLOW_STYLES.fireflyCore, brightness);
+  }
+}

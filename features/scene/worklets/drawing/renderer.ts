@@ -1,0 +1,67 @@
+'worklet';
+
+import type { SkImage, SkPaint, SkShader, TileMode } from '@shopify/react-native-skia';
+
+import type { Lighting } from '../light';
+import { createSpriteBatch } from './spriteBatch';
+import type { PondImages, PondPaints, PondRenderer, SkiaBindings, WaterEffects } from './types';
+
+function createImageShader(skia: SkiaBindings, image: SkImage, tileMode: TileMode): SkShader {
+  return image.makeShaderOptions(tileMode, tileMode, skia.FilterMode.Linear, skia.MipmapMode.None);
+}
+
+function createPaints(skia: SkiaBindings, atlas: SkImage): PondPaints {
+  const { Skia, BlendMode, TileMode } = skia;
+  const paints = {
+    water: Skia.Paint(),
+    land: Skia.Paint(),
+    creature: Skia.Paint(),
+    glow: Skia.Paint(),
+    koiMesh: Skia.Paint(),
+    plainMesh: Skia.Paint(),
+  };
+  // Sprites have soft edges of their own, and antialiased quads cost more.
+  for (const paint of Object.values(paints)) paint.setAntiAlias(false);
+  paints.glow.setBlendMode(BlendMode.Screen);
+  const atlasShader = createImageShader(skia, atlas, TileMode.Clamp);
+  paints.koiMesh.setShader(atlasShader);
+  paints.plainMesh.setShader(atlasShader);
+  atlasShader.dispose();
+  return paints;
+}
+
+export function createPondRenderer(
+  skia: SkiaBindings,
+  images: PondImages,
+  waterEffects: WaterEffects | null,
+): PondRenderer {
+  return {
+    skia,
+    images,
+    waterEffects,
+    waterTextures: [
+      createImageShader(skia, images.bed, skia.TileMode.Clamp),
+      createImageShader(skia, images.caustics, skia.TileMode.Repeat),
+    ],
+    paints: createPaints(skia, images.atlas),
+    batch: createSpriteBatch(skia, images.atlas),
+    meshes: {},
+    appliedLighting: null,
+  };
+}
+
+export function setColorMatrix(skia: SkiaBindings, paint: SkPaint, matrix: number[]): void {
+  const colorFilter = skia.Skia.ColorFilter.MakeMatrix(matrix);
+  paint.setColorFilter(colorFilter);
+  colorFilter.dispose();
+}
+
+export function applyLighting(renderer: PondRenderer, lighting: Lighting): void {
+  if (renderer.appliedLighting === lighting) return;
+  renderer.appliedLighting = lighting;
+  const { skia, paints } = renderer;
+  setColorMatrix(skia, paints.land, lighting.landMatrix);
+  setColorMatrix(skia, paints.creature, lighting.koiMatrix);
+  // The water shader applies the matrix itself, before it adds the sky.
+  if (!renderer.waterEffects) setColorMatrix(skia, paints.water, lighting.waterMatrix);
+}

@@ -1,0 +1,73 @@
+'worklet';
+
+import type * as SkiaPackage from '@shopify/react-native-skia';
+import type {
+  SkColor,
+  SkImage,
+  SkPaint,
+  SkRect,
+  SkRSXform,
+  SkRuntimeEffect,
+  SkShader,
+} from '@shopify/react-native-skia';
+
+import type { Lighting } from '../light';
+import type { Point } from '../math';
+import type { SpriteName } from '../sprites';
+
+/** Handed in, because the app gets these from React Native Skia and scripts from its Node build. */
+export type SkiaBindings = Pick<
+  typeof SkiaPackage,
+  'Skia' | 'BlendMode' | 'FilterMode' | 'MipmapMode' | 'TileMode' | 'VertexMode'
+>;
+
+export interface PondImages {
+  atlas: SkImage;
+  bed: SkImage;
+  caustics: SkImage;
+}
+
+export interface WaterEffects {
+  calm: SkRuntimeEffect;
+  rippled: SkRuntimeEffect;
+}
+
+/** Sprites that wait for one `drawAtlas` call. Transforms and colors are reused between frames. */
+export interface SpriteBatch {
+  skia: SkiaBindings;
+  image: SkImage;
+  frames: SkRect[];
+  transformPool: SkRSXform[];
+  colorPool: SkColor[];
+}
+
+/** A sprite on a grid of vertices. Drawing code moves `positions`; the rest is fixed. */
+export interface SpriteMesh {
+  positions: Point[];
+  textureCoordinates: Point[];
+  indices: number[];
+}
+
+export interface PondPaints {
+  water: SkPaint;
+  land: SkPaint;
+  creature: SkPaint;
+  /** Adds light, and is not darkened at night. */
+  glow: SkPaint;
+  koiMesh: SkPaint;
+  plainMesh: SkPaint;
+}
+
+/** The Skia objects that outlive a frame. It belongs to the thread that created it. */
+export interface PondRenderer {
+  skia: SkiaBindings;
+  images: PondImages;
+  /** Null draws the bed without refraction or caustics. */
+  waterEffects: WaterEffects | null;
+  waterTextures: SkShader[];
+  paints: PondPaints;
+  batch: SpriteBatch;
+  meshes: Partial<Record<SpriteName, SpriteMesh>>;
+  /** The lighting that the color filters of `paints` were made for. */
+  appliedLighting: Lighting | null;
+}

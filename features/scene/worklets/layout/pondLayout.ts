@@ -1,0 +1,118 @@
+'worklet';
+
+import type { SceneCircle, SceneRect, SceneSettings } from '../../types';
+import { clamp, getDistance, type Point } from '../math';
+import {
+  LEFT_ARRANGEMENTS,
+  RIGHT_ARRANGEMENTS,
+  type LeftAnchorName,
+  type RightAnchorName,
+  type SideArrangement,
+} from './arrangements';
+import { createShoreline, type ShoreEdge } from './shoreline';
+
+export type AnchorName = LeftAnchorName | RightAnchorName | 'cornerCluster';
+
+export interface Anchor extends Point {
+  rotation: number;
+  scale: number;
+}
+
+/** The pond's geometry in scene units. One unit is `pointsPerUnit` points. */
+export interface PondLayout {
+  pointsPerUnit: number;
+  width: number;
+  height: number;
+  bankScale: number;
+  shoreline: ShoreEdge[];
+  /** Null during a session, when the panel is not on screen. */
+  panel: SceneRect | null;
+  ring: SceneCircle | null;
+  anchors: Record<AnchorName, Anchor>;
+}
+
+/** The art is painted for a 390 x 844 window, where one unit is one point. */
+const REFERENCE_OPEN_AREA = 390 * 654;
+const TYPICAL_PANEL_HEIGHT_POINTS = 190;
+const POINTS_PER_UNIT = { min: 0.62, max: 1.5 };
+/** Below 0.5, so that a large window shows more water as well as larger koi. */
+const LARGE_WINDOW_SCALE_EXPONENT = 0.35;
+const FULL_SIZE_BANK_HEIGHT = 720;
+const MIN_BANK_SCALE = 0.6;
+/** A panel that comes closer than this to a side covers the plants there. */
+const SIDE_WIDTH = 150;
+const MIN_SIDE_HEIGHT = 230;
+const CORNER_CLUSTER_OFFSET = { x: 150, y: 30 };
+/** Plants whose anchor is closer than this to the ring withdraw toward their side. */
+const RING_CLEARANCE = 130;
+const MAX_WITHDRAWAL = 70;
+
+function getPointsPerUnit(width: number, height: number): number {
+  const openArea = width * Math.max(height - TYPICAL_PANEL_HEIGHT_POINTS, 0);
+  const areaRatio = openArea / REFERENCE_OPEN_AREA;
+  const scale = areaRatio ** (areaRatio > 1 ? LARGE_WINDOW_SCALE_EXPONENT : 0.5);
+  return clamp(scale, POINTS_PER_UNIT.min, POINTS_PER_UNIT.max);
+}
+
+function scaleRect(rect: SceneRect, factor: number): SceneRect {
+  const { x, y, width, height } = rect;
+  return { x: x * factor, y: y * factor, width: width * factor, height: height * factor };
+}
+
+function scaleCircle(circle: SceneCircle, factor: number): SceneCircle {
+  return { x: circle.x * factor, y: circle.y * factor, radius: circle.radius * factor };
+}
+
+function getWithdrawal(anchor: Point, ring: SceneCircle | null): number {
+  if (!ring) return 0;
+  return clamp(ring.radius + RING_CLEARANCE - getDistance(anchor, ring), 0, MAX_WITHDRAWAL);
+}
+
+function arrangeSide<Name extends string>(
+  arrangements: SideArrangement<Name>[],
+  side: { x: number; inwardSign: number; height: number },
+  ring: SceneCircle | null,
+): Record<Name, Anchor> {
+  const height = Math.max(side.height, MIN_SIDE_HEIGHT);
+  const [{ anchors }] = arrangements.filter((arrangement) => height >= arrangement.minHeight);
+  const placedAnchors = {} as Record<Name, Anchor>;
+  for (const name in anchors) {
+    const { inset, heightFraction, rotation, scale } = anchors[name];
+    const x = side.x + side.inwardSign * inset;
+    const y = height * heightFraction;
+    const withdrawal = getWithdrawal({ x, y }, ring);
+    placedAnchors[name] = { x: x - side.inwardSign * withdrawal, y, rotation, scale };
+  }
+  return placedAnchors;
+}
+
+export function createPondLayout(settings: SceneSettings): PondLayout {
+  const pointsPerUnit = getPointsPerUnit(settings.width, settings.height);
+  const width = settings.width / pointsPerUnit;
+  const height = settings.height / pointsPerUnit;
+  const panel = settings.panelRect && scaleRect(settings.panelRect, 1 / pointsPerUnit);
+  const ring = settings.ring && scaleCircle(settings.ring, 1 / pointsPerUnit);
+  const bankScale = clamp(height / FULL_SIZE_BANK_HEIGHT, MIN_BANK_SCALE, 1);
+  const leftHeight = panel && panel.x < SIDE_WIDTH ? panel.y : height;
+  const rightHeight = panel && panel.x + panel.width > width - SIDE_WIDTH ? panel.y : height;
+
+  return {
+    pointsPerUnit,
+    width,
+    height,
+    bankScale,
+    shoreline: createShoreline(width, height, bankScale),
+    panel: settings.mode === 'pond' ? panel : null,
+    ring,
+    anchors: {
+      ...arrangeSide(LEFT_ARRANGEMENTS, { x: 0, inwardSign: 1, height: leftHeight }, ring),
+      ...arrangeSide(RIGHT_ARRANGEMENTS, { x: width, inwardSign: -1, height: rightHeight }, ring),
+      cornerCluster: {
+        x: Math.max(CORNER_CLUSTER_OFFSET.x, width * 0.3),
+        y: height - CORNER_CLUSTER_OFFSET.y,
+        rotation: 0,
+        scale: bankScale,
+      },
+    },
+  };
+}

@@ -1,0 +1,144 @@
+'worklet';
+
+import type { SceneLight, SceneMode, SceneSettings } from '../types';
+import { lerp } from './math';
+
+/** How one light colors the pond. Matrices are Skia's 4x5 color matrices. */
+export interface Lighting {
+  waterMatrix: number[];
+  landMatrix: number[];
+  koiMatrix: number[];
+  /** The RGB sky reflection that is added to the water, strongest at the top left. */
+  skyColor: number[];
+  causticStrength: number;
+  glintOpacity: number;
+  moonOpacity: number;
+  fireflyOpacity: number;
+}
+
+/** The weights of red, green and blue in one output channel, then its offset. */
+type ChannelMix = [number, number, number, number];
+
+export function createColorMatrix(red: ChannelMix, green: ChannelMix, blue: ChannelMix): number[] {
+  const colorRows = [red, green, blue].flatMap((mix) => [mix[0], mix[1], mix[2], 0, mix[3]]);
+  return colorRows.concat([0, 0, 0, 1, 0]);
+}
+
+const IDENTITY_MATRIX = createColorMatrix([1, 0, 0, 0], [0, 1, 0, 0], [0, 0, 1, 0]);
+
+/** The grade of land and plants in each light of the day. */
+const LAND_MATRICES: Record<SceneLight, number[]> = {
+  morning: createColorMatrix([0.98, 0.03, 0, 0.035], [0.02, 0.95, 0, 0.035], [0, 0.02, 0.9, 0.04]),
+  day: IDENTITY_MATRIX,
+  dusk: createColorMatrix([0.94, 0.04, 0, 0], [0.1, 0.66, 0, -0.01], [0.06, 0, 0.62, 0.02]),
+  night: createColorMatrix([0.46, 0.02, 0, 0], [0.08, 0.42, 0.04, 0.02], [0.12, 0.14, 0.4, 0.07]),
+};
+
+const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
+  morning: {
+    waterMatrix: createColorMatrix([0.96, 0.04, 0, 0.02], [0, 0.96, 0, 0.04], [0, 0, 0.92, 0.06]),
+    landMatrix: LAND_MATRICES.morning,
+    koiMatrix: LAND_MATRICES.morning,
+    skyColor: [0.26, 0.15, 0.06],
+    causticStrength: 0.8,
+    glintOpacity: 1,
+    moonOpacity: 0,
+    fireflyOpacity: 0,
+  },
+  day: {
+    waterMatrix: IDENTITY_MATRIX,
+    landMatrix: IDENTITY_MATRIX,
+    koiMatrix: IDENTITY_MATRIX,
+    skyColor: [0.03, 0.04, 0.04],
+    causticStrength: 1,
+    glintOpacity: 0.8,
+    moonOpacity: 0,
+    fireflyOpacity: 0,
+  },
+  dusk: {
+    waterMatrix: createColorMatrix([0.9, 0, 0, -0.03], [0.2, 0.56, 0, -0.04], [0.1, 0, 0.6, 0.03]),
+    landMatrix: LAND_MATRICES.dusk,
+    koiMatrix: createColorMatrix([1, 0.02, 0, 0], [0.04, 0.84, 0, 0], [0.02, 0, 0.76, 0.01]),
+    skyColor: [0.42, 0.14, 0.04],
+    causticStrength: 0.6,
+    glintOpacity: 0.4,
+    moonOpacity: 0,
+    fireflyOpacity: 0.5,
+  },
+  night: {
+    waterMatrix: createColorMatrix([0.3, 0, 0, 0], [0.14, 0.3, 0, 0.01], [0.16, 0.1, 0.3, 0.08]),
+    landMatrix: LAND_MATRICES.night,
+    koiMatrix: createColorMatrix([0.76, 0, 0, 0], [0.02, 0.76, 0, 0.02], [0.04, 0.04, 0.78, 0.07]),
+    skyColor: [0.03, 0.04, 0.08],
+    causticStrength: 0.6,
+    glintOpacity: 0,
+    moonOpacity: 1,
+    fireflyOpacity: 1,
+  },
+  focus: {
+    waterMatrix: createColorMatrix([0.46, 0, 0, -0.04], [0, 0.5, 0, 0.02], [0, 0, 0.46, 0.08]),
+    landMatrix: createColorMatrix([0.56, 0, 0, 0], [0, 0.54, 0, 0.03], [0, 0, 0.52, 0.05]),
+    koiMatrix: createColorMatrix([0.78, 0, 0, 0], [0, 0.78, 0, 0.01], [0, 0, 0.76, 0.02]),
+    skyColor: [0, 0, 0],
+    causticStrength: 0.6,
+    glintOpacity: 0,
+    moonOpacity: 0,
+    fireflyOpacity: 0,
+  },
+  breathe: {
+    waterMatrix: createColorMatrix([0.56, 0, 0, -0.05], [0, 0.62, 0, 0.02], [0, 0, 0.58, 0.05]),
+    landMatrix: createColorMatrix([0.66, 0, 0, 0], [0, 0.66, 0, 0.02], [0, 0, 0.62, 0.03]),
+    koiMatrix: createColorMatrix([0.94, 0, 0, 0], [0, 0.93, 0, 0], [0, 0, 0.9, 0]),
+    skyColor: [0, 0, 0],
+    causticStrength: 0.75,
+    glintOpacity: 0,
+    moonOpacity: 0,
+    fireflyOpacity: 0,
+  },
+  sleep: {
+    waterMatrix: createColorMatrix([0.16, 0, 0, 0], [0.1, 0.14, 0, 0.01], [0.14, 0.06, 0.16, 0.06]),
+    landMatrix: createColorMatrix([0.24, 0, 0, 0], [0.06, 0.18, 0, 0.02], [0.1, 0.08, 0.18, 0.06]),
+    koiMatrix: createColorMatrix([0.34, 0, 0, 0], [0.04, 0.32, 0, 0.02], [0.08, 0.06, 0.34, 0.07]),
+    skyColor: [0.01, 0.015, 0.03],
+    causticStrength: 0.5,
+    glintOpacity: 0,
+    moonOpacity: 0.4,
+    fireflyOpacity: 0.7,
+  },
+};
+
+/** The average RGB color of the painted bed. */
+const DAY_WATER_COLOR = [0.17, 0.52, 0.51];
+
+export function selectLighting(settings: Pick<SceneSettings, 'mode' | 'light'>): Lighting {
+  return LIGHTINGS[settings.mode === 'pond' ? settings.light : settings.mode];
+}
+
+/** The average RGB color of the water in `lighting`, with channels from 0 to 1. */
+export function getWaterColor(lighting: Lighting): number[] {
+  const matrix = lighting.waterMatrix;
+  return [0, 5, 10].map(
+    (row) =>
+      matrix[row] * DAY_WATER_COLOR[0] +
+      matrix[row + 1] * DAY_WATER_COLOR[1] +
+      matrix[row + 2] * DAY_WATER_COLOR[2] +
+      matrix[row + 4],
+  );
+}
+
+export function mixValues(from: number[], to: number[], fraction: number): number[] {
+  return from.map((value, index) => lerp(value, to[index], fraction));
+}
+
+export function mixLighting(from: Lighting, to: Lighting, fraction: number): Lighting {
+  return {
+    waterMatrix: mixValues(from.waterMatrix, to.waterMatrix, fraction),
+    landMatrix: mixValues(from.landMatrix, to.landMatrix, fraction),
+    koiMatrix: mixValues(from.koiMatrix, to.koiMatrix, fraction),
+    skyColor: mixValues(from.skyColor, to.skyColor, fraction),
+    causticStrength: lerp(from.causticStrength, to.causticStrength, fraction),
+    glintOpacity: lerp(from.glintOpacity, to.glintOpacity, fraction),
+    moonOpacity: lerp(from.moonOpacity, to.moonOpacity, fraction),
+    fireflyOpacity: lerp(from.fireflyOpacity, to.fireflyOpacity, fraction),
+  };
+}

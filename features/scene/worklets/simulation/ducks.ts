@@ -1,0 +1,121 @@
+'worklet';
+
+import { confineToWater } from '../layout/shoreline';
+import { approach, getAngleDifference, getBearing, getDistance, offsetPoint } from '../math';
+import type { Point } from '../math';
+import { getRandomBetween, getRandomInRange } from '../random';
+import { getPresence } from './presence';
+import { addRipple, RIPPLE_STRENGTHS } from './ripples';
+import {
+  avoidObstacles,
+  createCourse,
+  createSwimmer,
+  dragSegments,
+  followCourse,
+  renewWaypoint,
+  repelFromPoint,
+} from './steering';
+import type { Duck, Duckling, PondScene } from './types';
+
+export const DUCK_SPEED = 26;
+export const WAKE_SEGMENT_LENGTH = 15;
+
+export const WAKE_SEGMENT_COUNT = 7;
+const WAKE_MAX_JOINT_ANGLE = 0.22;
+const SESSION_SPEED_FACTOR = 0.6;
+const TURN_RADIUS = 34;
+const REST_PROBABILITY = 0.55;
+const REST_SECONDS = { min: 4, max: 11 };
+const RING_INTERVAL_SECONDS = { min: 1.6, max: 3.2 };
+const RING_STRENGTH = 1.6 * RIPPLE_STRENGTHS.faint;
+const SEPARATION = { range: 110, weight: 3 };
+const HEAD = { glanceAngle: 0.7, glanceRate: 0.9, anglePerTurnRate: 0.6, responseRate: 4 };
+const DUCKLING_COUNT = 3;
+const DUCKLING = { firstGap: 50, gap: 28, tailPull: 0.1, responseRate: 5, shoreMargin: 12 };
+
+export function createDuck(species: Duck['species'], position: Point, heading: number): Duck {
+  return {
+    ...createSwimmer(position, heading),
+    species,
+    restSeconds: 0,
+    headAngle: 0,
+    wakeAngles: new Array<number>(WAKE_SEGMENT_COUNT).fill(heading),
+    ringSeconds: 0,
+  };
+}
+
+export function createDucklings(mother: Duck): Duckling[] {
+  return Array.from({ length: DUCKLING_COUNT }, (_, index) => ({
+    ...offsetPoint(mother, mother.heading, -DUCKLING.firstGap - index * DUCKLING.gap),
+    heading: mother.heading,
+  }));
+}
+
+export function getDuckPresence(scene: PondScene, duck: Duck): number {
+  return getPresence(scene, duck.species === 'mandarinDuck' ? 'mandarinDuck' : null);
+}
+
+function paddle(scene: PondScene, duck: Duck, neighbors: Point[], stepSeconds: number): void {
+  const { ring } = scene.layout;
+  const isOverRing = ring !== null && getDistance(duck, ring) < ring.radius + TURN_RADIUS;
+  duck.restSeconds = isOverRing ? 0 : duck.restSeconds - stepSeconds;
+  const isResting = duck.restSeconds > 0;
+  if (!isResting && renewWaypoint(scene, duck, scene.obstacles.overhead, stepSeconds)) {
+    const shouldRest = getRandomBetween(scene.random, 0, 1) < REST_PROBABILITY;
+    if (shouldRest) duck.restSeconds = getRandomInRange(scene.random, REST_SECONDS);
+  }
+
+  const isCalm = scene.settings.mode !== 'pond' && !isOverRing;
+  const speed = isResting ? 0 : DUCK_SPEED * (isCalm ? SESSION_SPEED_FACTOR : 1);
+  const course = createCourse(getBearing(duck, duck.waypoint), speed, TURN_RADIUS);
+  for (const neighbor of neighbors) {
+    repelFromPoint(course, duck, neighbor, SEPARATION.range, SEPARATION.weight);
+  }
+  avoidObstacles(scene, duck, scene.obstacles.surface, course);
+  followCourse(scene, duck, course, stepSeconds);
+}
+
+function stepDuck(scene: PondScene, duck: Duck, neighbors: Point[], stepSeconds: number): void {
+  paddle(scene, duck, neighbors, stepSeconds);
+  const segmentsTraveled = (duck.speed * stepSeconds) / WAKE_SEGMENT_LENGTH;
+  dragSegments(duck.wakeAngles, duck.heading, segmentsTraveled, WAKE_MAX_JOINT_ANGLE);
+
+  const headAngle =
+    duck.restSeconds > 0
+      ? Math.round(Math.sin(duck.restSeconds * HEAD.glanceRate)) * HEAD.glanceAngle
+      : duck.turnRate * HEAD.anglePerTurnRate;
+  duck.headAngle = approach(duck.headAngle, headAngle, HEAD.responseRate, stepSeconds);
+
+  duck.ringSeconds -= stepSeconds;
+  if (duck.ringSeconds > 0) return;
+  duck.ringSeconds = getRandomInRange(scene.random, RING_INTERVAL_SECONDS);
+  addRipple(scene, duck, RING_STRENGTH);
+}
+
+function stepDucklings(scene: PondScene, stepSeconds: number): void {
+  let leader: Duckling = scene.ducks[0];
+  let gap = DUCKLING.firstGap;
+  for (const duckling of scene.ducklings) {
+    const bearing = getBearing(duckling, leader);
+    // A pull toward the leader's tail keeps the line from cutting across a turn.
+    const tailPull = getAngleDifference(bearing, leader.heading) * DUCKLING.tailPull;
+    const goal = offsetPoint(leader, bearing + tailPull, -gap);
+    const heading = duckling.heading + getAngleDifference(duckling.heading, bearing);
+    duckling.x = approach(duckling.x, goal.x, DUCKLING.responseRate, stepSeconds);
+    duckling.y = approach(duckling.y, goal.y, DUCKLING.responseRate, stepSeconds);
+    duckling.heading = approach(duckling.heading, heading, DUCKLING.responseRate, stepSeconds);
+    confineToWater(scene.layout.shoreline, duckling, DUCKLING.shoreMargin);
+    leader = duckling;
+    gap = DUCKLING.gap;
+  }
+}
+
+export function stepDucks(scene: PondScene, stepSeconds: number): void {
+  const [mother, mandarin] = scene.ducks;
+  const hasMandarin = getDuckPresence(scene, mandarin) > 0;
+  stepDuck(scene, mother, hasMandarin ? [mandarin] : [], stepSeconds);
+  stepDucklings(scene, stepSeconds);
+  if (!hasMandarin) return;
+  const ducklings = getPresence(scene, 'duckFamily') > 0 ? scene.ducklings : [];
+  stepDuck(scene, mandarin, [mother, ...ducklings], stepSeconds);
+}

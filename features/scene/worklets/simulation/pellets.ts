@@ -1,0 +1,69 @@
+'worklet';
+
+import { findNearest, getDistance, offsetPoint, smoothstep, type Point } from '../math';
+import { getRandomBetween } from '../random';
+import { listPresentKoi } from './koi';
+import { findOpenWater, getClearance } from './openWater';
+import { addRipple, RIPPLE_STRENGTHS } from './ripples';
+import type { PondScene } from './types';
+
+export const PELLET_FALL_SECONDS = 0.35;
+/** Under Reduce Motion no koi swims to a pellet, so it fades away over this time. */
+export const STILL_PELLET_SECONDS = 2.6;
+
+const BITE_DISTANCE = 13;
+/** A pellet floats at least this long, so that it is seen. */
+const MIN_FLOAT_SECONDS = 0.8;
+/** Far enough from every koi for the chase to be seen. */
+const PREFERRED_KOI_DISTANCE = 110;
+const STILL_MOUTH_DISTANCE = 20;
+const STILL_SCATTER_ANGLE = 0.7;
+
+function findFeedingPoint(scene: PondScene): Point {
+  const school = listPresentKoi(scene);
+  return findOpenWater(scene, scene.obstacles.overhead, (point) => {
+    const nearestKoi = findNearest(school, point);
+    return nearestKoi ? smoothstep(0, PREFERRED_KOI_DISTANCE, getDistance(nearestKoi, point)) : 1;
+  });
+}
+
+/** A point just ahead of a koi's mouth, taking the visible koi in turn. */
+function findStillFeedingPoint(scene: PondScene): Point {
+  const points = listPresentKoi(scene)
+    .map((koi) => {
+      const scatter = getRandomBetween(scene.random, -STILL_SCATTER_ANGLE, STILL_SCATTER_ANGLE);
+      return offsetPoint(koi, koi.heading + scatter, STILL_MOUTH_DISTANCE);
+    })
+    .filter((point) => getClearance(scene, point, scene.obstacles.overhead) > 0);
+  return points.length > 0 ? points[scene.pellets.length % points.length] : findFeedingPoint(scene);
+}
+
+export function addPellet(scene: PondScene): void {
+  const { isMotionReduced } = scene.settings;
+  const { x, y } = isMotionReduced ? findStillFeedingPoint(scene) : findFeedingPoint(scene);
+  scene.pellets.push({ x, y, ageSeconds: 0 });
+}
+
+export function stepPellets(scene: PondScene, stepSeconds: number): void {
+  if (scene.pellets.length === 0) return;
+  const school = listPresentKoi(scene);
+  scene.pellets = scene.pellets.filter((pellet) => {
+    const wasFalling = pellet.ageSeconds < PELLET_FALL_SECONDS;
+    pellet.ageSeconds += stepSeconds;
+    if (wasFalling && pellet.ageSeconds >= PELLET_FALL_SECONDS) {
+      addRipple(scene, pellet, RIPPLE_STRENGTHS.pellet);
+    }
+    const isEaten =
+      pellet.ageSeconds > MIN_FLOAT_SECONDS &&
+      school.some((koi) => getDistance(koi, pellet) < BITE_DISTANCE);
+    if (isEaten) addRipple(scene, pellet, RIPPLE_STRENGTHS.gulp);
+    return !isEaten;
+  });
+}
+
+export function stepStillPellets(scene: PondScene, stepSeconds: number): void {
+  if (scene.pellets.length === 0) return;
+  for (const pellet of scene.pellets) pellet.ageSeconds += stepSeconds;
+  scene.pellets = scene.pellets.filter((pellet) => pellet.ageSeconds < STILL_PELLET_SECONDS);
+  scene.needsRedraw = true;
+}

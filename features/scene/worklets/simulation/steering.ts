@@ -1,0 +1,147 @@
+'worklet';
+
+import type { SceneCircle } from '../../types';
+import { confineToWater, getPanelDistance } from '../layout/shoreline';
+import {
+  approach,
+  clamp,
+  getAngleDifference,
+  getBearing,
+  getDistance,
+  offsetPoint,
+  type Point,
+} from '../math';
+import { findOpenWater } from './openWater';
+import type { PondScene, Swimmer } from './types';
+
+/** How one swimmer wants to move during one step. */
+export interface Course {
+  /** The sum of every attraction and repulsion. Only its angle matters. */
+  direction: Point;
+  speed: number;
+  /** The tightest allowed arc, which is why nothing spins on the spot. */
+  turnRadius: number;
+}
+
+const LOOK_AHEAD_DISTANCE = 42;
+const SHORE_AVOIDANCE_RANGE = 56;
+const PANEL_AVOIDANCE_RANGE = 30;
+const OBSTACLE_AVOIDANCE_RANGE = 34;
+const AVOIDANCE_WEIGHT = 2.4;
+const MIN_SHORE_DISTANCE = 12;
+/** Turn rate per radian of heading error. */
+const TURN_GAIN = 2.2;
+const TURN_RESPONSE_RATE = 7;
+const SPEED_RESPONSE_RATE = 2;
+const WAYPOINT_ARRIVAL_DISTANCE = 56;
+const WAYPOINT_TIMEOUT_SECONDS = 16;
+const PREFERRED_WAYPOINT_DISTANCE = 300;
+
+export function createSwimmer(position: Point, heading: number): Swimmer {
+  const { x, y } = position;
+  return { x, y, heading, turnRate: 0, speed: 0, waypoint: { x, y }, waypointSeconds: 0 };
+}
+
+export function createCourse(angle: number, speed: number, turnRadius: number): Course {
+  return { direction: { x: Math.cos(angle), y: Math.sin(angle) }, speed, turnRadius };
+}
+
+/** Picks a new waypoint when the current one is reached or overdue. Returns whether it did. */
+export function renewWaypoint(
+  scene: PondScene,
+  swimmer: Swimmer,
+  obstacles: SceneCircle[],
+  stepSeconds: number,
+): boolean {
+  swimmer.waypointSeconds -= stepSeconds;
+  const hasArrived = getDistance(swimmer, swimmer.waypoint) < WAYPOINT_ARRIVAL_DISTANCE;
+  if (!hasArrived && swimmer.waypointSeconds > 0) return false;
+  swimmer.waypointSeconds = WAYPOINT_TIMEOUT_SECONDS;
+  // A far point ahead gives a long arc.
+  swimmer.waypoint = findOpenWater(scene, obstacles, (point) => {
+    const alignment = Math.cos(getBearing(swimmer, point) - swimmer.heading);
+    const reach = Math.min(getDistance(swimmer, point) / PREFERRED_WAYPOINT_DISTANCE, 1);
+    return reach * (0.75 + 0.25 * alignment);
+  });
+  return true;
+}
+
+/** Adds a push away from `center` that grows from 0 at `range` to `weight` at the center. */
+export function repelFromPoint(
+  course: Course,
+  position: Point,
+  center: Point,
+  range: number,
+  weight: number,
+): void {
+  const distance = getDistance(position, center);
+  if (distance >= range || distance === 0) return;
+  const push = (weight * (1 - distance / range)) / distance;
+  course.direction.x += (position.x - center.x) * push;
+  course.direction.y += (position.y - center.y) * push;
+}
+
+/** Bends `course` away from the shore, the panel and `obstacles` ahead of `swimmer`. */
+export function avoidObstacles(
+  scene: PondScene,
+  swimmer: Swimmer,
+  obstacles: SceneCircle[],
+  course: Course,
+): void {
+  const { shoreline, panel } = scene.layout;
+  const probe = offsetPoint(swimmer, swimmer.heading, LOOK_AHEAD_DISTANCE);
+  for (const edge of shoreline) {
+    const distance = edge.normalX * probe.x + edge.normalY * probe.y + edge.offset;
+    if (distance >= SHORE_AVOIDANCE_RANGE) continue;
+    const push = AVOIDANCE_WEIGHT * (1 - distance / SHORE_AVOIDANCE_RANGE);
+    course.direction.x += edge.normalX * push;
+    course.direction.y += edge.normalY * push;
+  }
+  if (panel) {
+    const overlap = 1 - getPanelDistance(panel, probe) / PANEL_AVOIDANCE_RANGE;
+    course.direction.y -= AVOIDANCE_WEIGHT * clamp(overlap, 0, 2);
+  }
+  for (const obstacle of obstacles) {
+    const range = obstacle.radius + OBSTACLE_AVOIDANCE_RANGE;
+    const weight = (AVOIDANCE_WEIGHT * range) / OBSTACLE_AVOIDANCE_RANGE;
+    repelFromPoint(course, probe, obstacle, range, weight);
+  }
+}
+
+export function followCourse(
+  scene: PondScene,
+  swimmer: Swimmer,
+  course: Course,
+  stepSeconds: number,
+): void {
+  const desiredHeading = Math.atan2(course.direction.y, course.direction.x);
+  let headingError = getAngleDifference(swimmer.heading, desiredHeading);
+  // With the goal behind it, a swimmer finishes the turn it has begun and does not dither.
+  const isGoalBehind = Math.abs(headingError) > 0.8 * Math.PI;
+  if (isGoalBehind && headingError * swimmer.turnRate < 0) headingError = -headingError;
+
+  swimmer.speed = approach(swimmer.speed, course.speed, SPEED_RESPONSE_RATE, stepSeconds);
+  const maxTurnRate = swimmer.speed / course.turnRadius;
+  const turnRate = clamp(headingError * TURN_GAIN, -maxTurnRate, maxTurnRate);
+  swimmer.turnRate = approach(swimmer.turnRate, turnRate, TURN_RESPONSE_RATE, stepSeconds);
+  swimmer.heading += swimmer.turnRate * stepSeconds;
+  swimmer.x += Math.cos(swimmer.heading) * swimmer.speed * stepSeconds;
+  swimmer.y += Math.sin(swimmer.heading) * swimmer.speed * stepSeconds;
+  confineToWater(scene.layout.shoreline, swimmer, MIN_SHORE_DISTANCE);
+}
+
+/** Turns each segment of a chain toward the one before it, as far as the chain was pulled. */
+export function dragSegments(
+  angles: number[],
+  heading: number,
+  segmentsTraveled: number,
+  maxJointAngle: number,
+): void {
+  const retention = Math.exp(-segmentsTraveled);
+  angles[0] = heading;
+  for (let index = 1; index < angles.length; index++) {
+    const bend = (angles[index] - angles[index - 1]) * retention;
+    angles[index] =
+      angles[index - 1] + (Math.abs(bend) > maxJointAngle ? Math.sign(bend) * maxJointAngle : bend);
+  }
+}
