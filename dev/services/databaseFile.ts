@@ -1,16 +1,16 @@
-import { get, set } from 'idb-keyval';
+import { delMany, get, keys, set } from 'idb-keyval';
 import type { SqlJsStatic } from 'sql.js';
 
-import type { DatabaseFile } from '@/shared/services/Database';
+import type { Database, DatabaseFile } from '@/shared/services/Database';
 
 import { wrapSqlJsDatabase } from './wrapSqlJsDatabase';
 
-const STORAGE_KEY = 'stillpond.db';
+export const DATABASE_STORAGE_KEY = 'stillpond.db';
+const ARCHIVE_PREFIX = 'archive-';
 
 /** An in-memory SQLite database that is copied to IndexedDB after each write. */
 export async function createPreviewDatabaseFile(sqlJs: SqlJsStatic): Promise<DatabaseFile> {
-  const connection = new sqlJs.Database(await get<Uint8Array>(STORAGE_KEY));
-  const database = wrapSqlJsDatabase(connection);
+  let connection = new sqlJs.Database(await get<Uint8Array>(DATABASE_STORAGE_KEY));
   let isSavePending = false;
 
   // Transactions are synchronous, so none is open when the microtask runs.
@@ -19,17 +19,28 @@ export async function createPreviewDatabaseFile(sqlJs: SqlJsStatic): Promise<Dat
     isSavePending = true;
     queueMicrotask(() => {
       isSavePending = false;
-      void set(STORAGE_KEY, connection.export());
+      void set(DATABASE_STORAGE_KEY, connection.export());
     });
   }
 
   return {
-    openConnection: () => ({
-      ...database,
-      runStatement: (sql, parameters) => {
-        scheduleSave();
-        return database.runStatement(sql, parameters);
-      },
-    }),
+    openConnection: (): Database => {
+      const database = wrapSqlJsDatabase(connection);
+      return {
+        ...database,
+        runStatement: (sql, parameters) => {
+          scheduleSave();
+          return database.runStatement(sql, parameters);
+        },
+      };
+    },
+    archiveFile: async (archiveId) => {
+      await set(ARCHIVE_PREFIX + archiveId, await get(DATABASE_STORAGE_KEY));
+      await delMany([DATABASE_STORAGE_KEY]);
+      connection.close();
+      connection = new sqlJs.Database();
+    },
+    deleteArchives: async () =>
+      delMany((await keys<string>()).filter((key) => key.startsWith(ARCHIVE_PREFIX))),
   };
 }

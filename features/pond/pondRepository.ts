@@ -11,9 +11,16 @@ export interface PondRecord {
   snapshotAt: string | null;
 }
 
-/** Negative counts read as 0. Unknown and locked placed ids are left out. */
+interface Unlock {
+  collectibleId: string;
+  unlockedAt: string;
+}
+
+const EMPTY_ROW = { food: 0, totalFed: 0, snapshotPath: null, snapshotAt: null };
+
+/** A missing row and negative counts read as 0. Unknown and locked placed ids are left out. */
 export function readPond(database: Database): PondRecord {
-  const [row] = database.selectRows<Omit<PondRecord, 'placedItemIds'>>(
+  const [row = EMPTY_ROW] = database.selectRows<Omit<PondRecord, 'placedItemIds'>>(
     `SELECT max(food, 0) AS food, max(totalFed, 0) AS totalFed, snapshotPath, snapshotAt
      FROM pond WHERE id = 1`,
   );
@@ -30,10 +37,36 @@ export function readPond(database: Database): PondRecord {
 }
 
 export function addFood(database: Database, food: number): void {
-  database.runStatement('UPDATE pond SET food = max(food, 0) + ? WHERE id = 1', [food]);
+  database.runStatement(
+    `INSERT INTO pond (id, food) VALUES (1, ?)
+     ON CONFLICT DO UPDATE SET food = max(food, 0) + excluded.food`,
+    [food],
+  );
 }
 
-/** Moves one food to `totalFed`, which becomes `totalFed`, and records the unlocks that are due. */
+export function readUnlocks(database: Database): Unlock[] {
+  return database.selectRows('SELECT collectibleId, unlockedAt FROM unlocks');
+}
+
+/** Call inside a transaction. Also clears `snapshotPath`, because that image shows the old pond. */
+export function replacePond(
+  database: Database,
+  pond: { food: number; totalFed: number; placedItemIds: string[] },
+  unlocks: Unlock[],
+): void {
+  database.runStatement(
+    'INSERT OR REPLACE INTO pond (id, food, totalFed, placedItemIds) VALUES (1, ?, ?, ?)',
+    [pond.food, pond.totalFed, JSON.stringify(pond.placedItemIds)],
+  );
+  database.runStatement('DELETE FROM unlocks');
+  database.runStatement(
+    `INSERT OR IGNORE INTO unlocks (collectibleId, unlockedAt)
+     SELECT value ->> 'collectibleId', value ->> 'unlockedAt' FROM json_each(?)`,
+    [JSON.stringify(unlocks)],
+  );
+}
+
+/** Subtracts one food, stores the new `totalFed` and records the unlocks that are due. */
 export function recordFeeding(database: Database, totalFed: number, fedAt: string): void {
   runTransaction(database, () => {
     database.runStatement('UPDATE pond SET food = food - 1, totalFed = ? WHERE id = 1', [totalFed]);

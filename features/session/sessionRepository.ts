@@ -26,13 +26,25 @@ const COLUMNS = [
 const COLUMN_LIST = COLUMNS.join(', ');
 const PLACEHOLDER_LIST = COLUMNS.map(() => '?').join(', ');
 
+/** Bounds the size of the JSON parameter of a bulk insert. */
+const INSERT_BATCH_SIZE = 1000;
+
+const IS_FINISHED = "state IN ('completed', 'abandoned')";
+
 type SessionRow = Omit<Session, 'isSoundPaused'> & { isSoundPaused: number };
 
 function parseRow(row: SessionRow): Session {
   const { min, max } = SESSION_MINUTE_LIMITS[row.kind];
+  const plannedSeconds = clampNumber(
+    row.plannedSeconds,
+    min * MINUTE_SECONDS,
+    max * MINUTE_SECONDS,
+  );
   return {
     ...row,
-    plannedSeconds: clampNumber(row.plannedSeconds, min * MINUTE_SECONDS, max * MINUTE_SECONDS),
+    plannedSeconds,
+    elapsedSeconds: clampNumber(row.elapsedSeconds, 0, plannedSeconds),
+    foodAwarded: Math.max(row.foodAwarded, 0),
     breathPattern: BREATHING_PATTERN_IDS.find((id) => id === row.breathPattern) ?? null,
     isSoundPaused: row.isSoundPaused === 1,
   };
@@ -58,6 +70,30 @@ export function readPendingResult(database: Database): Session | null {
   return (
     selectSessions(database, 'WHERE isResultPending = 1 ORDER BY endedAt DESC LIMIT 1')[0] ?? null
   );
+}
+
+/** In insertion order. */
+export function readFinishedSessions(database: Database): Session[] {
+  return selectSessions(database, `WHERE ${IS_FINISHED} ORDER BY rowid`);
+}
+
+export function countFinishedSessions(database: Database): number {
+  return database.selectRows<{ rowCount: number }>(
+    `SELECT count(*) AS rowCount FROM sessions WHERE ${IS_FINISHED}`,
+  )[0].rowCount;
+}
+
+/** Call inside a transaction. Each batch is one statement, because every native call has a cost. */
+export function replaceSessions(database: Database, sessions: Session[]): void {
+  const valueList = COLUMNS.map((_, index) => `value ->> ${index}`).join(', ');
+  database.runStatement('DELETE FROM sessions');
+  for (let start = 0; start < sessions.length; start += INSERT_BATCH_SIZE) {
+    const rows = sessions.slice(start, start + INSERT_BATCH_SIZE).map(serializeSession);
+    database.runStatement(
+      `INSERT INTO sessions (${COLUMN_LIST}) SELECT ${valueList} FROM json_each(?)`,
+      [JSON.stringify(rows)],
+    );
+  }
 }
 
 export function insertSession(database: Database, session: Session): void {

@@ -17,7 +17,10 @@ export function openDatabase(databaseFile: DatabaseFile): Database {
   );
   if (schemaVersion > MIGRATIONS.length) throw new NewerDatabaseError(schemaVersion);
 
-  database.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  // `secure_delete` overwrites deleted rows, so that erased data does not remain in free pages.
+  database.executeScript(
+    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
+  );
   for (let version = schemaVersion; version < MIGRATIONS.length; version++) {
     runTransaction(database, () => {
       database.executeScript(MIGRATIONS[version]);

@@ -12,4 +12,7 @@ export interface Database {
 export interface DatabaseFile {
   /** Returns the process's only connection, opening or creating the file on the first call. */
   openConnection(): Database;
+  /** Closes the connection and renames the file, so that `openConnection` creates an empty one. */
+  archiveFile(archiveId: string): Promise<void>;
+  deleteArchives(): Promise<void>;
 }

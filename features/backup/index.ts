@@ -1,0 +1,2 @@
+export * from './backupStore';
+export * from './components/DataSettingsSection';
