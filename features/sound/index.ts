@@ -1,0 +1,9 @@
+export { getSound, type Sound } from './catalogue';
+export { SOUND_ICONS } from './components/soundIcons';
+export { SoundList } from './components/SoundList';
+export { SoundSheet } from './components/SoundSheet';
+export { useSoundPreview } from './hooks/useSoundPreview';
+export type { SoundCueName } from './playback/CuePlayer';
+export { SLEEP_FADE_MS } from './playback/playbackRequest';
+export * from './soundController';
+export { soundStrings } from './strings';

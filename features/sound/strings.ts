@@ -1,0 +1,20 @@
+export const soundStrings = {
+  titles: {
+    'rain-on-leaves': 'Rain on leaves',
+    'slow-waves': 'Slow waves',
+    'garden-stream': 'Garden stream',
+    'summer-night': 'Summer night',
+    'wind-in-the-pines': 'Wind in the pines',
+    'paper-lantern': 'Paper lantern',
+    'moon-on-water': 'Moon on water',
+    'koto-garden': 'Koto garden',
+  },
+  categories: { nature: 'Nature', music: 'Music' },
+  sound: 'Sound',
+  noSound: 'No sound',
+  stopPreviewHint: 'Stops the preview',
+  lockScreenArtist: 'Stillpond',
+  previewFailed: (title: string): string => `${title} couldn't be played. Try another sound.`,
+  soundSkipped: (title: string): string => `${title} couldn't be played, so it was skipped.`,
+  allSoundsFailed: 'No sound could be played. The timer keeps running.',
+} as const;
