@@ -1,123 +1,126 @@
 import {
-  createArc,
+  type Fill,
+  withAlpha,
+  withClip,
   createTaperedOutline,
   fillShape,
   type HexColor,
   type PaintContext,
+  paintSprite,
   type Point,
+  type SpriteDefinition,
+  strokeLine,
   type Transform,
   withTransform,
-  createRange,
-  samplePolyline,
-  paintSprite,
-  type SpriteDefinition,
 } from '../toolkit';
 import {
   type BodyPartStyle,
   createEllipse,
   defineAnchoredSprite,
+  mirrorPoints,
   paintBodyPart,
   paintBothSides,
   paintEye,
   paintGlaze,
+  parseCurve,
   parseOutline,
   parseSymmetricOutline,
 } from './anatomy';
 import { type FeatherRow, paintFeatherRow, type Plumage, POINTED_FEATHER } from './feathers';
 
 export const DUCK_BODY_FRAME = { width: 72, height: 44, shadow: { blur: 3 } };
-export const DUCK_HEAD_FRAME = { width: 38, height: 22, anchor: [8, 11] as Point };
+export const DUCK_HEAD_FRAME = { width: 44, height: 22, anchor: [8, 11] as Point };
 const NECK_POSITION: Point = [16, 0];
 
-const WHITE_PLUMAGE: Plumage = {
-  colors: ['#F8F2E4', '#FFFDF7', '#FFFFFF'],
-  edgeColor: '#B5A895',
-  shadowColor: '#8C8A9A4D',
-};
-const WHITE_DOWN: BodyPartStyle = {
-  fill: '#FFFCF3',
-  edgeColor: '#ABA39C',
-  edgeWidth: 4.5,
-  edgeOpacity: 0.6,
-};
-
 export const DUCK_BODY_OUTLINE = parseSymmetricOutline(
-  '28,0 26,7.5 19,14 6,17.6 -8,16.6 -19,11.5 -27,5.5 -30,0',
+  '25,0 23.2,7 16.5,13.2 5,16.4 -8,15.2 -18,10.4 -25,5.4 -29,0',
 );
 export const TAIL_FEATHERS: FeatherRow = {
-  roots: '-20,5.5 -22,0',
+  roots: '-20,4.6 -23,0',
   count: 4,
-  degrees: [160, 180],
-  lengths: [10, 13],
-  width: 4.2,
+  degrees: [161, 180],
+  lengths: [10, 11.6],
+  width: 4.4,
   profile: POINTED_FEATHER,
 };
 export const PRIMARY_FEATHERS: FeatherRow = {
-  roots: '-5,12 -8,6.5',
+  roots: '-4,12.4 -8,7.5',
   count: 4,
-  degrees: [184, 182],
-  lengths: [17, 21],
-  width: 4,
-  bend: 0.36,
+  degrees: [182, 181],
+  lengths: [14, 20],
+  width: 4.2,
+  bend: 0.42,
   profile: POINTED_FEATHER,
 };
-const WING_ROWS: readonly FeatherRow[] = [
-  PRIMARY_FEATHERS,
-  {
-    roots: '3,13.5 2,9 0,4',
-    count: 4,
-    degrees: [176, 176],
-    lengths: [15, 18],
-    width: 5,
-    bend: 0.3,
-    profile: POINTED_FEATHER,
-  },
-  {
-    roots: '9,13.2 8,8.5 6,3.5',
-    count: 4,
-    degrees: [168, 176],
-    lengths: [11, 12],
-    width: 4.8,
-    bend: 0.25,
-  },
-  {
-    roots: '14,11.5 13,7.5 11,2.5',
-    count: 4,
-    degrees: [158, 177],
-    lengths: [8, 8],
-    width: 4.4,
-    bend: 0.2,
-  },
-];
+
+const SHADE_COLOR = '#C4A98C';
+const WHITE_PLUMAGE: Plumage = {
+  colors: ['#FCF3E0', '#FFFDF6', '#FFFFFF'],
+  edgeColor: '#C9B08E',
+  shadowColor: '#B8987059',
+};
+const WHITE_DOWN: BodyPartStyle = {
+  fill: '#FFFBF0',
+  edgeColor: SHADE_COLOR,
+  edgeWidth: 3.4,
+  edgeOpacity: 0.55,
+  texture: 0.2,
+};
+const SECONDARY_FEATHERS: FeatherRow = {
+  roots: '4,12.6 2.5,8.6 1,4.4',
+  count: 4,
+  degrees: [174, 176],
+  lengths: [13, 18],
+  width: 5,
+  bend: 0.34,
+  profile: POINTED_FEATHER,
+};
+const WING_OUTLINE = parseOutline('14,8 10,13 1,14.8 -10,12.6 -20,5.6 -10,3.4 0,2.4 10,3.6');
+const COVERT_FEATHERS: FeatherRow = {
+  roots: '10,11.4 9.5,8 8,4.4',
+  count: 3,
+  degrees: [166, 177],
+  lengths: [11, 13],
+  width: 5.4,
+  bend: 0.28,
+};
+const BACK_MARKS = ['-2,-1.6 -4,0 -2,1.6', '4,-1.6 2.2,0 4,1.6', '-8,-1.6 -10,0 -8,1.6'].map(
+  parseCurve,
+);
+
+function paintWing(context: PaintContext): void {
+  fillShape(context.canvas, WING_OUTLINE, '#A888689E', { blur: 1.3, blendMode: 'SrcATop' });
+  fillShape(context.canvas, WING_OUTLINE, '#FFFBF0');
+  [PRIMARY_FEATHERS, SECONDARY_FEATHERS, COVERT_FEATHERS].forEach((row) =>
+    paintFeatherRow(context, row, WHITE_PLUMAGE),
+  );
+  paintGlaze(context.canvas, [10, 7.5], [6.5, 4.6], '#FFFEF8');
+}
 
 function paintDuckBody(context: PaintContext): void {
   const { canvas } = context;
+  paintBodyPart(context, DUCK_BODY_OUTLINE, WHITE_DOWN);
   paintBothSides(canvas, () => paintFeatherRow(context, TAIL_FEATHERS, WHITE_PLUMAGE));
-  paintBodyPart(
-    context,
-    DUCK_BODY_OUTLINE.filter(([x]) => x > -27),
-    WHITE_DOWN,
+  paintGlaze(canvas, [-20, 0], [6, 5], '#FBF2E0');
+  BACK_MARKS.forEach((mark) =>
+    fillShape(canvas, createTaperedOutline(mark, [0, 0.5, 0]), SHADE_COLOR),
   );
-  paintGlaze(canvas, [-10, 0], [16, 4], '#C9C0B8A0');
-  WING_ROWS.forEach((row) =>
-    paintBothSides(canvas, () => paintFeatherRow(context, row, WHITE_PLUMAGE)),
-  );
-  paintGlaze(canvas, [15, 0], [6, 11], '#FFFDF6');
-  paintGlaze(canvas, [20, 0], [7, 7], '#9C96A070');
+  paintBothSides(canvas, () => paintWing(context));
+  paintGlaze(canvas, [13, 0], [6, 9], '#FFFDF6');
+  paintGlaze(canvas, [21, 0], [5, 6.5], '#B4967899');
 }
 
 /** Paints a bill that starts at the origin and is 12 points long before `transform`. */
 export function paintBill(
   context: PaintContext,
   transform: Transform,
-  colors: readonly [HexColor, HexColor, HexColor],
+  [baseColor, tipColor, edgeColor]: readonly [HexColor, HexColor, HexColor],
 ): void {
   const { canvas } = context;
-  const [baseColor, tipColor, edgeColor] = colors;
   withTransform(canvas, transform, () => {
     paintBodyPart(
       context,
-      parseSymmetricOutline('12,0 11.2,2.3 8.5,3.3 4,3 0.5,3.3 -0.6,1.8 -1.6,0'),
+      parseSymmetricOutline('12,0 11.2,2.2 8.5,3.2 4,2.9 0.5,3.3 -0.4,1.8 -1.4,0'),
       {
         fill: { from: [0, 0], to: [12, 0], colors: [baseColor, tipColor] },
         edgeColor,
@@ -134,85 +137,37 @@ export function paintBill(
 
 function paintDuckHead(context: PaintContext): void {
   const { canvas } = context;
-  const neck = parseSymmetricOutline('10,0 9,4.2 4,4.6 -1,5.8 -5,4.5 -7,0');
-  fillShape(canvas, neck, {
-    from: [-5, 0],
-    to: [7, 0],
-    colors: ['#FFFCF300', '#FBF6EB', '#DDD5CB'],
+  const fadeIn = (color: HexColor): Fill => ({
+    from: [-4, 0],
+    to: [4, 0],
+    colors: [withAlpha(color, 0), color],
   });
-  paintBodyPart(context, parseSymmetricOutline('19.5,0 18.3,3.2 15,5.8 10,6.8 5.5,5 3.4,0'), {
-    ...WHITE_DOWN,
-    edgeWidth: 2.2,
-    outlineOpacity: 0.6,
-    shadow: { color: '#7C788A99', blur: 1.6 },
-  });
-  paintGlaze(canvas, [11, -0.4], [5, 3], '#FFFFFF');
-  paintBill(context, { position: [18, 0], scale: 0.92 }, ['#F58A24', '#FFB13D', '#C25A14']);
+  const neckSide = parseCurve('-5,6.4 0,4.8 6,3.9 13,4.2');
+  const neck = [...neckSide, ...mirrorPoints(neckSide).reverse()];
+  fillShape(canvas, neck, fadeIn('#FFFCF2'));
   paintBothSides(canvas, () => {
-    paintGlaze(canvas, [11.5, 5.4], [2.2, 1.3], '#FFC9A880');
+    withClip(canvas, neck, () =>
+      strokeLine(canvas, neckSide, 2, fadeIn(SHADE_COLOR), { blur: 1, opacity: 0.6 }),
+    );
+    strokeLine(canvas, neckSide, 0.25, fadeIn(SHADE_COLOR), { opacity: 0.7 });
+  });
+  paintBodyPart(context, parseSymmetricOutline('25.4,0 24.2,3.1 20.8,5.7 15.6,6.7 11,4.8 9,0'), {
+    ...WHITE_DOWN,
+    edgeWidth: 2,
+    outlineOpacity: 0.6,
+    shadow: { color: '#A8886880', blur: 1.6 },
+  });
+  paintGlaze(canvas, [14.5, 0], [7, 3], '#FFFFFC');
+  paintBill(context, { position: [24, 0], scale: 0.9 }, ['#F58A24', '#FFB13D', '#C25A14']);
+  paintBothSides(canvas, () => {
+    paintGlaze(canvas, [17, 5.3], [2.2, 1.3], '#FFBE9C99');
     paintEye(canvas, {
-      center: [14.4, 4.6],
-      radius: [1.3, 0.95],
+      center: [20.2, 4.6],
+      radius: [1.25, 0.9],
       rotation: -0.45,
-      irisColor: '#D8CBB8',
+      irisColor: '#E2D2BC',
     });
   });
-}
-
-const DUCKLING_DOWN: BodyPartStyle = {
-  fill: '#FFDF5E',
-  edgeColor: '#E29E26',
-  edgeWidth: 2.6,
-  edgeOpacity: 0.6,
-  outlineWidth: 0,
-};
-const FLUFF = { count: 70, length: 1.5, widths: [0.9, 0.6, 0], color: '#F8CE52', sweep: 0.5 };
-
-function paintFluffyPart(context: PaintContext, notation: string, style: BodyPartStyle): void {
-  const { canvas, random } = context;
-  const outline = parseSymmetricOutline(notation);
-  for (const fraction of createRange(FLUFF.count)) {
-    const { point, angle } = samplePolyline(outline, fraction);
-    const direction =
-      angle - Math.PI / 2 + Math.sign(point[1]) * FLUFF.sweep + random.jitter(FLUFF.sweep);
-    const strand = createArc(point, direction, FLUFF.length * random.between(0.4, 1));
-    fillShape(canvas, createTaperedOutline(strand, FLUFF.widths), FLUFF.color, { opacity: 0.8 });
-  }
-  paintBodyPart(context, outline, style);
-}
-
-function paintDuckling(context: PaintContext): void {
-  const { canvas } = context;
-  paintFluffyPart(context, '6,0 4,5 -2,7.4 -8,5.8 -11.5,2.2 -13.2,0', DUCKLING_DOWN);
-  paintGlaze(canvas, [-6, 0], [5, 1.8], '#C8902E99');
-  paintBothSides(canvas, () =>
-    paintBodyPart(context, parseOutline('0.5,4.6 -2,7.2 -6,7.4 -8.8,6.2 -6,3.8 -2.5,3'), {
-      ...DUCKLING_DOWN,
-      fill: '#FFE985',
-      edgeWidth: 1,
-      shadow: { color: '#B9781C99', blur: 0.8 },
-    }),
-  );
-  paintFluffyPart(context, '10.6,0 9.4,3.3 5.6,5 2,3.6 0.6,0', {
-    ...DUCKLING_DOWN,
-    fill: '#FFE878',
-    edgeWidth: 1.6,
-    shadow: { color: '#A86A18CC', blur: 1.5 },
-  });
-  paintGlaze(canvas, [5.5, -0.3], [2.8, 2.2], '#FFF8C4');
-  paintBill(context, { position: [10.2, 0], scale: [0.36, 0.55] }, [
-    '#F58A3A',
-    '#FFA850',
-    '#C85E20',
-  ]);
-  paintBothSides(canvas, () =>
-    paintEye(canvas, {
-      center: [7.7, 3],
-      radius: [0.95, 0.8],
-      rotation: -0.6,
-      irisColor: '#E8B440',
-    }),
-  );
 }
 
 export const DUCK = defineAnchoredSprite({
@@ -224,13 +179,6 @@ export const DUCK_HEAD = defineAnchoredSprite({
   name: 'duckHead',
   ...DUCK_HEAD_FRAME,
   paint: paintDuckHead,
-});
-export const DUCKLING = defineAnchoredSprite({
-  name: 'duckling',
-  width: 30,
-  height: 20,
-  shadow: { blur: 2 },
-  paint: paintDuckling,
 });
 
 /** Paints a body at the origin with its head attached and turned by `headRotation`. */

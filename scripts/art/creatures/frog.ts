@@ -27,8 +27,8 @@ import {
 } from './anatomy';
 
 interface Foot {
-  /** The curve from the last joint to the base of the toes. */
-  sole: string;
+  /** The curve that ends at the base of the toes: a whole foreleg, or a hind leg from the ankle. */
+  limb: string;
   toeDegrees: readonly [number, number];
   toeLengths: readonly number[];
   isWebbed?: boolean;
@@ -37,22 +37,21 @@ interface Foot {
 interface FrogPose {
   hand: Foot;
   foot: Foot;
-  upperArm: string;
+
   thigh: string;
   shin: string;
 }
 
 const SITTING: FrogPose = {
-  upperArm: '4,6 4.2,9.5 5.5,12.4',
   hand: {
-    sole: '5.5,12.4 8.5,13 11.5,12.4',
+    limb: '4,5 3.8,10.4 7,13 11.5,12.6',
     toeDegrees: [-35, 75],
     toeLengths: [3.2, 4.6, 4.8, 3.6],
   },
   thigh: '-12,3 -7.5,8.5 -1.5,12.6',
   shin: '-1.4,13.2 -8.5,13.6 -16,9.6',
   foot: {
-    sole: '-16,9.8 -13.5,13.6 -9.5,16',
+    limb: '-16,9.8 -13.5,13.6 -9.5,16',
     toeDegrees: [-2, 80],
     toeLengths: [5.4, 6.6, 4.6, 3.2],
     isWebbed: true,
@@ -60,12 +59,15 @@ const SITTING: FrogPose = {
 };
 
 const JUMPING: FrogPose = {
-  upperArm: '4,6 6,10 8,12.6',
-  hand: { sole: '8,12.6 11.5,13.4 15,13', toeDegrees: [-45, 60], toeLengths: [3.2, 4.6, 4.8, 3.6] },
+  hand: {
+    limb: '4,5 5.6,10.4 9.6,13 15,13',
+    toeDegrees: [-45, 60],
+    toeLengths: [3.2, 4.6, 4.8, 3.6],
+  },
   thigh: '-11,2.6 -16,7 -21.5,11.6',
   shin: '-21.5,11.8 -27.5,10 -33.5,7.6',
   foot: {
-    sole: '-33.5,7.6 -36.5,9 -39.5,11',
+    limb: '-33.5,7.6 -36.5,9 -39.5,11',
     toeDegrees: [110, 195],
     toeLengths: [4.6, 6.4, 6.4, 5],
     isWebbed: true,
@@ -89,8 +91,7 @@ const TOE = {
   bend: 0.25,
 };
 const LIMB_WIDTHS = {
-  sole: [2.9, 2.6, 2.2],
-  upperArm: [4, 3.4, 2.9],
+  limb: [3.6, 3.3, 2.9, 2.1],
   thigh: [5.5, 7.6, 6.6, 4],
   shin: [3.8, 5.6, 4.8, 2.8],
 };
@@ -101,8 +102,8 @@ const BACK_SPOTS = parsePoints('3,2.6 0,-2.8 -3.5,2.9 -6.5,-2.4 -9.5,1.8 -1,7 -4
 
 function paintFoot(context: PaintContext, foot: Foot): void {
   const { canvas } = context;
-  const sole = parseCurve(foot.sole);
-  const base = sole[sole.length - 1];
+  const limb = parseCurve(foot.limb);
+  const base = limb[limb.length - 1];
   const toes = createRange(foot.toeLengths.length, ...foot.toeDegrees).map((degrees, index) =>
     createArc(base, toRadians(degrees), foot.toeLengths[index], -TOE.bend),
   );
@@ -119,10 +120,10 @@ function paintFoot(context: PaintContext, foot: Foot): void {
       fill: TOE.padColor,
     });
   }
-  paintBodyPart(context, createLimbOutline(sole, LIMB_WIDTHS.sole), {
+  paintBodyPart(context, createLimbOutline(limb, LIMB_WIDTHS.limb), {
     ...SKIN,
-    fill: { from: sole[0], to: base, colors: ['#9CD043', TOE.color] },
-    edgeWidth: 0.8,
+    fill: { from: limb[0], to: base, colors: ['#9CD043', TOE.color] },
+    edgeWidth: 1.2,
     shadow: undefined,
   });
 }
@@ -203,10 +204,6 @@ function paintFrog(context: PaintContext, pose: FrogPose): void {
     paintFoot(context, pose.foot);
     paintBandedLimb(context, parseCurve(pose.thigh), LIMB_WIDTHS.thigh);
     paintBandedLimb(context, parseCurve(pose.shin), LIMB_WIDTHS.shin);
-    paintBodyPart(context, createLimbOutline(parseCurve(pose.upperArm), LIMB_WIDTHS.upperArm), {
-      ...SKIN,
-      edgeWidth: 1,
-    });
     paintFoot(context, pose.hand);
   });
   paintTrunk(context);

@@ -1,10 +1,12 @@
 import type { SpriteDefinition } from '../toolkit';
 import { DRAGONFLY_BLUE, DRAGONFLY_RED, DRAGONFLY_WINGS } from './dragonfly';
-import { DUCK, DUCK_HEAD, DUCKLING } from './duck';
+import { DUCK, DUCK_HEAD } from './duck';
+import { DUCKLING } from './duckling';
 import { EFFECT_SPRITES } from './effects';
 import { FROG_JUMPING, FROG_SITTING } from './frog';
 import { KOI_SPRITES } from './koi/sprites';
 import { MANDARIN_DUCK, MANDARIN_DUCK_HEAD } from './mandarinDuck';
+import { MOON } from './moon';
 import { TURTLE, TURTLE_FLIPPER } from './turtle';
 
 export const CREATURE_SPRITES: SpriteDefinition[] = [
@@ -21,6 +23,7 @@ export const CREATURE_SPRITES: SpriteDefinition[] = [
   DRAGONFLY_BLUE,
   DRAGONFLY_RED,
   DRAGONFLY_WINGS,
+  MOON,
   ...EFFECT_SPRITES,
 ];
 

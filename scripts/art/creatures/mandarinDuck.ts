@@ -9,6 +9,7 @@ import {
   samplePolyline,
   strokeLine,
   withClip,
+  withTransform,
   type HexColor,
 } from '../toolkit';
 import {
@@ -29,23 +30,23 @@ import {
   PRIMARY_FEATHERS,
   TAIL_FEATHERS,
 } from './duck';
-import { paintFeatherRow, type Plumage, POINTED_FEATHER } from './feathers';
+import { type FeatherRow, paintFeatherRow, type Plumage, POINTED_FEATHER } from './feathers';
 
 const INK = '#1E1A28';
 const IVORY = '#FFFBF0';
 const SHADOW_COLOR = '#1E142866';
 const DARK_PLUMAGE: Plumage = {
-  colors: ['#4A4034', '#3A3C44'],
+  colors: ['#5E5446', '#44506A'],
   edgeColor: '#F2EAD8',
   shadowColor: SHADOW_COLOR,
 };
 const BACK_PLUMAGE: Plumage = {
-  colors: ['#5E4A38', '#6E6238', '#4C7250'],
-  edgeColor: '#2E2A22',
+  colors: ['#7A5238', '#94763C', '#4E8E66'],
+  edgeColor: '#4A3A24',
   shadowColor: SHADOW_COLOR,
 };
 const BLUE_PLUMAGE: Plumage = {
-  colors: ['#3C3470', '#2458B0', '#22A0B0'],
+  colors: ['#4A3C90', '#2A6AD0', '#2AC0C8'],
   edgeColor: IVORY,
   shadowColor: SHADOW_COLOR,
 };
@@ -54,6 +55,37 @@ const RUFF_PLUMAGE: Plumage = {
   edgeColor: '#FFD894',
   shadowColor: '#7A2A1033',
 };
+
+const CREST_COLORS = ['#14907A', '#1CAA9A', '#5A48B0', '#D0601E', '#C0501E', '#1E7A7A', '#24408A'];
+const WING_TIPS: FeatherRow = {
+  ...PRIMARY_FEATHERS,
+  roots: '-8,7.4 -10,4.6',
+  count: 3,
+  lengths: [14, 17],
+  width: 3.4,
+  bend: 0.3,
+};
+const SCAPULARS: FeatherRow = {
+  roots: '10,6.5 9,4',
+  count: 3,
+  degrees: [163, 175],
+  lengths: [16, 22],
+  width: 3.4,
+  bend: 0.36,
+  profile: [0, 0.8, 1, 0.9, 0.6, 0],
+};
+const RUFF: FeatherRow = {
+  roots: '6,3 11,4.5 15,3.8',
+  count: 9,
+  degrees: [150, 128],
+  lengths: [9, 6.5],
+  width: 2,
+  bend: 0.4,
+  profile: POINTED_FEATHER,
+};
+const MANTLE_ROW_POSITIONS = [-4, 3, 10];
+/** Moves the head forward of the neck's base, so that it clears the breast. */
+const HEAD_TRANSFORM = { position: [3, 0] as const, scale: 1.04 };
 
 function paintStripe(
   canvas: Canvas,
@@ -77,8 +109,8 @@ function paintFlank(canvas: Canvas): void {
 
 function paintSail(context: PaintContext): void {
   const { canvas } = context;
-  const rim = parseCurve('-2,13 -7,18.5 -14,20.4 -20,17.5 -21,11');
-  const shaft = parseCurve('-21,11 -14,7.6 -7,7.6 -1,9');
+  const rim = parseCurve('-1,9 -5,14.5 -12,18.6 -19,19.4 -22.5,17.6');
+  const shaft = parseCurve('-22.5,17.6 -20,12 -12,8.2 -1,9');
   const outline = [...rim, ...shaft];
   paintBodyPart(context, outline, {
     fill: { from: [-9, 7], to: [-15, 20], colors: ['#D85A18', '#F68C2A', '#FFB44E'] },
@@ -95,94 +127,70 @@ function paintSail(context: PaintContext): void {
   fillShape(canvas, createTaperedOutline(shaft, [0.2, 1.3, 1.3, 0]), '#27367E');
 }
 
+function paintBack(context: PaintContext): void {
+  const { canvas } = context;
+  paintGlaze(canvas, [-4, 0], [20, 6.5], '#6A5236');
+  paintBothSides(canvas, () => {
+    paintFeatherRow(context, WING_TIPS, DARK_PLUMAGE);
+    paintFeatherRow(context, SCAPULARS, BLUE_PLUMAGE);
+  });
+  for (const x of MANTLE_ROW_POSITIONS) {
+    const row: FeatherRow = {
+      roots: `${x + 1},3.2 ${x},1.1`,
+      count: 2,
+      degrees: [178, 180],
+      lengths: [11, 14],
+      width: 3.6,
+      profile: POINTED_FEATHER,
+    };
+    paintBothSides(canvas, () => paintFeatherRow(context, row, BACK_PLUMAGE));
+  }
+  paintGlaze(canvas, [10.5, 0], [5, 7], '#7A3458');
+}
+
 function paintMandarinBody(context: PaintContext): void {
   const { canvas } = context;
-  paintBothSides(canvas, () =>
-    paintFeatherRow(context, TAIL_FEATHERS, { ...DARK_PLUMAGE, edgeColor: '#B8A888' }),
-  );
   paintBodyPart(context, DUCK_BODY_OUTLINE, {
     fill: {
-      from: [-30, 0],
-      to: [28, 0],
-      colors: ['#4A4034', '#F6E8CC', '#E2B468', '#DDA85A', '#6E2A62', '#8A3468'],
-      stops: [0.06, 0.16, 0.3, 0.66, 0.72, 1],
+      from: [-29, 0],
+      to: [25, 0],
+      colors: [IVORY, '#F4D08A', '#EDBA66', '#8A3274', '#A8407A'],
+      stops: [0.16, 0.32, 0.7, 0.76, 1],
     },
-    edgeColor: '#4E2A2A',
-    edgeWidth: 2.6,
+    edgeColor: '#6A3428',
+    edgeWidth: 2.4,
   });
   withClip(canvas, DUCK_BODY_OUTLINE, () => paintBothSides(canvas, () => paintFlank(canvas)));
-  paintGlaze(canvas, [-6, 0], [22, 7], '#4A4034');
-  paintBothSides(canvas, () => {
-    paintFeatherRow(
-      context,
-      { ...PRIMARY_FEATHERS, roots: '-9,8 -10,4.5', count: 3 },
-      DARK_PLUMAGE,
-    );
+  paintBothSides(canvas, () =>
     paintFeatherRow(
       context,
       {
-        roots: '8,9 5,6',
+        ...TAIL_FEATHERS,
+        roots: '-19,3.4 -22,0',
         count: 3,
         degrees: [174, 180],
-        lengths: [15, 20],
-        width: 3.4,
-        bend: 0.2,
-        profile: POINTED_FEATHER,
+        lengths: [11, 12.6],
       },
-      BLUE_PLUMAGE,
-    );
-  });
-  for (const x of [-6, 0, 6, 11]) {
-    paintBothSides(canvas, () =>
-      paintFeatherRow(
-        context,
-        {
-          roots: `${x + 1},3.6 ${x},1.2`,
-          count: 2,
-          degrees: [178, 181],
-          lengths: [9, 11],
-          width: 3.6,
-        },
-        BACK_PLUMAGE,
-      ),
-    );
-  }
-  paintGlaze(canvas, [13, 0], [4, 6], '#5A2A54');
+      BACK_PLUMAGE,
+    ),
+  );
+  paintBack(context);
   paintBothSides(canvas, () => paintSail(context));
 }
 
 function paintMandarinHead(context: PaintContext): void {
   const { canvas } = context;
-  paintBothSides(canvas, () =>
-    paintFeatherRow(
-      context,
-      {
-        roots: '6,3 11,4.5 15,3.8',
-        count: 9,
-        degrees: [150, 128],
-        lengths: [9, 6.5],
-        width: 2,
-        bend: 0.4,
-        profile: POINTED_FEATHER,
-      },
-      RUFF_PLUMAGE,
-    ),
-  );
+  paintBothSides(canvas, () => paintFeatherRow(context, RUFF, RUFF_PLUMAGE));
   paintBodyPart(context, parseSymmetricOutline('19,0 17.6,3.4 13.5,6.2 8,6.2 2,4 -4,1.4 -6,0'), {
     fill: { from: [19, 0], to: [9, 0], colors: ['#F8BC62', IVORY, IVORY] },
     edgeColor: '#C89A6A',
     edgeWidth: 1,
     shadow: { color: '#3A140C99', blur: 1 },
   });
-  const crest = parseOutline('18.6,0 16,1.9 11,3 5,3.1 -2,2 -7.4,0 -2,-2 5,-3.1 11,-3 16,-1.9');
-  paintBodyPart(context, crest, {
-    fill: {
-      from: [19, 0],
-      to: [-7, 0],
-      colors: ['#14806A', '#1C9A8A', '#4A3C9A', '#B8501E', '#A8421E', '#1E5A66', '#20306A'],
-    },
+  paintBodyPart(context, parseSymmetricOutline('18.6,0 16,1.9 11,3 5,3.1 -2,2 -8,0'), {
+    fill: { from: [19, 0], to: [-7, 0], colors: CREST_COLORS },
     edgeColor: INK,
-    edgeWidth: 0.9,
+    edgeWidth: 0.7,
   });
   for (const y of createRange(5, -1.8, 1.8)) {
     strokeLine(canvas, parseCurve(`13,${y * 0.7} 5,${y} -4,${y * 0.3}`), 0.16, '#FFE2B0', {
@@ -213,5 +221,6 @@ export const MANDARIN_DUCK = defineAnchoredSprite({
 export const MANDARIN_DUCK_HEAD = defineAnchoredSprite({
   name: 'mandarinDuckHead',
   ...DUCK_HEAD_FRAME,
-  paint: paintMandarinHead,
+  paint: (context) =>
+    withTransform(context.canvas, HEAD_TRANSFORM, () => paintMandarinHead(context)),
 });

@@ -19,8 +19,8 @@ interface Ripples {
 }
 
 const RING_POINT_COUNT = 120;
-const RING_WIDTHS = [0, 0.8, 1, 0.45, 0.9, 0.6, 0];
-const RING_TURNS = 0.94;
+const RING_WIDTHS = [0.3, 0.8, 1, 0.55, 0.9, 0.6, 0.3];
+
 const OUTER_FADE = 0.55;
 
 /** Paints concentric rings, each as one brush stroke that swells and thins. */
@@ -29,7 +29,7 @@ export function paintRipples({ canvas, random }: PaintContext, ripples: Ripples)
   radii.forEach((radius, index) => {
     const strength = 1 - (OUTER_FADE * index) / radii.length;
     const startAngle = random.between(0, FULL_TURN);
-    const ring = createRange(RING_POINT_COUNT, 0, RING_TURNS * FULL_TURN).map((angle) =>
+    const ring = createRange(RING_POINT_COUNT, 0, FULL_TURN).map((angle) =>
       movePoint(center, startAngle + angle, radius),
     );
     const widths = RING_WIDTHS.map((ratio) => ratio * ripples.width * strength);

@@ -22,13 +22,12 @@ import {
   paintEye,
   paintGlaze,
   parseCurve,
-  parseOutline,
   parsePoints,
   parseSymmetricOutline,
 } from './anatomy';
 
 const SKIN: BodyPartStyle = {
-  fill: '#7E9A4C',
+  fill: '#93AE56',
   edgeColor: '#2F4724',
   edgeWidth: 2,
   edgeOpacity: 0.6,
@@ -37,7 +36,7 @@ const SKIN: BodyPartStyle = {
 };
 const STRIPE_COLOR = '#F0E08A';
 const SEAM_COLOR = '#E6CF86';
-const SCUTE_COLORS = ['#C99E48', '#8E8238', '#525E2C'];
+const SCUTE_COLORS = ['#DEB052', '#A3923E', '#5E6C30'];
 const SHELL_OUTLINE = parseSymmetricOutline('21,0 19.6,7.6 13,15 1,18.4 -11,17.4 -20,10.6 -23.4,0');
 const DOME_OUTLINE = transformPoints(SHELL_OUTLINE, { scale: [0.84, 0.8] });
 const MARGINAL_COUNT = 24;
@@ -89,7 +88,7 @@ function paintScute(context: PaintContext, corners: Polyline): void {
 function paintShell(context: PaintContext): void {
   const { canvas } = context;
   paintBodyPart(context, SHELL_OUTLINE, {
-    fill: '#8A8A3E',
+    fill: '#9C9A44',
     edgeColor: '#2C3618',
     edgeWidth: 1.4,
     texture: 0.8,
@@ -156,15 +155,13 @@ function paintTurtle(context: PaintContext): void {
 
 function paintFlipper(context: PaintContext): void {
   const { canvas } = context;
-  const toes = createRange(5, -0.62, 0.62).map((angle) =>
-    createArc([10, 0], angle, 8.6 - 2 * Math.abs(angle)),
+  const toes = createRange(5, -0.72, 0.72).map((angle) =>
+    createArc([10, 0], angle, 9.4 - 3.6 * Math.abs(angle)),
   );
   toes.forEach((toe) =>
     fillShape(canvas, createTaperedOutline(toe, [1.6, 1.6, 1.2, 0]), '#F2E8C0'),
   );
-  const outline = parseOutline(
-    '-1.5,0 0,-3.4 6,-3.6 11,-3.9 15,-3.6 16.8,0 15,3.6 11,3.9 6,3.2 0,3.4',
-  );
+  const outline = parseSymmetricOutline('18,0 16.6,2.6 14,4.6 10.5,3.6 7,2.8 2,3.5 -1,2.4 -1.6,0');
   paintBodyPart(context, outline, SKIN);
   withClip(canvas, outline, () => {
     toes.forEach((toe) => strokeLine(canvas, toe.slice(7), 0.35, '#2F4724', { opacity: 0.4 }));

@@ -1,19 +1,21 @@
 import type { Canvas } from 'canvaskit-wasm';
 
-import { paintKoi } from './paintKoi';
-import type { KoiVariety } from './varieties';
 import {
   createRange,
   getCanvasKit,
   movePoint,
   type Point,
+  type Polyline,
   renderImage,
+  samplePolyline,
   sampleProfile,
   toRadians,
+  type Transform,
   withPaint,
   withTransform,
-  type Transform,
 } from '../../toolkit';
+import { parsePoints } from '../anatomy';
+import type { KoiPainter } from './paintKoi';
 
 export interface KoiPose extends Transform {
   /** The direction of the spine at even steps from snout to tail. */
@@ -24,23 +26,26 @@ export interface KoiPose extends Transform {
 
 const JOINT_COUNT = 120;
 const LANE_COUNT = 13;
+/** A fin points the way that the spine does this far behind its root, in koi units. */
+const FIN_LAG = 9;
 
 /** Returns the spine's joints, centered on their bounds. */
-function createSpine(
-  length: number,
-  headingDegrees: readonly number[],
-): { point: Point; angle: number }[] {
-  let point: Point = [0, 0];
-  const joints = createRange(JOINT_COUNT).map((fraction) => {
-    const joint = { point, angle: toRadians(sampleProfile(headingDegrees, fraction)) };
-    point = movePoint(point, joint.angle, length / (JOINT_COUNT - 1));
-    return joint;
+function createSpine(length: number, headingDegrees: readonly number[]): Point[] {
+  const joints: Point[] = [[0, 0]];
+  createRange(JOINT_COUNT - 1).forEach((fraction, index) => {
+    const heading = toRadians(sampleProfile(headingDegrees, fraction));
+    joints.push(movePoint(joints[index], heading, length / (JOINT_COUNT - 1)));
   });
   const [centerX, centerY] = [0, 1].map((axis) => {
-    const values = joints.map((joint) => joint.point[axis]);
+    const values = joints.map((joint) => joint[axis]);
     return (Math.min(...values) + Math.max(...values)) / 2;
   });
-  return joints.map(({ point: [x, y], angle }) => ({ point: [x - centerX, y - centerY], angle }));
+  return joints.map(([x, y]) => [x - centerX, y - centerY]);
+}
+
+function offsetFromSpine(spine: Polyline, fraction: number, offset: number): Point {
+  const { point, angle } = samplePolyline(spine, fraction);
+  return movePoint(point, angle + Math.PI / 2, offset);
 }
 
 function createGridIndices(): number[] {
@@ -56,23 +61,42 @@ function createGridIndices(): number[] {
     ]);
 }
 
-/** Paints a koi bent along `pose.headingDegrees`, centered on `pose.position`. */
-export function paintCurvedKoi(canvas: Canvas, variety: KoiVariety, pose: KoiPose): void {
+/** Paired fins keep their shape, since a mesh would stretch the outer one and crush the inner. */
+function paintPairedFins(canvas: Canvas, painter: KoiPainter, spine: Polyline): void {
+  const [length] = painter.fins.size;
+  for (const fin of painter.fins.paired) {
+    const [rootX, rootY] = parsePoints(fin.guides[1])[0];
+    const rotation = samplePolyline(spine, (rootX + FIN_LAG) / length).angle;
+    for (const side of [-1, 1]) {
+      const position = offsetFromSpine(spine, rootX / length, side * rootY);
+      withTransform(canvas, { position, rotation, scale: [1, side] }, () => {
+        canvas.translate(-rootX, -rootY);
+        painter.paintPairedFin(canvas, fin);
+      });
+    }
+  }
+}
+
+function paintBentTrunk(
+  canvas: Canvas,
+  painter: KoiPainter,
+  spine: Polyline,
+  pixelsPerUnit: number,
+): void {
   const { BlendMode, FilterMode, MakeVertices, MipmapMode, TileMode, VertexMode } = getCanvasKit();
-  const [length, span] = variety.fins.size;
-  const [width, height] = [length, span].map((units) => Math.round(units * pose.pixelsPerUnit));
+  const [width, height] = painter.fins.size.map((units) => Math.round(units * pixelsPerUnit));
   const image = renderImage(width, height, (straightCanvas) =>
-    withTransform(straightCanvas, { position: [0, height / 2], scale: pose.pixelsPerUnit }, () =>
-      paintKoi(straightCanvas, variety),
+    withTransform(straightCanvas, { position: [0, height / 2], scale: pixelsPerUnit }, () =>
+      painter.paintTrunk(straightCanvas),
     ),
   );
-  const lanes = createRange(LANE_COUNT);
-  const positions = createSpine(length, pose.headingDegrees).flatMap(({ point, angle }) =>
-    lanes.flatMap((lane) => movePoint(point, angle + Math.PI / 2, (lane - 0.5) * span)),
+  const grid = createRange(JOINT_COUNT).flatMap((along) =>
+    createRange(LANE_COUNT).map((across) => ({ along, across })),
   );
-  const textureCoordinates = createRange(JOINT_COUNT, 0, width).flatMap((x) =>
-    lanes.flatMap((lane) => [x, lane * height]),
+  const positions = grid.flatMap(({ along, across }) =>
+    offsetFromSpine(spine, along, ((across - 0.5) * height) / pixelsPerUnit),
   );
+  const textureCoordinates = grid.flatMap(({ along, across }) => [along * width, across * height]);
   const vertices = MakeVertices(
     VertexMode.Triangles,
     positions,
@@ -86,9 +110,16 @@ export function paintCurvedKoi(canvas: Canvas, variety: KoiVariety, pose: KoiPos
     FilterMode.Linear,
     MipmapMode.None,
   );
-  withTransform(canvas, pose, () =>
-    withPaint(shader, {}, (paint) => canvas.drawVertices(vertices, BlendMode.SrcOver, paint)),
-  );
+  withPaint(shader, {}, (paint) => canvas.drawVertices(vertices, BlendMode.SrcOver, paint));
   vertices.delete();
   image.delete();
+}
+
+/** Paints a koi bent along `pose.headingDegrees`, with its spine centered on `pose.position`. */
+export function paintCurvedKoi(canvas: Canvas, painter: KoiPainter, pose: KoiPose): void {
+  const spine = createSpine(painter.fins.size[0], pose.headingDegrees);
+  withTransform(canvas, pose, () => {
+    paintPairedFins(canvas, painter, spine);
+    paintBentTrunk(canvas, painter, spine, pose.pixelsPerUnit);
+  });
 }

@@ -10,6 +10,7 @@ import {
   type PaintContext,
   type Point,
   type Polyline,
+  type Random,
   sampleProfile,
   samplePolyline,
   strokeLine,
@@ -79,15 +80,23 @@ function paintStreaks(
   }
 }
 
-export function paintFin(context: PaintContext, fin: Fin, colors: FinColors): void {
-  const { canvas, random } = context;
+/** Returns the rays of `fin`, its free edge and its whole outline. */
+export function createFinGeometry(
+  random: Random,
+  fin: Fin,
+): { rays: Polyline[]; tips: Polyline; outline: Polyline } {
   const noise = createNoise(random, 1);
   const rays = createRange(fin.rayCount).map((across) => createRay(fin, noise, across));
   const tips = createRange(TIP_POINT_COUNT).map(
     (across) => samplePolyline(createRay(fin, noise, across), 1).point,
   );
-  const [leadingRay, trailingRay] = [rays[0], rays[rays.length - 1]];
-  const outline = [...leadingRay, ...tips, ...[...trailingRay].reverse()];
+  return { rays, tips, outline: [...rays[0], ...tips, ...[...rays[rays.length - 1]].reverse()] };
+}
+
+/** Paints `fin` and returns its outline. */
+export function paintFin(context: PaintContext, fin: Fin, colors: FinColors): Polyline {
+  const { canvas, random } = context;
+  const { rays, tips, outline } = createFinGeometry(random, fin);
   const root = rays[Math.floor(rays.length / 2)][0];
   const radius = Math.max(...tips.map((tip) => getDistance(root, tip)));
   const membraneColors = MEMBRANE_ALPHAS.map((alpha, index) =>
@@ -114,8 +123,9 @@ export function paintFin(context: PaintContext, fin: Fin, colors: FinColors): vo
   });
   fillShape(
     canvas,
-    createTaperedOutline(leadingRay, LEADING_RAY.widths),
+    createTaperedOutline(rays[0], LEADING_RAY.widths),
     colors.membrane,
     LEADING_RAY,
   );
+  return outline;
 }

@@ -1,6 +1,6 @@
 import { type SpriteDefinition, withTransform } from '../../toolkit';
 import { defineAnchoredSprite } from '../anatomy';
-import { paintKoi } from './paintKoi';
+import { createKoiPainter, paintStraightKoi } from './paintKoi';
 import { BUTTERFLY, KOHAKU, type KoiVariety, STANDARD_VARIETIES } from './varieties';
 
 const POINTS_PER_UNIT = 0.7;
@@ -22,7 +22,9 @@ function defineKoiSprite(variety: KoiVariety): SpriteDefinition {
     grain: 0.15,
     shadow: shadowName ? { name: shadowName, blur: SHADOW_BLUR } : undefined,
     paint: ({ canvas }) =>
-      withTransform(canvas, { scale: POINTS_PER_UNIT }, () => paintKoi(canvas, variety)),
+      withTransform(canvas, { scale: POINTS_PER_UNIT }, () =>
+        paintStraightKoi(canvas, createKoiPainter(variety)),
+      ),
   });
 }
 

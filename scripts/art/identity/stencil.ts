@@ -1,0 +1,34 @@
+import type { Canvas } from 'canvaskit-wasm';
+
+import { createEllipse, paintBothSides, parseOutline } from '../creatures/anatomy';
+import { BODY_OUTLINE } from '../creatures/koi/body';
+import { createFinGeometry } from '../creatures/koi/fins';
+import { type Fin, STANDARD_FINS } from '../creatures/koi/finShapes';
+import type { KoiPainter } from '../creatures/koi/paintKoi';
+import { createRandom, fillShape } from '../toolkit';
+
+const WHITE = '#FFFFFF';
+const PAIRED_FIN_OPACITY = 0.72;
+const EYE = createEllipse([21, 8.6], [2.5, 2.1]);
+const PATCHES = [
+  '32,0 36,-8 46,-9 52,-1 47,8 37,8',
+  '62,-4 68,-14 84,-14 98,-7 100,6 88,14 77,9 67,7',
+  '112,0 118,-8 132,-6 142,0 132,6 120,8',
+].map(parseOutline);
+
+function fillFin(canvas: Canvas, fin: Fin, opacity: number): void {
+  const { outline } = createFinGeometry(createRandom('stencil'), { ...fin, flutter: 0 });
+  fillShape(canvas, outline, WHITE, { opacity });
+}
+
+/** A flat white koi with its patches cut out, for icons of which the system keeps only the alpha. */
+export const STENCIL_PAINTER: KoiPainter = {
+  fins: STANDARD_FINS,
+  paintPairedFin: (canvas, fin) => fillFin(canvas, fin, PAIRED_FIN_OPACITY),
+  paintTrunk: (canvas) => {
+    STANDARD_FINS.tail.forEach((fin) => fillFin(canvas, fin, 1));
+    fillShape(canvas, BODY_OUTLINE, WHITE);
+    PATCHES.forEach((patch) => fillShape(canvas, patch, WHITE, { blendMode: 'DstOut' }));
+    paintBothSides(canvas, () => fillShape(canvas, EYE, WHITE, { blendMode: 'DstOut' }));
+  },
+};
