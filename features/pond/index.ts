@@ -1,3 +1,4 @@
 export * from './catalogue';
 export * from './pondRepository';
 export * from './pondStore';
+export * from './strings';

@@ -1,3 +1,4 @@
+export * from './keepAwakeSync';
 export * from './reconcileSession';
 export * from './sessionLifecycle';
 export * from './sessionRepository';

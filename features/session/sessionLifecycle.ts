@@ -37,7 +37,7 @@ export function subscribeToLiveCompletions(
 
 /** Reconciles at the end time and on foreground, and pauses Breathe in the background. */
 export function startSessionLifecycle(services: Services, sessionStore: SessionStore): () => void {
-  const { refreshSession, pauseSession } = sessionStore.getState();
+  const { refreshSession, pauseBreathing } = sessionStore.getState();
   let unsubscribeFromTicks: (() => void) | undefined;
 
   function watchSession(session: Session | null): void {
@@ -51,8 +51,7 @@ export function startSessionLifecycle(services: Services, sessionStore: SessionS
 
   const unsubscribeFromAppState = services.appState.subscribe((status) => {
     if (status === 'active') refreshSession();
-    const isBreathing = sessionStore.getState().activeSession?.kind === 'breathe';
-    if (status === 'background' && isBreathing) pauseSession();
+    if (status === 'background') pauseBreathing();
   });
   const unsubscribeFromStore = sessionStore.subscribe(({ activeSession }, previousState) => {
     if (activeSession !== previousState.activeSession) watchSession(activeSession);

@@ -33,6 +33,8 @@ interface SessionState {
   refreshSession: () => boolean;
   startSession: (request: SessionRequest) => 'started' | 'conflict' | 'failed';
   pauseSession: () => void;
+  /** Pauses the active session only if it is a Breathe session. */
+  pauseBreathing: () => void;
   resumeSession: () => void;
   abandonSession: () => void;
   /** Returns false when no session is active or the write failed. */
@@ -89,6 +91,11 @@ export function createSessionStore(
       },
 
       pauseSession: () => changeSession(markSessionPaused),
+      pauseBreathing: () => {
+        const { activeSession } = get();
+        if (activeSession?.kind === 'breathe' && activeSession.state === 'running')
+          get().pauseSession();
+      },
       resumeSession: () => changeSession(markSessionRunning),
       abandonSession: () => changeSession(markSessionAbandoned),
       updateSessionSound: (changes) => changeSession((session) => ({ ...session, ...changes })),

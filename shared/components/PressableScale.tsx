@@ -27,7 +27,7 @@ export interface PressableScaleProps extends Omit<
   /** Pass 1 for a full-width row, which only dims. */
   pressedScale?: number;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The base of every tappable control: a role, a required label and press feedback. */

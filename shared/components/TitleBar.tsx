@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_SIZE, SPACING } from '@/shared/constants/tokens';
@@ -11,7 +11,7 @@ import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 
 interface TitleBarProps {
-  title: string;
+  title: ReactNode;
   backButton?: { icon: LucideIcon; label: string };
 }
 
@@ -22,9 +22,15 @@ export function TitleBar({ title, backButton = DEFAULT_BACK_BUTTON }: TitleBarPr
   return (
     <View style={styles.bar}>
       <RoundButton {...backButton} onPress={goBack} />
-      <AppText role="heading" variant="title" isCentered style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        {typeof title === 'string' ? (
+          <AppText role="heading" variant="title" isCentered>
+            {title}
+          </AppText>
+        ) : (
+          title
+        )}
+      </View>
     </View>
   );
 }

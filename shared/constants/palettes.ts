@@ -100,4 +100,7 @@ const sleep: Palette = {
 /** The two appearances, and one palette per session kind. Session screens are always dark. */
 export const PALETTES = { light, dark, focus, breathe, sleep };
 
+/** The water behind Collection art, from top to bottom, in both appearances. */
+export const WATER_GRADIENT = ['#62AE9A', '#2B8583'] as const;
+
 export type PaletteName = keyof typeof PALETTES;

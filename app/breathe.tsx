@@ -1,0 +1,1 @@
+export { BreatheSetupScreen as default } from '@/features/breathe';

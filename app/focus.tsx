@@ -1,0 +1,1 @@
+export { FocusSetupScreen as default } from '@/features/focus';

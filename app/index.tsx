@@ -1,0 +1,1 @@
+export { PondScreen as default } from '@/features/home';

@@ -1,0 +1,94 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePond } from '@/features/pond';
+import {
+  GardenCanvas,
+  PondCanvas,
+  selectSceneLight,
+  type SceneMode,
+  type SceneSettings,
+} from '@/features/scene';
+import { EdgeScrim } from '@/shared/components/EdgeScrim';
+import { useAccessibilitySettings } from '@/shared/hooks/useAccessibilitySettings';
+import { useClockValue } from '@/shared/hooks/useClockValue';
+import { usePalette } from '@/shared/hooks/usePalette';
+import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
+import { useServices } from '@/shared/services/ServicesContext';
+import { getLocalHour } from '@/shared/utils/localTime';
+
+import { useSceneRegions } from './regionStore';
+
+const STATUS_BAR_SCRIM_OPACITY = 0.45;
+
+interface PondBackdropProps {
+  mode: SceneMode;
+  /** True while an opaque screen hides the pond. */
+  isCovered: boolean;
+}
+
+/** The pond behind every screen, with the garden above it in laptop pose. */
+export function PondBackdrop({ mode, isCovered }: PondBackdropProps): ReactElement {
+  const palette = usePalette();
+  const { systemUi } = useServices();
+  const statusBarHeight = useSafeAreaInsets().top;
+  const { top, width, height, gardenHeight } = useScreenLayout();
+  const { isMotionReduced } = useAccessibilitySettings();
+  const placedItemIds = usePond((state) => state.placedItemIds);
+  const panel = useSceneRegions((state) => state.panel);
+  const ring = useSceneRegions((state) => (mode === 'pond' ? null : state.ring));
+  const light = useClockValue((clock) =>
+    selectSceneLight(getLocalHour(clock.getTimeMs(), clock.getLocaleSettings())),
+  );
+
+  const settings = useMemo<SceneSettings>(
+    () => ({
+      width,
+      height,
+      mode,
+      light,
+      placedItemIds,
+      isMotionReduced,
+      panelRect: panel && { ...panel, y: panel.y - top },
+      ring: ring && {
+        x: ring.x + ring.width / 2,
+        y: ring.y + ring.height / 2 - top,
+        radius: ring.width / 2,
+      },
+    }),
+    [width, height, mode, light, placedItemIds, isMotionReduced, panel, ring, top],
+  );
+
+  return (
+    <View style={[styles.backdrop, { backgroundColor: palette.scrim }]}>
+      {gardenHeight > 0 && (
+        <View testID="garden" style={{ width, height: gardenHeight }}>
+          <GardenCanvas
+            {...{ width, mode, light, isMotionReduced }}
+            height={gardenHeight}
+            isVisible
+          />
+        </View>
+      )}
+      <View style={[styles.pond, { top, height, backgroundColor: palette.water }]}>
+        <PondCanvas
+          settings={settings}
+          isVisible={!isCovered}
+          onReady={systemUi.hideSplashScreen}
+        />
+      </View>
+      {statusBarHeight > 0 && (
+        <View style={[styles.statusBar, { height: statusBarHeight / 2 }]}>
+          <EdgeScrim edge="top" opacity={STATUS_BAR_SCRIM_OPACITY} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  pond: { left: 0, position: 'absolute', right: 0 },
+  statusBar: { left: 0, position: 'absolute', right: 0, top: 0 },
+});

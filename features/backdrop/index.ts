@@ -1,0 +1,3 @@
+export * from './BackdropProvider';
+export * from './PondBackdrop';
+export * from './SceneRegion';

@@ -1,0 +1,58 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import { useState, type ReactElement } from 'react';
+
+import { usePreferences } from '@/features/preferences';
+import type { Session } from '@/features/session';
+import {
+  ControlButton,
+  EndSessionDialog,
+  SessionScreenFrame,
+  TimerControls,
+} from '@/features/sessionScreens';
+
+import { breatheStrings } from '../strings';
+import { BreatheTitle } from './BreatheTitle';
+import { BreathingGuide } from './BreathingGuide';
+import { BREATHING_HERO_SCALE } from './BreathingRing';
+import { PausedDialog } from './PausedDialog';
+
+export function BreatheRunningScreen({ session }: { session: Session }): ReactElement {
+  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const breatheChime = usePreferences((state) => state.preferences.breatheChime);
+  const updatePreferences = usePreferences((state) => state.updatePreferences);
+  const isPaused = session.state === 'paused';
+  if (isPaused && isConfirmingEnd) setIsConfirmingEnd(false);
+
+  return (
+    <SessionScreenFrame
+      kind="breathe"
+      session={session}
+      title={<BreatheTitle session={session} />}
+      hero={{
+        scale: BREATHING_HERO_SCALE,
+        render: (size) => <BreathingGuide session={session} size={size} />,
+      }}
+      footer={
+        <TimerControls
+          session={session}
+          onEnd={() => setIsConfirmingEnd(true)}
+          soundButton={
+            <ControlButton
+              role="switch"
+              aria-checked={breatheChime}
+              icon={breatheChime ? Volume2 : VolumeOff}
+              label={breatheStrings.chime}
+              onPress={() => updatePreferences({ breatheChime: !breatheChime })}
+            />
+          }
+        />
+      }
+    >
+      {isPaused && <PausedDialog session={session} />}
+      {isConfirmingEnd && (
+        <EndSessionDialog kind="breathe" onCancel={() => setIsConfirmingEnd(false)} />
+      )}
+    </SessionScreenFrame>
+  );
+}

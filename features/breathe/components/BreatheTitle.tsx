@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Session } from '@/features/session';
+import {
+  formatCountdown,
+  roundUpToMinutes,
+  sessionScreenStrings,
+  useRemainingSeconds,
+} from '@/features/sessionScreens';
+import { AppText } from '@/shared/components/AppText';
+
+import { breatheStrings } from '../strings';
+
+/** The time left and the pattern's name, in the title bar. */
+export function BreatheTitle({ session }: { session: Session }): ReactElement {
+  const remainingSeconds = useRemainingSeconds(session);
+  const patternName = breatheStrings.patterns[session.breathPattern ?? 'even'];
+  const timeLeft = sessionScreenStrings.minutesLeft(roundUpToMinutes(remainingSeconds));
+  return (
+    <View accessible role="timer" aria-label={`${patternName}, ${timeLeft}`}>
+      <AppText variant="title" isCentered style={styles.countdown}>
+        {formatCountdown(remainingSeconds)}
+      </AppText>
+      <AppText variant="footnote" color="secondaryText" isCentered>
+        {patternName}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ countdown: { fontVariant: ['tabular-nums'] } });

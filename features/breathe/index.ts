@@ -1,0 +1,3 @@
+export * from './components/BreatheRunningScreen';
+export * from './components/BreatheSetupScreen';
+export * from './strings';

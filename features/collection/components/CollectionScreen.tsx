@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { COLLECTIBLES, listUnlockedCollectibles, pondStrings, usePond } from '@/features/pond';
+import { AppText } from '@/shared/components/AppText';
+import { PageFrame } from '@/shared/components/PageFrame';
+import { MAX_WIDTH, SPACING } from '@/shared/constants/tokens';
+import { useAccessibilitySettings } from '@/shared/hooks/useAccessibilitySettings';
+import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
+
+import { collectionStrings } from '../strings';
+import { CollectibleCard } from './CollectibleCard';
+
+const MIN_COLUMN_WIDTH = 148;
+
+/** Each divides the twelve collectibles into full rows. */
+const COLUMN_COUNTS = [6, 4, 3, 2];
+
+export function CollectionScreen(): ReactElement {
+  const { width, padding } = useScreenLayout();
+  const { fontScale } = useAccessibilitySettings();
+  const totalFed = usePond((state) => state.totalFed);
+  const foundText = pondStrings.foundCount(listUnlockedCollectibles(totalFed).length);
+
+  // Each card brings half of the gap between cards as its own margin.
+  const screenPadding = Math.max(padding.left, padding.right) - SPACING.md / 2;
+  const gridWidth = Math.min(MAX_WIDTH.grid, width - 2 * screenPadding);
+  const columnCount =
+    COLUMN_COUNTS.find((count) => gridWidth / count >= MIN_COLUMN_WIDTH * fontScale) ?? 1;
+
+  return (
+    <PageFrame title={collectionStrings.title}>
+      <FlashList
+        key={columnCount}
+        data={COLLECTIBLES}
+        numColumns={columnCount}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <CollectibleCard key={item.id} collectible={item} />}
+        contentContainerStyle={{
+          paddingHorizontal: (width - gridWidth) / 2,
+          paddingBottom: padding.bottom,
+        }}
+        ListHeaderComponent={
+          <AppText variant="detail" color="secondaryText" isCentered style={styles.summary}>
+            {collectionStrings.summary(foundText, totalFed)}
+          </AppText>
+        }
+      />
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { marginBottom: SPACING.sm } });

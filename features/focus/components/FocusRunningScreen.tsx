@@ -1,0 +1,52 @@
+import Music from 'lucide-react-native/icons/music';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import { useState, type ReactElement } from 'react';
+
+import type { Session } from '@/features/session';
+import {
+  ControlButton,
+  EndSessionDialog,
+  SessionScreenFrame,
+  TimerControls,
+} from '@/features/sessionScreens';
+import { getSound } from '@/features/sound';
+
+import { focusStrings } from '../strings';
+import { FocusCountdown } from './FocusCountdown';
+import { FocusSoundSheet } from './FocusSoundSheet';
+
+function describeSound({ soundId, isSoundPaused }: Session): string {
+  if (soundId === null) return focusStrings.noSound;
+  const { title } = getSound(soundId);
+  return isSoundPaused ? focusStrings.soundPaused(title) : title;
+}
+
+export function FocusRunningScreen({ session }: { session: Session }): ReactElement {
+  const [overlay, setOverlay] = useState<'sound' | 'end' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+  const isSilent = session.soundId === null || session.isSoundPaused;
+  return (
+    <SessionScreenFrame
+      kind="focus"
+      session={session}
+      hero={{ render: (size) => <FocusCountdown session={session} size={size} /> }}
+      footer={
+        <TimerControls
+          session={session}
+          onEnd={() => setOverlay('end')}
+          soundButton={
+            <ControlButton
+              icon={isSilent ? VolumeOff : Music}
+              caption={focusStrings.sound}
+              label={focusStrings.soundLabel(describeSound(session))}
+              onPress={() => setOverlay('sound')}
+            />
+          }
+        />
+      }
+    >
+      {overlay === 'sound' && <FocusSoundSheet soundId={session.soundId} onClose={closeOverlay} />}
+      {overlay === 'end' && <EndSessionDialog kind="focus" onCancel={closeOverlay} />}
+    </SessionScreenFrame>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './components/FocusRunningScreen';
+export * from './components/FocusSetupScreen';
+export * from './components/MinuteDial';

@@ -1,0 +1,86 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SceneRegion } from '@/features/backdrop';
+import { COLLECTIBLES, usePond } from '@/features/pond';
+import { PondTouchArea } from '@/features/scene';
+import { useSession } from '@/features/session';
+import { FLOATING_SHADOW, MAX_WIDTH, RADIUS, SPACING } from '@/shared/constants/tokens';
+import { usePalette } from '@/shared/hooks/usePalette';
+import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
+
+import { homeStrings } from '../strings';
+import { ActiveSessionPill } from './ActiveSessionPill';
+import { FeedRow } from './FeedRow';
+import { PondToolbar } from './PondToolbar';
+import { SessionTiles } from './SessionTiles';
+
+export function PondScreen(): ReactElement {
+  const palette = usePalette();
+  const { top, padding, isSideBySide, isCompact } = useScreenLayout();
+  const placedItemIds = usePond((state) => state.placedItemIds);
+  const placedNames = COLLECTIBLES.filter(({ id }) => placedItemIds.includes(id)).map(({ name }) =>
+    name.toLowerCase(),
+  );
+
+  return (
+    <View style={[styles.screen, { marginTop: top }]}>
+      <PondTouchArea accessibilityLabel={homeStrings.pondDescription(placedNames)} />
+      <View
+        style={[
+          styles.controls,
+          {
+            paddingTop: padding.top,
+            paddingBottom: padding.bottom,
+            paddingLeft: padding.left,
+            paddingRight: padding.right,
+          },
+        ]}
+      >
+        <PondToolbar />
+        <View style={[styles.dock, isSideBySide && isCompact && styles.sideDock]}>
+          <SessionPillSlot />
+          <SceneRegion name="panel" style={[styles.panel, { backgroundColor: palette.surface }]}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panelContent}>
+              <FeedRow />
+              <SessionTiles />
+            </ScrollView>
+          </SceneRegion>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** The Pond stays mounted beneath other screens, where its countdown must not render. */
+function SessionPillSlot(): ReactElement | null {
+  const session = useSession((state) => state.activeSession);
+  return useIsFocused() && session ? <ActiveSessionPill session={session} /> : null;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  controls: {
+    flex: 1,
+    gap: SPACING.md,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  dock: {
+    alignSelf: 'center',
+    flexShrink: 1,
+    gap: SPACING.sm,
+    maxWidth: MAX_WIDTH.sheet,
+    pointerEvents: 'box-none',
+    width: '100%',
+  },
+  sideDock: { alignSelf: 'flex-end', maxWidth: MAX_WIDTH.dialog },
+  panel: {
+    borderRadius: RADIUS.sheet,
+    boxShadow: FLOATING_SHADOW,
+    flexShrink: 1,
+    overflow: 'hidden',
+  },
+  panelContent: { gap: SPACING.sm, padding: SPACING.sm, paddingTop: SPACING.md },
+});

@@ -1,0 +1,2 @@
+export * from './AppLayout';
+export * from './RunningScreen';

@@ -1,0 +1,31 @@
+import type { PreferencesStore } from '@/features/preferences';
+import type { Services } from '@/shared/services/Services';
+
+import type { SessionStore } from './sessionStore';
+
+/** Keeps the screen on while Breathe runs, and while Focus runs if the setting asks for it. */
+export function startKeepAwakeSync(
+  { systemUi, logError }: Services,
+  sessionStore: SessionStore,
+  preferencesStore: PreferencesStore,
+): () => void {
+  let isKeptAwake = false;
+
+  function syncKeepAwake(): void {
+    const { activeSession } = sessionStore.getState();
+    const runningKind = activeSession?.state === 'running' ? activeSession.kind : null;
+    const shouldKeepAwake =
+      runningKind === 'breathe' ||
+      (runningKind === 'focus' && preferencesStore.getState().preferences.keepAwakeDuringFocus);
+    if (shouldKeepAwake === isKeptAwake) return;
+    isKeptAwake = shouldKeepAwake;
+    systemUi.setKeepAwake(shouldKeepAwake).catch(logError);
+  }
+
+  const unsubscribers = [
+    sessionStore.subscribe(syncKeepAwake),
+    preferencesStore.subscribe(syncKeepAwake),
+  ];
+  syncKeepAwake();
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

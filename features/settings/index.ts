@@ -1,0 +1,2 @@
+export * from './components/AboutScreen';
+export * from './components/SettingsScreen';

@@ -1,0 +1,71 @@
+import { Image } from 'expo-image';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useSession } from '@/features/session';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { PillButton } from '@/shared/components/PillButton';
+import { ScrollingPage } from '@/shared/components/ScrollingPage';
+import { SegmentedPicker } from '@/shared/components/SegmentedPicker';
+import { RADIUS } from '@/shared/constants/tokens';
+import { useDatabase } from '@/shared/database/DatabaseContext';
+import { useClockValue } from '@/shared/hooks/useClockValue';
+import { getLocalDate } from '@/shared/utils/localTime';
+
+import { loadFocusStats } from '../loadFocusStats';
+import { statsStrings } from '../strings';
+import { FocusChart } from './FocusChart';
+import { StatsFigures } from './StatsFigures';
+
+const RANGE_OPTIONS = [7, 30].map((dayCount) => ({
+  value: dayCount,
+  text: statsStrings.days(dayCount),
+}));
+const BANNER_ASPECT_RATIO = 2.4;
+
+export function StatsScreen(): ReactElement {
+  const router = useRouter();
+  const database = useDatabase();
+  const [dayCount, setDayCount] = useState(RANGE_OPTIONS[0].value);
+  const today = useClockValue((clock) =>
+    getLocalDate(clock.getTimeMs(), clock.getLocaleSettings()),
+  );
+  // Subscribing also reloads the stats when a session ends.
+  const hasActiveSession = useSession((state) => state.activeSession !== null);
+  const stats = loadFocusStats(database, today, dayCount);
+
+  const summary =
+    stats.sessionCount > 0 ? (
+      <>
+        <StatsFigures stats={stats} />
+        <Image source={require('@/assets/art/garden-banner.webp')} style={styles.banner} />
+      </>
+    ) : (
+      <EmptyState
+        title={
+          stats.hasHistory ? statsStrings.noSessionsInRange(dayCount) : statsStrings.noSessions
+        }
+      >
+        {!hasActiveSession && (
+          <PillButton label={statsStrings.startFocus} onPress={() => router.replace('/focus')} />
+        )}
+      </EmptyState>
+    );
+
+  return (
+    <ScrollingPage title={statsStrings.title} secondColumn={summary}>
+      <SegmentedPicker
+        label={statsStrings.range}
+        options={RANGE_OPTIONS}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+      <FocusChart key={dayCount} days={stats.days} />
+    </ScrollingPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { aspectRatio: BANNER_ASPECT_RATIO, borderRadius: RADIUS.panel, width: '100%' },
+});

@@ -1,0 +1,2 @@
+export * from './components/StatsScreen';
+export * from './loadFocusStats';
