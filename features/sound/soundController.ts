@@ -7,7 +7,7 @@ import type { ReadonlyStore } from '@/shared/store/ReadonlyStore';
 import type { StoreDependencies } from '@/shared/store/StoreDependencies';
 
 import { listFollowingSounds, type Sound } from './catalogue';
-import { AudioModeSwitch } from './playback/AudioModeSwitch';
+import { createAudioModeSetter } from './playback/createAudioModeSetter';
 import { CuePlayer, type SoundCueName } from './playback/CuePlayer';
 import { startLoopPlayback, type LoopPlaybackState } from './playback/loopPlayback';
 
@@ -34,13 +34,13 @@ export interface SoundController {
 
 export function createSoundController(dependencies: SoundDependencies): SoundController {
   const { services, sessionStore, preferencesStore } = dependencies;
-  const modeSwitch = new AudioModeSwitch(services);
-  const cuePlayer = new CuePlayer(services.audioOutput, services.logError);
-  const loopPlayback = startLoopPlayback(dependencies, modeSwitch);
+  const setAudioMode = createAudioModeSetter(services);
+  const cuePlayer = new CuePlayer(services);
+  const loopPlayback = startLoopPlayback(dependencies, setAudioMode);
 
   async function playCue(name: SoundCueName): Promise<void> {
     // Changing the mode would disturb a loop, so the cue then plays in the loop's mode.
-    if (!loopPlayback.hasTracks()) await modeSwitch.requestMode('mixed');
+    if (!loopPlayback.hasTracks()) await setAudioMode('mixed');
     cuePlayer.playCue(name);
   }
 

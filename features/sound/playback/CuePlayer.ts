@@ -1,4 +1,5 @@
-import type { AudioOutput, SoundPlayer } from '@/shared/services/AudioOutput';
+import type { SoundPlayer } from '@/shared/services/AudioOutput';
+import type { Services } from '@/shared/services/Services';
 
 const CUE_FILES = {
   breatheIn: require('@/assets/sounds/breathe-in.m4a'),
@@ -13,21 +14,19 @@ export type SoundCueName = keyof typeof CUE_FILES;
 export class CuePlayer {
   private player: SoundPlayer | null = null;
 
-  constructor(
-    private readonly audioOutput: AudioOutput,
-    private readonly logError: (error: unknown) => void,
-  ) {}
+  constructor(private readonly services: Services) {}
 
   playCue(name: SoundCueName): void {
+    const { audioOutput, logError } = this.services;
     this.stopCue();
     let hasStarted = false;
     const source = { id: name, file: CUE_FILES[name], loop: false };
-    const player = this.audioOutput.createPlayer(source, ({ hasFinished, error }) => {
+    const player = audioOutput.createPlayer(source, ({ hasFinished, error }) => {
       const isPlaying = player.isPlaying();
       // An interrupted cue is released too: the system would play its tail after the call.
       const isInterrupted = hasStarted && !isPlaying;
       hasStarted ||= isPlaying;
-      if (error) this.logError(new Error(`Cue ${name} failed to load: ${error}`));
+      if (error) logError(new Error(`Cue ${name} failed to load: ${error}`));
       if (error || hasFinished || isInterrupted) this.stopCue();
     });
     this.player = player;

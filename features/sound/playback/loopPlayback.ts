@@ -6,7 +6,7 @@ import type { StoreDependencies } from '@/shared/store/StoreDependencies';
 
 import { listFollowingSounds, SOUND_CATALOGUE, type Sound } from '../catalogue';
 import { soundStrings } from '../strings';
-import type { AudioModeSwitch } from './AudioModeSwitch';
+import type { AudioModeSetter } from './createAudioModeSetter';
 import { LoopMixer } from './LoopMixer';
 import {
   createPreviewRequest,
@@ -31,7 +31,7 @@ export interface LoopPlayback {
 /** Plays the active session's sound, or the preview when no session is active. */
 export function startLoopPlayback(
   { services, toastStore, sessionStore }: StoreDependencies & { sessionStore: SessionStore },
-  modeSwitch: AudioModeSwitch,
+  setAudioMode: AudioModeSetter,
 ): LoopPlayback {
   const { appState, clock } = services;
   const { refreshSession, updateSessionSound } = sessionStore.getState();
@@ -54,18 +54,23 @@ export function startLoopPlayback(
     return hasEverySoundFailed() ? null : createSessionRequest(activeSession, clock.getTimeMs());
   }
 
-  function syncPlayback(): void {
+  function syncPlayback({ isAudioModeSet = false } = {}): void {
     if (isStopped) return;
     const request = createRequest();
     if (!request || mixer.hasCurrentTrack()) {
       mixer.applyRequest(request);
     } else if (!request.isPaused && appState.getState() === 'active') {
-      if (modeSwitch.isModeActive('exclusive')) mixer.applyRequest(request);
-      else modeSwitch.requestMode('exclusive').then(syncPlayback).catch(services.logError);
+      if (isAudioModeSet) mixer.applyRequest(request);
+      else startPlayback().catch(services.logError);
     }
 
     const playerStatus = request?.isPaused || mixer.isInterrupted() ? 'paused' : 'playing';
     playbackStore.setState({ status: hasEverySoundFailed() ? 'failed' : playerStatus });
+  }
+
+  async function startPlayback(): Promise<void> {
+    await setAudioMode('exclusive');
+    syncPlayback({ isAudioModeSet: true });
   }
 
   /** The only code that runs on a locked Android phone, so it must also end the session. */
