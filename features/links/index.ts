@@ -1,0 +1,2 @@
+export * from './linkHandling';
+export * from './useLinkNavigation';

@@ -1,0 +1,2 @@
+export * from './activitySync';
+export * from './snapshotSync';

@@ -1,0 +1,26 @@
+import assert from 'node:assert/strict';
+
+import { exportBundle, PHONE_PLATFORMS } from './exportBundle';
+
+const MEGABYTE = 1_000_000;
+const BYTECODE_BUDGET_MB = 6.5;
+const NON_SHIPPED_PATTERN = /^\/(dev|test|__tests__|e2e|scripts)\//;
+
+for (const platform of PHONE_PLATFORMS) {
+  const { bytecodeBytes, sourcePaths } = exportBundle(platform);
+  const bytecodeMb = bytecodeBytes / MEGABYTE;
+  console.log(`${platform}: ${bytecodeMb.toFixed(2)} MB, ${sourcePaths.length} modules`);
+
+  assert.ok(
+    sourcePaths.includes('/App.tsx'),
+    'The source map lacks /App.tsx, so NON_SHIPPED_PATTERN cannot match its path format.',
+  );
+  assert.deepEqual(
+    sourcePaths.filter((sourcePath) => NON_SHIPPED_PATTERN.test(sourcePath)),
+    [],
+  );
+  assert.ok(
+    bytecodeMb <= BYTECODE_BUDGET_MB,
+    `The ${platform} bytecode exceeds BYTECODE_BUDGET_MB (${BYTECODE_BUDGET_MB}).`,
+  );
+}

@@ -1,0 +1,50 @@
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+export const PHONE_PLATFORMS = ['ios', 'android'] as const;
+
+export type PhonePlatform = (typeof PHONE_PLATFORMS)[number];
+
+interface ExportedBundle {
+  bytecodeBytes: number;
+  /** The path of every bundled module, with a leading slash, relative to the project root. */
+  sourcePaths: string[];
+}
+
+function readJson<Value>(filePath: string): Value {
+  return JSON.parse(fs.readFileSync(filePath, 'utf8')) as Value;
+}
+
+/** Exports the release bundle as Hermes bytecode into a temporary directory, and describes it. */
+export function exportBundle(platform: PhonePlatform): ExportedBundle {
+  const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'stillpond-export-'));
+  const exportArguments = [
+    '--platform',
+    platform,
+    '--source-maps',
+    '--output-dir',
+    outputDirectory,
+  ];
+  try {
+    execFileSync(
+      process.execPath,
+      [require.resolve('expo/bin/cli'), 'export', ...exportArguments],
+      {
+        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+        stdio: ['ignore', 'ignore', 'inherit'],
+      },
+    );
+    const { fileMetadata } = readJson<{ fileMetadata: Record<PhonePlatform, { bundle: string }> }>(
+      path.join(outputDirectory, 'metadata.json'),
+    );
+    const bundlePath = path.join(outputDirectory, fileMetadata[platform].bundle);
+    return {
+      bytecodeBytes: fs.statSync(bundlePath).size,
+      sourcePaths: readJson<{ sources: string[] }>(`${bundlePath}.map`).sources,
+    };
+  } finally {
+    fs.rmSync(outputDirectory, { recursive: true });
+  }
+}

@@ -1,0 +1,3 @@
+import type { ActivityHost } from '../ActivityHost';
+
+export function createDeviceActivityHost(): ActivityHost;
