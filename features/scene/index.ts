@@ -1,3 +1,4 @@
+export { GardenCanvas } from './components/GardenCanvas';
 export { PondCanvas } from './components/PondCanvas';
 export { PondSceneProvider } from './components/PondSceneProvider';
 export { PondTouchArea } from './components/PondTouchArea';

@@ -1,4 +1,5 @@
 import { CREATURE_SPRITES, CREATURE_TILES } from './creatures';
+import { generateGarden } from './garden';
 import { IDENTITY_IMAGES } from './identity';
 import { PLANT_SPRITES, PLANT_TILES } from './plants';
 import { loadCanvasKit, writeAtlas, writeImageJob } from './toolkit';
@@ -9,6 +10,7 @@ const GROUPS: Record<string, () => void | Promise<void>> = {
   water: () => WATER_IMAGES.forEach(writeImageJob),
   atlas: () => writeAtlas('assets/art/atlas', [...PLANT_SPRITES, ...CREATURE_SPRITES]),
   tiles: () => [...PLANT_TILES, ...CREATURE_TILES].forEach(writeImageJob),
+  garden: generateGarden,
   identity: () => IDENTITY_IMAGES.forEach(writeImageJob),
 };
 

@@ -2,10 +2,11 @@ import { loadData, Skia } from '@shopify/react-native-skia';
 
 import type { ImageLoader, TextureName } from '@/shared/services/ImageLoader';
 
-const TEXTURE_ASSETS: Partial<Record<TextureName, number>> = {
+const TEXTURE_ASSETS: Record<TextureName, number> = {
   atlas: require('@/assets/art/atlas.webp'),
   bed: require('@/assets/art/bed.webp'),
   caustics: require('@/assets/art/caustics.webp'),
+  garden: require('@/assets/art/garden.webp'),
 };
 
 export const deviceImageLoader: ImageLoader = {

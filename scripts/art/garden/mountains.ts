@@ -1,0 +1,140 @@
+import { LANDSCAPE_HEIGHT, LANDSCAPE_WIDTH } from '@/features/scene/worklets/garden/gardenLayout';
+
+import {
+  clamp,
+  computeImage,
+  createNoise,
+  createRange,
+  drawImage,
+  type HexColor,
+  lerp,
+  type PaintContext,
+  parseColor,
+  sampleProfile,
+  smoothstep,
+  type SpriteDefinition,
+} from '../toolkit';
+import { paintPagoda } from './pagoda';
+import { paintCedar } from './trees';
+
+interface Ridge {
+  /** Evenly spaced y values of the crest across the landscape. */
+  crest: number[];
+  roughness: number;
+  /** Strength of the sunlit faces between gullies, in [0, 1]. */
+  relief: number;
+  color: HexColor;
+  /** Distance below the crest at which the slope has faded into mist. */
+  mistDepth: number;
+  cedarCount: number;
+}
+
+/** The part of the landscape that the sprite covers. */
+const TOP_Y = 14;
+const HEIGHT = 184;
+const PIXELS_PER_POINT = 1.42;
+const MIST_COLOR = '#EAF0E2';
+const SHADED_SNOW_COLOR = '#CBDDE8';
+const SUNLIT_SNOW_COLOR = '#FFFDF6';
+const SNOW_LINE_Y = 43;
+const CEDAR_GROVE_WIDTH = 70;
+
+/** Ordered from far to near. */
+const RIDGES: Ridge[] = [
+  {
+    crest: [70, 54, 64, 84, 74, 52, 21, 42, 74, 92, 98, 86, 72, 58, 50, 62, 56, 68],
+    roughness: 9,
+    relief: 0.34,
+    color: '#A6C3D0',
+    mistDepth: 84,
+    cedarCount: 0,
+  },
+  {
+    crest: [66, 84, 72, 58, 84, 100, 92, 108, 118, 106, 92, 104, 96, 78, 88, 70, 84],
+    roughness: 9,
+    relief: 0.22,
+    color: '#8DB8C0',
+    mistDepth: 62,
+    cedarCount: 0,
+  },
+  {
+    crest: [116, 100, 112, 126, 128, 126, 142, 150, 140, 130, 138, 124, 110, 118, 104, 112],
+    roughness: 6,
+    relief: 0.08,
+    color: '#7AAFAE',
+    mistDepth: 40,
+    cedarCount: 420,
+  },
+  {
+    crest: [134, 146, 138, 152, 162, 158, 170, 176, 166, 156, 148, 152, 136, 142],
+    roughness: 4,
+    relief: 0.04,
+    color: '#6CA79B',
+    mistDepth: 32,
+    cedarCount: 520,
+  },
+];
+
+function paintRidge(context: PaintContext, ridge: Ridge): void {
+  const { canvas, random } = context;
+  const noise = createNoise(random, 5);
+  const [color, mist, shadedSnow, sunlitSnow] = [
+    ridge.color,
+    MIST_COLOR,
+    SHADED_SNOW_COLOR,
+    SUNLIT_SNOW_COLOR,
+  ].map(parseColor);
+  const getCrestY = (x: number): number =>
+    sampleProfile(ridge.crest, x / LANDSCAPE_WIDTH) + ridge.roughness * noise(x / 48, 0.5);
+  const columnCount = Math.round(LANDSCAPE_WIDTH * PIXELS_PER_POINT);
+  const crestYs = createRange(columnCount, 0, LANDSCAPE_WIDTH).map(getCrestY);
+
+  const image = computeImage(columnCount, Math.ceil(HEIGHT * PIXELS_PER_POINT), (column, row) => {
+    const [x, y] = [column / PIXELS_PER_POINT, TOP_Y + row / PIXELS_PER_POINT];
+    const depth = y - crestYs[column];
+    if (depth < -1) return [0, 0, 0, 0];
+    // Gullies fan out from each peak because they lean with the slope of the crest above them.
+    const slope =
+      (sampleProfile(ridge.crest, (x + 30) / LANDSCAPE_WIDTH) -
+        sampleProfile(ridge.crest, (x - 30) / LANDSCAPE_WIDTH)) /
+      60;
+    const gully = noise((x - slope * depth * 1.6) / 26, y / 64 + 9);
+    const sunlight = smoothstep(-0.06, 0.1, gully - slope * 0.35) * smoothstep(-1, 5, depth);
+    const snowLineY = SNOW_LINE_Y + 24 * noise((x - slope * depth * 2) / 9, y / 50 + 4);
+    const snowCover =
+      smoothstep(1, -1, y - snowLineY) *
+      smoothstep(SNOW_LINE_Y + 2, SNOW_LINE_Y - 6, crestYs[column] - depth * 0.5);
+    const drift = noise(x / 130 + 20, y / 22);
+    const haze = smoothstep(0, ridge.mistDepth, depth * (1 + 0.7 * drift));
+    const fade = lerp(sunlight * ridge.relief, 1, haze);
+    const channels = [0, 1, 2].map((channel) => {
+      const snow = lerp(shadedSnow[channel], sunlitSnow[channel], sunlight);
+      return lerp(lerp(color[channel], mist[channel], fade), snow, snowCover);
+    });
+    return [...channels, clamp(depth * PIXELS_PER_POINT + 0.5)];
+  });
+  drawImage(canvas, image, [0, TOP_Y, LANDSCAPE_WIDTH, HEIGHT]);
+  image.delete();
+
+  for (const x of createRange(ridge.cedarCount, 0, LANDSCAPE_WIDTH)) {
+    const density = smoothstep(-0.25, 0.35, noise(x / CEDAR_GROVE_WIDTH, 30.5));
+    if (!random.chance(density)) continue;
+    const height = random.between(5, 9 + 5 * density);
+    paintCedar(context, [x, getCrestY(x) + random.between(2, 8)], height, ridge.color);
+  }
+}
+
+/** A sprite of its own, so that each light can tint the distance toward its sky. */
+export const MOUNTAINS: SpriteDefinition = {
+  name: 'mountains',
+  width: LANDSCAPE_WIDTH,
+  height: HEIGHT,
+  anchor: [LANDSCAPE_WIDTH / 2, LANDSCAPE_HEIGHT - TOP_Y],
+  pixelsPerPoint: PIXELS_PER_POINT,
+  paint(context) {
+    context.canvas.translate(0, -TOP_Y);
+    RIDGES.slice(0, 2).forEach((ridge) => paintRidge(context, ridge));
+    paintPagoda(context);
+    RIDGES.slice(2).forEach((ridge) => paintRidge(context, ridge));
+  },
+};

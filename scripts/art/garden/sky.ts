@@ -1,0 +1,80 @@
+import { MOON_RADIUS, paintMoonDisk } from '../creatures/moon';
+import {
+  computeImage,
+  createArc,
+  createNoise,
+  createTaperedOutline,
+  drawImage,
+  fillCircle,
+  fillShape,
+  lerp,
+  smoothstep,
+  type SpriteDefinition,
+} from '../toolkit';
+
+const CLOUD_WIDTH = 300;
+const CLOUD_HEIGHT = 56;
+const CLOUD_PIXELS_PER_POINT = 1.4;
+
+export const CLOUD: SpriteDefinition = {
+  name: 'cloud',
+  width: CLOUD_WIDTH,
+  height: CLOUD_HEIGHT,
+  pixelsPerPoint: CLOUD_PIXELS_PER_POINT,
+  grain: 0,
+  paint({ canvas, random }) {
+    const noise = createNoise(random, 5);
+    const columnCount = Math.ceil(CLOUD_WIDTH * CLOUD_PIXELS_PER_POINT);
+    const rowCount = Math.ceil(CLOUD_HEIGHT * CLOUD_PIXELS_PER_POINT);
+    const image = computeImage(columnCount, rowCount, (column, row) => {
+      const [x, y] = [(2 * column) / columnCount - 1, (2 * row) / rowCount - 1];
+      const envelope = 1 - Math.hypot(x, y);
+      const density = envelope + 0.6 * noise(x * 2.2 + y * 0.3, y * 2.6);
+      const opacity = smoothstep(0.25, 0.85, density) * smoothstep(0, 0.25, envelope);
+      return [1, lerp(1, 0.98, row / rowCount), lerp(0.98, 0.92, row / rowCount), opacity];
+    });
+    drawImage(canvas, image, [0, 0, CLOUD_WIDTH, CLOUD_HEIGHT]);
+    image.delete();
+  },
+};
+
+const MOON_SIZE = 2 * MOON_RADIUS + 2;
+
+export const MOON: SpriteDefinition = {
+  name: 'moon',
+  width: MOON_SIZE,
+  height: MOON_SIZE,
+  pixelsPerPoint: 2,
+  paint({ canvas }) {
+    canvas.translate(MOON_SIZE / 2, MOON_SIZE / 2);
+    paintMoonDisk(canvas);
+  },
+};
+
+export const SUN: SpriteDefinition = {
+  name: 'sun',
+  width: 50,
+  height: 50,
+  pixelsPerPoint: 2,
+  grain: 0,
+  paint: ({ canvas }) =>
+    fillCircle(
+      canvas,
+      [25, 25],
+      24,
+      { center: [25, 25], radius: 24, colors: ['#FFFEF6', '#FFFCEC', '#FFF6D8'] },
+      { blur: 0.3 },
+    ),
+};
+
+/** One streak of light on the water. The canvas tints it. */
+export const GLINT: SpriteDefinition = {
+  name: 'glint',
+  width: 40,
+  height: 4,
+  grain: 0,
+  paint: ({ canvas }) =>
+    fillShape(canvas, createTaperedOutline(createArc([1, 2], 0, 38), [0, 1.9, 0]), '#FFFFFF', {
+      blur: 0.25,
+    }),
+};

@@ -1,0 +1,135 @@
+import {
+  HORIZON_Y,
+  LANDSCAPE_HEIGHT,
+  LANDSCAPE_WIDTH,
+} from '@/features/scene/worklets/garden/gardenLayout';
+
+import {
+  clamp,
+  computeImage,
+  createArc,
+  createNoise,
+  createRange,
+  createTaperedOutline,
+  drawImage,
+  fillShape,
+  fillWatercolor,
+  FULL_TURN,
+  lerp,
+  movePoint,
+  type PaintContext,
+  readPixels,
+  renderImage,
+  smoothstep,
+  transformPoints,
+} from '../toolkit';
+
+const WATER_HEIGHT = LANDSCAPE_HEIGHT - HORIZON_Y;
+/** The last color matches the shallows of the pond bed, which continues below the hinge. */
+const WATER_COLORS = ['#D2E6D6', '#93CBBC', '#5FB0A4', '#459C94'];
+const GLINT_COLOR = '#F1FBF0';
+const GLINT_COUNT = 110;
+const REFLECTION_PIXELS_PER_POINT = 2;
+/** Multiplies red, green and blue. */
+const REFLECTION_TINT = [0.9, 0.92, 0.9];
+
+const LILY_COLORS = ['#4C9455', '#6FAE5A', '#9AC468'];
+const LILY_EDGE_COLOR = '#245C48';
+const LILY_FORESHORTENING = 0.27;
+const LILY_PADS: [x: number, y: number, radius: number][] = [
+  [196, 272, 8],
+  [226, 275, 11],
+  [209, 281, 13],
+  [247, 283, 7],
+  [174, 284, 9],
+  [232, 290, 10],
+  [704, 271, 7],
+  [682, 277, 10],
+  [712, 282, 12],
+  [662, 286, 7],
+  [690, 290, 11],
+];
+
+export function paintLilyPads(context: PaintContext): void {
+  const { canvas, random } = context;
+  for (const [x, y, radius] of LILY_PADS) {
+    const notchAngle = random.between(0, FULL_TURN);
+    const rim = createRange(28, notchAngle + 0.25, notchAngle + FULL_TURN - 0.25).map((angle) =>
+      movePoint([0, 0], angle, 1),
+    );
+    const outline = transformPoints([[0, 0], ...rim], {
+      position: [x, y],
+      scale: [radius, radius * LILY_FORESHORTENING],
+    });
+    fillShape(canvas, transformPoints(outline, { position: [0.5, 1] }), LILY_EDGE_COLOR, {
+      blur: 0.6,
+      opacity: 0.5,
+    });
+    fillWatercolor(context, outline, {
+      fill: random.pick(LILY_COLORS),
+      edgeColor: LILY_EDGE_COLOR,
+      edgeWidth: 0,
+      textureSize: 8,
+    });
+  }
+}
+
+/** Paints the water, with what `paintMirrored` draws displaced by ripples that grow nearer. */
+export function paintWater(
+  context: PaintContext,
+  paintMirrored: (canvas: PaintContext['canvas']) => void,
+): void {
+  const { canvas, random } = context;
+  const [right, bottom] = [LANDSCAPE_WIDTH + 1, LANDSCAPE_HEIGHT + 1];
+  fillWatercolor(
+    context,
+    [
+      [-1, HORIZON_Y],
+      [right, HORIZON_Y],
+      [right, bottom],
+      [-1, bottom],
+    ],
+    {
+      fill: { from: [0, HORIZON_Y], to: [0, bottom], colors: WATER_COLORS },
+      texture: 0.25,
+      textureSize: 70,
+    },
+  );
+
+  const columnCount = LANDSCAPE_WIDTH * REFLECTION_PIXELS_PER_POINT;
+  const rowCount = WATER_HEIGHT * REFLECTION_PIXELS_PER_POINT;
+  const mirrored = renderImage(columnCount, rowCount, (target) => {
+    target.scale(REFLECTION_PIXELS_PER_POINT, REFLECTION_PIXELS_PER_POINT);
+    target.translate(0, -HORIZON_Y);
+    paintMirrored(target);
+  });
+  const pixels = readPixels(mirrored);
+  const noise = createNoise(random, 2);
+  const reflection = computeImage(columnCount, rowCount, (column, row) => {
+    const nearness = row / rowCount;
+    const wavePosition = 62 * nearness ** 0.7;
+    const shift = noise(column / 70, wavePosition) * lerp(1.5, 11, nearness);
+    const offset = (row * columnCount + clamp(Math.round(column + shift), 0, columnCount - 1)) * 4;
+    const gap = smoothstep(0.15, 0.5, noise(column / 110 + 31, wavePosition * 1.2));
+    const opacity = 0.85 * (1 - 0.55 * gap) * smoothstep(1.08, 0.5, nearness);
+    return [...REFLECTION_TINT, opacity].map(
+      (factor, channel) => (factor * pixels[offset + channel]) / 255,
+    );
+  });
+  drawImage(canvas, reflection, [0, HORIZON_Y, LANDSCAPE_WIDTH, WATER_HEIGHT]);
+  mirrored.delete();
+  reflection.delete();
+
+  for (const nearness of createRange(GLINT_COUNT, 0.05, 0.97)) {
+    const length = random.between(10, 22 + 44 * nearness);
+    const spine = createArc(
+      [random.between(-20, LANDSCAPE_WIDTH), HORIZON_Y + WATER_HEIGHT * nearness],
+      0.02,
+      length,
+      -0.04,
+    );
+    fillShape(canvas, createTaperedOutline(spine, [0, 0.5 + 0.7 * nearness, 0]), GLINT_COLOR, {
+      opacity: random.between(0.15, 0.5),
+    });
+  }
+}
