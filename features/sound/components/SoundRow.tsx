@@ -12,7 +12,8 @@ import { usePalette } from '@/shared/hooks/usePalette';
 import { soundStrings } from '../strings';
 import { LevelBars } from './LevelBars';
 
-const ICON_TILE_SIZE = 36;
+const ROW_HEIGHT = 48;
+const ICON_TILE_SIZE = 34;
 
 interface SoundRowProps {
   title: string;
@@ -70,7 +71,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     flexDirection: 'row',
     gap: SPACING.sm,
-    padding: SPACING.sm,
+    minHeight: ROW_HEIGHT,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   tile: {
     alignItems: 'center',

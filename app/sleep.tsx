@@ -1,0 +1,1 @@
+export { SleepSetupScreen as default } from '@/features/sleep';

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Session } from '@/features/session';
+import {
+  formatCountdown,
+  roundUpToMinutes,
+  sessionScreenStrings,
+  useEndTimeText,
+  useRemainingSeconds,
+} from '@/features/sessionScreens';
+import { SLEEP_FADE_MS, usePlaybackStatus } from '@/features/sound';
+import { AppText } from '@/shared/components/AppText';
+import { LargeNumeral } from '@/shared/components/LargeNumeral';
+import { SECOND_MS } from '@/shared/constants/time';
+
+import { sleepStrings } from '../strings';
+
+const NUMERAL_SIZE_RATIO = 0.28;
+
+interface SleepCountdownProps {
+  session: Session;
+  size: number;
+}
+
+/** The only part of the running screen that renders each second. */
+export function SleepCountdown({ session, size }: SleepCountdownProps): ReactElement {
+  const remainingSeconds = useRemainingSeconds(session);
+  const endTime = useEndTimeText(session);
+  const isFading = remainingSeconds * SECOND_MS <= SLEEP_FADE_MS;
+  const statusText = {
+    playing: endTime && !isFading ? sleepStrings.fadesOutAt(endTime) : sleepStrings.fadingOut,
+    paused: sleepStrings.soundPaused,
+    failed: sleepStrings.soundFailed,
+  }[usePlaybackStatus()];
+  // Whole minutes, so that a screen reader does not speak each second.
+  const minutesLeft = sessionScreenStrings.minutesLeft(roundUpToMinutes(remainingSeconds));
+
+  return (
+    <View accessible role="timer" aria-label={`${minutesLeft}, ${statusText}`}>
+      <LargeNumeral size={size * NUMERAL_SIZE_RATIO}>
+        {formatCountdown(remainingSeconds)}
+      </LargeNumeral>
+      <AppText variant="detail" color="secondaryText" isCentered>
+        {statusText}
+      </AppText>
+    </View>
+  );
+}

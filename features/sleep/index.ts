@@ -1,0 +1,2 @@
+export * from './components/SleepRunningScreen';
+export * from './components/SleepSetupScreen';
