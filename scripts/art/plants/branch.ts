@@ -15,7 +15,7 @@ import {
   transformPoints,
 } from '../toolkit';
 
-export interface Branch {
+interface Branch {
   spine: Polyline;
   baseWidth: number;
 }

@@ -7,6 +7,7 @@ import {
   FULL_TURN,
   type HexColor,
   mixColors,
+  moveFromLight,
   movePoint,
   type PaintContext,
   type Point,
@@ -89,10 +90,10 @@ function paintShoot(context: PaintContext, point: Point, angle: number): void {
     colors: ['#8A7A3C', '#B3C264'],
   });
   for (const side of [-1, 1]) {
-    const bud = movePoint(point, angle + side * random.between(0.1, 0.7), random.between(8, 13));
-    strokeLine(canvas, [point, bud], 0.45, '#8A4A3C');
+    const bud = movePoint(point, angle + side * random.between(0.1, 0.7), random.between(6, 10));
+    strokeLine(canvas, [point, bud], 0.6, '#B9A264');
     fillCircle(canvas, bud, 1.9, {
-      center: movePoint(bud, 1, -0.8),
+      center: moveFromLight(bud, -0.8),
       radius: 2.8,
       colors: ['#FBC9D8', BLOSSOM_HEART],
     });
@@ -118,8 +119,8 @@ const LIMBS: Limb[] = [
       [26, 72],
       [42, 52],
       [62, 44],
-      [78, 28],
-      [102, 24],
+      [78, 32],
+      [102, 28],
     ],
     baseWidth: 4,
     twigCount: 3,
@@ -129,8 +130,8 @@ const LIMBS: Limb[] = [
       [48, 78],
       [64, 98],
       [86, 106],
-      [102, 120],
-      [126, 122],
+      [102, 116],
+      [124, 120],
     ],
     baseWidth: 3.8,
     twigCount: 3,
@@ -138,9 +139,9 @@ const LIMBS: Limb[] = [
 ];
 /** From the back to the front. The branches are painted over the first layer. */
 const BLOSSOM_LAYERS = [
-  { nodes: [0.3, 0.45, 0.6, 0.75, 0.9, 1], probability: 0.8, paleness: 0.22, scatter: 8 },
-  { nodes: [0.55, 0.8, 1], probability: 0.75, paleness: 0.58, scatter: 7 },
-  { nodes: [0.7, 0.95], probability: 0.6, paleness: 0.88, scatter: 5 },
+  { nodes: [0.15, 0.3, 0.5, 0.7, 0.9], probability: 0.8, paleness: 0.28, scatter: 10 },
+  { nodes: [0.35, 0.7, 1], probability: 0.75, paleness: 0.58, scatter: 7 },
+  { nodes: [0.55, 0.9], probability: 0.6, paleness: 0.88, scatter: 5 },
 ];
 
 export const cherryBough: SpriteDefinition = {
@@ -161,7 +162,7 @@ export const cherryBough: SpriteDefinition = {
         paintBlossom(
           context,
           center,
-          random.between(5.4, 7.8),
+          random.between(6, 8.8),
           sampleColors(BLOSSOM_COLORS, layer.paleness + random.jitter(0.14)),
         );
       }

@@ -4,6 +4,7 @@ import {
   createTaperedOutline,
   fillShape,
   type HexColor,
+  lerp,
   mixColors,
   movePoint,
   type PaintContext,
@@ -14,34 +15,40 @@ import {
   sampleProfile,
   strokeLine,
 } from '../toolkit';
-import { FOLIAGE_SHADE, paintShadow, SUNLIGHT } from './foliage';
+import { FOLIAGE_SHADE, paintShadow, paintUnderstory, SUNLIGHT } from './foliage';
 
-export interface Fern {
+interface Fern {
   root: Point;
   angle: number;
   spread: number;
   length: number;
   frondCount: number;
+  /** Bend shared by all fronds. */
+  sweep: number;
   /** From the oldest frond to the youngest. */
   colors: readonly HexColor[];
 }
 
 /** Pinna length along a frond, as a fraction of the frond's length. */
-const PINNA_LENGTHS = [0.09, 0.17, 0.19, 0.165, 0.12, 0.07, 0.012];
+const PINNA_LENGTHS = [0.07, 0.15, 0.18, 0.165, 0.125, 0.075, 0.014];
 const PINNA_WIDTHS = [0.8, 1, 0.88, 0.68, 0.42, 0];
-const PINNA_PAIR_COUNT = 19;
-const LOBE_SPACING = 1.9;
+const PINNA_PAIR_COUNT = 17;
+const LOBE_SPACING = 2.3;
+const LOBE_WIDTHS = [0.68, 0.92, 1.06, 1];
+const LOBE_ANGLE = 1.15;
+/** The bare part of the rachis, as a fraction of its length. */
+const STALK_FRACTION = 0.14;
 
 /** A narrow leaflet with forward-pointing lobes. */
 function createPinnaOutline(spine: Polyline, length: number, width: number): Point[] {
   const lobeCount = Math.max(2, Math.round(length / LOBE_SPACING));
   const createSide = (side: number): Point[] =>
-    createRange(lobeCount * 4 + 1).map((fraction, index) => {
+    createRange(lobeCount * LOBE_WIDTHS.length + 1).map((fraction, index) => {
       const { point, angle } = samplePolyline(spine, fraction);
-      const lobe = [0.5, 0.88, 1.06, 1][index % 4];
+      const lobe = LOBE_WIDTHS[index % LOBE_WIDTHS.length];
       return movePoint(
         point,
-        angle + side * 1.15,
+        angle + side * LOBE_ANGLE,
         (lobe * width * sampleProfile(PINNA_WIDTHS, fraction)) / 2,
       );
     });
@@ -56,7 +63,7 @@ function paintFrond(
 ): void {
   const pinnae = createRange(PINNA_PAIR_COUNT).flatMap((fraction) =>
     [-1, 1].map((side) => {
-      const position = 0.14 + 0.85 * (1 - (1 - fraction) ** 1.25) + side * 0.007;
+      const position = lerp(STALK_FRACTION, 0.99, 1 - (1 - fraction) ** 1.25) + side * 0.007;
       const { point, angle } = samplePolyline(rachis, position);
       const pinnaLength =
         length * sampleProfile(PINNA_LENGTHS, fraction) * random.between(0.9, 1.08);
@@ -65,36 +72,37 @@ function paintFrond(
       const outline = createPinnaOutline(
         spine,
         pinnaLength,
-        length * 0.056 * (1 - 0.55 * fraction),
+        length * 0.064 * (1 - 0.55 * fraction),
       );
       const light = 0.3 * fraction - 0.13 * Math.sin(heading + 0.6) + random.jitter(0.05);
       return { spine, outline, light };
     }),
   );
-  pinnae.forEach(({ outline }) => paintShadow(canvas, outline, { elevation: 2.6, opacity: 0.5 }));
+  pinnae.forEach(({ outline }) => paintShadow(canvas, outline, { elevation: 3.4, opacity: 0.55 }));
   for (const { spine, outline, light } of pinnae) {
     const colors = [
-      mixColors(color, FOLIAGE_SHADE, 0.25 - light * 0.5),
+      mixColors(color, FOLIAGE_SHADE, 0.16 - light * 0.4),
       mixColors(color, SUNLIGHT, 0.14 + light),
     ];
     fillShape(canvas, outline, { from: spine[0], to: spine[spine.length - 1], colors });
     strokeLine(canvas, spine.slice(0, -4), 0.22, FOLIAGE_SHADE, { opacity: 0.25 });
   }
-  fillShape(
-    canvas,
-    createTaperedOutline(rachis, [1.3, 0.8, 0.2]),
-    mixColors(color, '#E4DE8C', 0.5),
-  );
+  fillShape(canvas, createTaperedOutline(rachis, [1.1, 0.8, 0.2]), {
+    from: rachis[0],
+    to: samplePolyline(rachis, 0.4).point,
+    colors: [FOLIAGE_SHADE, mixColors(color, SUNLIGHT, 0.4)],
+  });
 }
 
 /** Paints a crown of fronds in two layers: long dark ones under short fresh ones. */
 export function paintFern(context: PaintContext, fern: Fern): void {
   const { random } = context;
   const sides = createRange(fern.frondCount, -1, 1);
+  paintUnderstory(context.canvas, fern.root, fern.length * 0.85);
   for (const layer of [0, 1]) {
     for (const side of sides.filter((_, index) => index % 2 === layer)) {
       const length = fern.length * random.between(0.8, 1) * (1 - 0.14 * layer);
-      const bend = side * 0.5 + random.jitter(0.6);
+      const bend = fern.sweep + side * 0.45 + random.jitter(0.35);
       const rachis = createArc(
         fern.root,
         fern.angle + side * fern.spread - bend * 0.3,

@@ -3,22 +3,24 @@ import type { Canvas } from 'canvaskit-wasm';
 import {
   createArc,
   createTaperedOutline,
+  fillCircle,
   fillShape,
   fillWatercolor,
   type HexColor,
   mixColors,
+  moveFromLight,
   type PaintContext,
   type Point,
   type Polyline,
   strokeLine,
   transformPoints,
+  withAlpha,
 } from '../toolkit';
 
 export const SUNLIGHT = '#FBF7C8';
 export const FOLIAGE_SHADE = '#0C3530';
 
-/** Offset and blur of a shadow for each point of elevation. The light is at the upper left. */
-const SHADOW_OFFSET: Point = [0.5, 0.85];
+/** Blur of a shadow for each point of elevation. */
 const SHADOW_BLUR = 0.55;
 
 export interface ShadowStyle {
@@ -31,7 +33,7 @@ export interface ShadowStyle {
 
 export function paintShadow(canvas: Canvas, outline: Polyline, style: ShadowStyle): void {
   const { elevation, color = FOLIAGE_SHADE, opacity = 0.4, isInternal } = style;
-  const position: Point = [SHADOW_OFFSET[0] * elevation, SHADOW_OFFSET[1] * elevation];
+  const position = moveFromLight([0, 0], elevation);
   fillShape(canvas, transformPoints(outline, { position }), color, {
     opacity,
     blur: SHADOW_BLUR * elevation,
@@ -39,7 +41,13 @@ export function paintShadow(canvas: Canvas, outline: Polyline, style: ShadowStyl
   });
 }
 
-export interface Blade {
+/** Darkens the ground under a plant, so that its lit leaves stand out. */
+export function paintUnderstory(canvas: Canvas, center: Point, radius: number): void {
+  const colors = [0.85, 0.55, 0].map((alpha) => withAlpha(FOLIAGE_SHADE, alpha));
+  fillCircle(canvas, center, radius, { center, radius, colors }, { blendMode: 'SrcATop' });
+}
+
+interface Blade {
   spine: Polyline;
   widths: readonly number[];
   /** From the base to the tip. */
@@ -67,7 +75,7 @@ export function paintBlade(context: PaintContext, { spine, widths, colors, shado
   strokeLine(canvas, spine.slice(0, -2), 0.3, SUNLIGHT, { opacity: 0.35 });
 }
 
-export interface Tuft {
+interface Tuft {
   root: Point;
   angle: number;
   /** Half of the angle that the blades fan over. */
@@ -82,16 +90,19 @@ export interface Tuft {
   shadow: ShadowStyle;
 }
 
+/** Multiples of this fraction spread evenly over [0, 1) without a visible pattern. */
+const GOLDEN_FRACTION = 0.618;
+const GRASS_SHADE = '#17553F';
 const GRASS_WIDTHS = [0.5, 0.9, 1, 0.9, 0.58, 0];
 
 /** Paints a fan of arching blades, from long shaded ones at the back to short lit ones. */
 export function paintTuft(context: PaintContext, tuft: Tuft): void {
   const { random } = context;
   const { root, spread, sweep = 0, rootWidth = 4, bladeCount } = tuft;
-  const goldenRatio = 0.618;
+
   for (let index = 0; index < bladeCount; index++) {
     const depth = 1 - index / bladeCount;
-    const side = ((index * goldenRatio) % 1) * 2 - 1;
+    const side = ((index * GOLDEN_FRACTION) % 1) * 2 - 1;
     const length =
       tuft.length * (0.62 + 0.38 * depth) * (1 - 0.2 * side * side) * random.between(0.85, 1);
     const start: Point = [root[0] + side * rootWidth, root[1] + random.jitter(rootWidth / 3)];
@@ -100,7 +111,7 @@ export function paintTuft(context: PaintContext, tuft: Tuft): void {
     paintBlade(context, {
       spine: createArc(start, tuft.angle + side * spread * 0.6, length, bend),
       widths: GRASS_WIDTHS.map((fraction) => fraction * width),
-      colors: tuft.colors.map((color) => mixColors(color, '#17553F', depth * depth * 0.55)),
+      colors: tuft.colors.map((color) => mixColors(color, GRASS_SHADE, depth * depth * 0.55)),
       shadow: tuft.shadow,
     });
   }

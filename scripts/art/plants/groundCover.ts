@@ -4,6 +4,7 @@ import {
   fillWatercolor,
   FULL_TURN,
   type HexColor,
+  moveFromLight,
   movePoint,
   type PaintContext,
   type Point,
@@ -14,7 +15,7 @@ import {
 } from '../toolkit';
 import { FOLIAGE_SHADE } from './foliage';
 
-const MOSS_COLORS = ['#1B4A37', '#2F6A3B', '#558F3F', '#86B14A', '#BCD368'];
+const MOSS_COLORS = ['#1C4F3F', '#326E44', '#5A9348', '#8CB556', '#C2D676'];
 const DABS_PER_SQUARE_POINT = 0.55;
 const CUSHION_SIZE = 17;
 const FLOWER_PETAL_COUNT = 5;
@@ -38,14 +39,14 @@ export function paintMoss(context: PaintContext, outline: Polyline): void {
         canvas,
         [x, y],
         random.between(0.5, 1.4),
-        sampleColors(MOSS_COLORS, level + random.jitter(0.13)),
+        sampleColors(MOSS_COLORS, level + random.jitter(0.09)),
         { opacity: 0.85 },
       );
     }
   });
 }
 
-export interface FlowerPatch {
+interface FlowerPatch {
   center: Point;
   radius: number;
   count: number;
@@ -66,7 +67,7 @@ export function paintFlowerPatch({ canvas, random }: PaintContext, patch: Flower
   ): void {
     const center = pickPatchPoint(random, patch);
     const rotation = random.jitter(Math.PI);
-    fillCircle(canvas, movePoint(center, 1, size * 0.5), size, FOLIAGE_SHADE, {
+    fillCircle(canvas, moveFromLight(center, size * 0.5), size, FOLIAGE_SHADE, {
       blur: 0.8,
       opacity: 0.45,
     });
@@ -76,7 +77,7 @@ export function paintFlowerPatch({ canvas, random }: PaintContext, patch: Flower
         rotation + (index / petalCount) * FULL_TURN,
         size * 0.58,
       );
-      fillCircle(canvas, petalCenter, (size * 1.9) / (petalCount - 0.4) ** 0.98, color);
+      fillCircle(canvas, petalCenter, (size * 2.1) / petalCount, color);
     }
     fillCircle(canvas, center, size * 0.24, eyeColor);
   }

@@ -12,22 +12,22 @@ import {
   type Point,
   strokeLine,
 } from '../toolkit';
-import { FOLIAGE_SHADE, paintShadow, SUNLIGHT } from './foliage';
+import { FOLIAGE_SHADE, paintShadow, paintUnderstory, SUNLIGHT } from './foliage';
 
-export interface Hosta {
+interface Hosta {
   root: Point;
   radius: number;
   color: HexColor;
   marginColor: HexColor;
 }
 
-const LEAF_WIDTHS = [0.06, 0.52, 0.66, 0.65, 0.54, 0.36, 0.15, 0];
+const LEAF_WIDTHS = [0.08, 0.54, 0.72, 0.76, 0.72, 0.6, 0.4, 0.16, 0];
 const VEIN_SPREADS = [0, 0.24, 0.48, 0.7];
 /** From the outer ring inward. Distances and lengths are fractions of the plant's radius. */
 const LEAF_RINGS = [
-  { count: 9, distance: 0.32, length: 0.68, shade: 0.26 },
-  { count: 6, distance: 0.14, length: 0.6, shade: 0.08 },
-  { count: 4, distance: 0.02, length: 0.42, shade: 0 },
+  { count: 9, distance: 0.42, length: 0.58, shade: 0.14 },
+  { count: 6, distance: 0.2, length: 0.54, shade: 0.03 },
+  { count: 3, distance: 0.03, length: 0.42, shade: 0 },
 ];
 
 function paintHostaLeaf(
@@ -57,7 +57,7 @@ function paintHostaLeaf(
     fill: {
       from,
       to,
-      colors: [mixColors(color, FOLIAGE_SHADE, 0.35), color, mixColors(color, SUNLIGHT, 0.25)],
+      colors: [mixColors(color, FOLIAGE_SHADE, 0.22), color, mixColors(color, SUNLIGHT, 0.25)],
     },
     texture: 0.4,
   });
@@ -68,22 +68,23 @@ function paintHostaLeaf(
     { opacity: 0.15 },
   );
   for (const spread of VEIN_SPREADS) {
-    strokeLine(canvas, createOutline(spread), 0.3, FOLIAGE_SHADE, { opacity: 0.3 });
+    strokeLine(canvas, createOutline(spread), 0.3, FOLIAGE_SHADE, { opacity: 0.2 });
   }
 }
 
 export function paintHosta(context: PaintContext, hosta: Hosta): void {
   const { random } = context;
+  paintUnderstory(context.canvas, hosta.root, hosta.radius);
   for (const ring of LEAF_RINGS) {
     const firstAngle = random.jitter(Math.PI);
     for (const turn of createRange(ring.count, 0, 1 - 1 / ring.count)) {
-      const angle = firstAngle + turn * FULL_TURN + random.jitter(0.16);
+      const angle = firstAngle + turn * FULL_TURN + random.jitter(0.22);
       const length = hosta.radius * ring.length * random.between(0.86, 1.08);
       const base = movePoint(hosta.root, angle, hosta.radius * ring.distance);
       paintHostaLeaf(
         context,
         hosta,
-        createArc(base, angle, length, random.jitter(0.5)),
+        createArc(base, angle, length, random.jitter(0.8)),
         length,
         ring.shade,
       );

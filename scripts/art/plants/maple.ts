@@ -17,7 +17,7 @@ import {
 import { type Bark, growBranches, type Limb, listGrowthNodes, paintBranches } from './branch';
 import { paintShadow, type ShadowStyle } from './foliage';
 
-const AUTUMN_COLORS = ['#A81F2B', '#D23A28', '#EC6429', '#F59436', '#F8C453'];
+const AUTUMN_COLORS = ['#C22B30', '#E2452C', '#F26C2E', '#F89A3A', '#FBC957'];
 const MAPLE_SHADE = '#5A1420';
 const MAPLE_BARK: Bark = { color: '#5B4034', shadeColor: '#2C1D1C', lightColor: '#B0917A' };
 /** Seven lobes. Lengths are fractions of the middle lobe's. */
@@ -37,7 +37,7 @@ const LOBE_EDGE: Point[] = [
   [1, 0],
 ];
 
-export interface MapleLeaf {
+interface MapleLeaf {
   /** Where the lobes meet the stalk. */
   position: Point;
   rotation: number;
@@ -89,7 +89,7 @@ export function paintMapleLeaf(context: PaintContext, leaf: MapleLeaf): void {
     fill: {
       center: position,
       radius: size,
-      colors: [mixColors(color, '#FFD970', 0.42), color, mixColors(color, '#B3202A', 0.4)],
+      colors: [mixColors(color, '#FFD970', 0.42), color, mixColors(color, '#C9262C', 0.35)],
     },
     edgeColor,
     edgeWidth: 0,
@@ -118,45 +118,45 @@ const LIMBS: Limb[] = [
   {
     points: [
       [182, 38],
-      [160, 43],
+      [160, 44],
       [138, 56],
       [112, 60],
       [88, 76],
-      [62, 84],
-      [36, 104],
+      [60, 84],
+      [30, 104],
     ],
-    baseWidth: 7.5,
+    baseWidth: 7,
     twigCount: 6,
   },
   {
     points: [
-      [140, 55],
-      [122, 40],
-      [100, 36],
-      [80, 28],
-      [58, 32],
+      [160, 44],
+      [140, 32],
+      [112, 34],
+      [86, 28],
+      [56, 34],
     ],
     baseWidth: 3.4,
     twigCount: 3,
   },
   {
     points: [
-      [162, 42],
-      [150, 68],
-      [148, 94],
-      [132, 120],
-      [128, 142],
-      [116, 160],
+      [176, 40],
+      [160, 66],
+      [158, 94],
+      [142, 120],
+      [138, 142],
+      [124, 162],
     ],
-    baseWidth: 4.4,
-    twigCount: 5,
+    baseWidth: 4.2,
+    twigCount: 6,
   },
   {
     points: [
-      [108, 62],
-      [100, 88],
-      [86, 108],
-      [80, 130],
+      [116, 59],
+      [108, 88],
+      [92, 108],
+      [84, 134],
     ],
     baseWidth: 2.6,
     twigCount: 2,
@@ -164,10 +164,33 @@ const LIMBS: Limb[] = [
 ];
 /** From the back to the front. The branches are painted over the first layer. */
 const LEAF_LAYERS = [
-  { nodes: [0.35, 0.6, 0.8, 1], probability: 0.85, warmth: 0.14, shade: 0.3, size: 12 },
-  { nodes: [0.65, 1], probability: 0.85, warmth: 0.42, shade: 0.04, size: 13 },
-  { nodes: [0.85, 1], probability: 0.55, warmth: 0.7, shade: 0, size: 12 },
+  { nodes: [0.2, 0.5, 0.95], probability: 0.85, warmth: 0.12, shade: 0.14, size: 15 },
+  { nodes: [0.55, 1], probability: 0.8, warmth: 0.42, shade: 0, size: 16 },
+  { nodes: [0.8], probability: 0.7, warmth: 0.74, shade: 0, size: 15 },
 ];
+
+export function paintMapleBough(context: PaintContext, limbs: readonly Limb[]): void {
+  const { random } = context;
+  const branches = growBranches(random, limbs, 21);
+  const ripeness = createNoise(random, 1);
+  LEAF_LAYERS.forEach((layer, layerIndex) => {
+    if (layerIndex === 1) paintBranches(context, branches, MAPLE_BARK);
+    for (const { point, angle } of listGrowthNodes(branches, layer.nodes)) {
+      if (!random.chance(layer.probability)) continue;
+      const rotation = angle + random.jitter(1.3);
+      const hue =
+        layer.warmth + 0.45 * ripeness(point[0] / 50, point[1] / 50) + random.jitter(0.12);
+      paintMapleLeaf(context, {
+        position: movePoint(point, rotation, random.between(2, 7)),
+        rotation,
+        size: layer.size * random.between(0.72, 1.18),
+        foreshortening: random.between(0.72, 1),
+        color: mixColors(sampleColors(AUTUMN_COLORS, hue), MAPLE_SHADE, layer.shade),
+        shadow: { elevation: 2, color: MAPLE_SHADE, opacity: 0.42, isInternal: true },
+      });
+    }
+  });
+}
 
 const mapleBough: SpriteDefinition = {
   name: 'mapleBough',
@@ -175,28 +198,7 @@ const mapleBough: SpriteDefinition = {
   height: 190,
   anchor: [170, 40],
   shadow: { blur: 4 },
-  paint(context) {
-    const { random } = context;
-    const branches = growBranches(random, LIMBS, 21);
-    const ripeness = createNoise(random, 1);
-    LEAF_LAYERS.forEach((layer, layerIndex) => {
-      if (layerIndex === 1) paintBranches(context, branches, MAPLE_BARK);
-      for (const { point, angle } of listGrowthNodes(branches, layer.nodes)) {
-        if (!random.chance(layer.probability)) continue;
-        const rotation = angle + random.jitter(1.3);
-        const hue =
-          layer.warmth + 0.45 * ripeness(point[0] / 50, point[1] / 50) + random.jitter(0.12);
-        paintMapleLeaf(context, {
-          position: movePoint(point, rotation, random.between(3, 7)),
-          rotation,
-          size: layer.size * random.between(0.72, 1.18),
-          foreshortening: random.between(0.72, 1),
-          color: mixColors(sampleColors(AUTUMN_COLORS, hue), MAPLE_SHADE, layer.shade),
-          shadow: { elevation: 2, color: MAPLE_SHADE, opacity: 0.5, isInternal: true },
-        });
-      }
-    });
-  },
+  paint: (context) => paintMapleBough(context, LIMBS),
 };
 
 const mapleLeaf: SpriteDefinition = {

@@ -23,7 +23,7 @@ export interface PetalStyle {
   veinOpacity: number;
 }
 
-export interface Petal {
+interface Petal {
   base: Point;
   angle: number;
   length: number;
@@ -79,7 +79,7 @@ export function paintPetal(
   );
 }
 
-export interface PetalRing {
+interface PetalRing {
   center: Point;
   count: number;
   length: number;

@@ -3,6 +3,7 @@ import {
   createRange,
   createSpline,
   createTaperedOutline,
+  fillCanvas,
   fillCircle,
   fillShape,
   fillWatercolor,
@@ -21,11 +22,12 @@ import { paintPetal, paintPetalRing, type PetalStyle } from './petal';
 
 const UPWARD = -Math.PI / 2;
 const BLADE_SHADOW = { elevation: 2, opacity: 0.35, isInternal: true };
+const ROOT_FADE_HEIGHT = 9;
 const STEM_COLORS = ['#3C7C48', '#8DB95E'];
 
 const IRIS_FALL: PetalStyle = {
   widths: [0.1, 0.2, 0.46, 0.76, 0.86, 0.76, 0.5, 0.04],
-  colors: ['#D9CCF7', '#8E72E0', '#6A4BCB', '#8468DC'],
+  colors: ['#E4DAFB', '#9C84EA', '#7C62DA', '#A48FF0'],
   edgeColor: '#40289A',
   shadeColor: '#271668',
   veinOpacity: 0.4,
@@ -39,13 +41,13 @@ const IRIS_STANDARD: PetalStyle = {
 };
 const IRIS_ROOT: Point = [50, 118];
 const IRIS_FLOWERS: { center: Point; size: number; rotation: number }[] = [
-  { center: [54, 22], size: 18, rotation: 1.5 },
-  { center: [25, 48], size: 16.5, rotation: 0.7 },
-  { center: [73, 58], size: 16, rotation: 2.1 },
+  { center: [52, 23], size: 20.5, rotation: 1.5 },
+  { center: [24, 52], size: 19, rotation: 0.7 },
+  { center: [74, 62], size: 18, rotation: 2.1 },
 ];
 const IRIS_BUDS: Point[] = [
-  [79, 33],
-  [42, 72],
+  [80, 34],
+  [44, 76],
 ];
 
 function createStem(root: Point, tip: Point): Point[] {
@@ -64,6 +66,16 @@ function paintStem(context: PaintContext, spine: Polyline): void {
     colors: STEM_COLORS,
     shadow: BLADE_SHADOW,
   });
+}
+
+/** Erases the base of a clump so that it sinks into the water. Paint the clump in its own layer. */
+function fadeRoot({ canvas }: PaintContext, root: Point): void {
+  const colors = ['#00000000', '#000000'];
+  fillCanvas(
+    canvas,
+    { from: movePoint(root, UPWARD, ROOT_FADE_HEIGHT), to: movePoint(root, UPWARD, 1), colors },
+    { blendMode: 'DstOut' },
+  );
 }
 
 function paintIrisFlower(
@@ -96,7 +108,7 @@ export const waterIris: SpriteDefinition = {
   anchor: [50, 120],
   shadow: { blur: 3 },
   paint(context) {
-    const colors = ['#2C6E48', '#58A35C', '#A8D27A'];
+    const colors = ['#37804F', '#70B866', '#C0DF88'];
     const tuft = { root: IRIS_ROOT, angle: UPWARD, rootWidth: 8, colors, shadow: BLADE_SHADOW };
     paintTuft(context, { ...tuft, spread: 0.4, length: 112, bladeWidth: 6, bladeCount: 18 });
     for (const bud of IRIS_BUDS) {
@@ -115,6 +127,7 @@ export const waterIris: SpriteDefinition = {
     }
     IRIS_FLOWERS.forEach(({ center }) => paintStem(context, createStem(IRIS_ROOT, center)));
     paintTuft(context, { ...tuft, spread: 0.7, length: 58, bladeWidth: 5, bladeCount: 9 });
+    fadeRoot(context, IRIS_ROOT);
     IRIS_FLOWERS.forEach(({ center, size, rotation }) =>
       paintIrisFlower(context, center, size, rotation),
     );
@@ -155,7 +168,7 @@ function paintCattail(context: PaintContext, base: Point, length: number): void 
   paintStem(context, stem);
   strokeLine(canvas, createArc(base, angle, length + 12), 0.9, '#DCC48A');
   fillWatercolor(context, outline, {
-    fill: { from, to, colors: ['#9A6238', '#B87C48', '#7E4A2B', '#4E2B1D'] },
+    fill: { from, to, colors: ['#A07448', '#BD905C', '#855838', '#553524'] },
     edgeColor: '#42241A',
     edgeWidth: 1,
     textureSize: 5,
@@ -176,10 +189,11 @@ export const cattails: SpriteDefinition = {
   anchor: [45, 140],
   shadow: { blur: 3 },
   paint(context) {
-    const colors = ['#3A7544', '#7FAE55', '#D5D983'];
+    const colors = ['#448349', '#93BF5E', '#E2E290'];
     const tuft = { root: CATTAIL_ROOT, angle: UPWARD, rootWidth: 7, colors, shadow: BLADE_SHADOW };
     paintTuft(context, { ...tuft, spread: 0.3, length: 134, bladeWidth: 4.2, bladeCount: 20 });
     CATTAIL_HEADS.forEach(({ base, length }) => paintCattail(context, base, length));
     paintTuft(context, { ...tuft, spread: 0.62, length: 62, bladeWidth: 3.6, bladeCount: 10 });
+    fadeRoot(context, CATTAIL_ROOT);
   },
 };

@@ -2,9 +2,10 @@ import {
   createBlob,
   fillShape,
   fillWatercolor,
-  lerpPoint,
-  movePoint,
   getAngle,
+  lerpPoint,
+  moveFromLight,
+  movePoint,
   type PaintContext,
   type Point,
   type Polyline,
@@ -12,10 +13,15 @@ import {
 } from '../toolkit';
 import { paintShadow } from './foliage';
 import { paintMoss } from './groundCover';
-import { createStone, paintStone, type Stone, type StoneOptions } from './stone';
+import { createStone, type Stone, type StoneOptions } from './stoneShape';
+import { paintStone } from './stoneSurface';
 
-const WATER_SHADE = '#0A4A50';
+const WATER_SHADE = '#04505C';
 const WATER_GLINT = '#EFFFF2';
+const SUBMERGED_FOOT = '#6FB5A0';
+/** Each ring is a partial arc. The two nearest form the meniscus. */
+const RING_DISTANCES = [0.7, 0.9, 3.4, 6.5];
+const RING_ARC_FRACTION = 0.42;
 const SUBMERGED_COLORS = ['#B7D8B6', '#3F8C82'];
 
 function expandOutline({ outline, center }: Stone, distance: number): Point[] {
@@ -40,11 +46,11 @@ function paintSubmergedPebbles(context: PaintContext, stone: Stone): void {
     paintShadow(canvas, outline, { elevation: 1.6, color: WATER_SHADE, opacity: 0.28 });
     fillWatercolor(context, outline, {
       fill: {
-        from: movePoint(center, 1, -radius),
-        to: movePoint(center, 1, radius * 1.4),
+        from: moveFromLight(center, -radius),
+        to: moveFromLight(center, radius * 1.4),
         colors: SUBMERGED_COLORS,
       },
-      opacity: random.between(0.45, 0.8),
+      opacity: random.between(0.3, 0.6),
     });
   }
 }
@@ -54,31 +60,35 @@ function paintWaterline({ canvas, random }: PaintContext, stone: Stone): void {
   const size = Math.min(...stone.radius);
   const foot = expandOutline(stone, 1.5 + size * 0.14);
   paintShadow(canvas, foot, { elevation: 2 + size * 0.2, color: WATER_SHADE, opacity: 0.5 });
-  fillShape(canvas, foot, '#5E9E8C', { opacity: 0.5, blur: 0.6 });
-  strokeLine(canvas, expandOutline(stone, 0.7), 0.8, WATER_GLINT, { opacity: 0.6 });
-  for (const distance of [3.2, 6]) {
+  fillShape(canvas, foot, SUBMERGED_FOOT, { opacity: 0.5, blur: 0.6 });
+  for (const distance of RING_DISTANCES) {
     const ring = expandOutline(stone, distance);
     const startIndex = Math.floor(random.between(0, ring.length));
-    const arc = [...ring, ...ring].slice(startIndex, startIndex + ring.length * 0.55);
+    const arc = [...ring, ...ring].slice(startIndex, startIndex + ring.length * RING_ARC_FRACTION);
     const colors = [`${WATER_GLINT}00`, WATER_GLINT, `${WATER_GLINT}00`];
     strokeLine(
       canvas,
       arc,
       0.55,
       { from: arc[0], to: arc[arc.length - 1], colors },
-      { opacity: 1.3 / distance },
+      { opacity: Math.min(0.75, 1.5 / distance) },
     );
   }
 }
 
-/** Paints stones that stand in water, with mossy `land` behind them if it is given. */
+/** Paints stones that stand in water, with mossy `land` behind them. `land` starts at its inland corner. */
 export function paintShore(
   context: PaintContext,
   stoneOptions: readonly StoneOptions[],
   land?: Polyline,
 ): void {
   const { canvas, random } = context;
-  const stones = stoneOptions.map((options) => createStone(random, options));
+  const stones = stoneOptions.map((options) =>
+    createStone(random, {
+      ...options,
+      mossAngle: land && getAngle(options.center, land[0]) + random.jitter(0.7),
+    }),
+  );
   if (land) {
     paintShadow(canvas, land, { elevation: 9, color: WATER_SHADE });
     stones.forEach((stone) => paintSubmergedPebbles(context, stone));

@@ -1,7 +1,6 @@
 import {
   createCollectionTile,
   type ImageJob,
-  type PaintContext,
   paintSprite,
   type SpriteDefinition,
   type Transform,
@@ -17,7 +16,7 @@ const LAYER_SHADOW = { offset: [1.5, 2.5], blur: 2, color: '#0A3A3460' } as cons
 
 /** Stacks sprites from the bottom up, each with a shadow on those below. */
 function createTile(collectibleId: string, layers: [SpriteDefinition, Transform][]): ImageJob {
-  return createCollectionTile(collectibleId, (context: PaintContext) => {
+  return createCollectionTile(collectibleId, (context) => {
     for (const [sprite, transform] of layers) {
       withLayer(context.canvas, { shadow: LAYER_SHADOW }, () =>
         paintSprite(context, sprite, transform),
@@ -30,7 +29,7 @@ export const PLANT_TILES: ImageJob[] = [
   createTile('pinkLotus', [
     [leafYoung, { position: [152, 106], rotation: 0.2 }],
     [leafLarge, { position: [74, 84], rotation: 2.2, scale: 1.05 }],
-    [lotusBud, { position: [166, 52], scale: 1.4 }],
+    [lotusBud, { position: [158, 52], scale: 1.5 }],
     [pinkLotus, { position: [100, 74], scale: 1.65 }],
   ]),
   createTile('whiteWaterLily', [

@@ -8,6 +8,7 @@ import {
   fillWatercolor,
   FULL_TURN,
   mixColors,
+  moveFromLight,
   movePoint,
   type PaintContext,
   type Point,
@@ -16,10 +17,10 @@ import {
 import { paintPetal, paintPetalRing, type PetalStyle } from './petal';
 
 const LOTUS_PETAL: PetalStyle = {
-  widths: [0.08, 0.26, 0.42, 0.52, 0.52, 0.42, 0.24, 0],
-  colors: ['#FFF3CE', '#FFF0EC', '#FBC9D6', '#F59BBA', '#E4588F'],
-  edgeColor: '#D9558B',
-  shadeColor: '#A32C66',
+  widths: [0.08, 0.24, 0.38, 0.48, 0.52, 0.48, 0.36, 0.18, 0],
+  colors: ['#FFF3CE', '#FFF8EE', '#FFEAEC', '#FCCBD9', '#F59ABB', '#E4528F'],
+  edgeColor: '#E0719D',
+  shadeColor: '#B8447A',
   veinOpacity: 0.2,
 };
 const LILY_PETAL: PetalStyle = {
@@ -35,15 +36,15 @@ const SEPAL: PetalStyle = {
   edgeColor: '#3E7445',
 };
 const LOTUS_RINGS = [
-  { count: 8, length: 37, rotation: 0.1, paleness: 0 },
-  { count: 8, length: 32.5, rotation: 0.5, paleness: 0.08 },
-  { count: 7, length: 25.5, rotation: 0.05, paleness: 0.18 },
-  { count: 6, length: 18.5, rotation: 0.6, paleness: 0.3 },
+  { count: 8, length: 37.5, rotation: 0.1, paleness: 0 },
+  { count: 8, length: 33, rotation: 0.49, paleness: 0.14 },
+  { count: 8, length: 25.5, rotation: 0.1, paleness: 0.28 },
+  { count: 8, length: 18, rotation: 0.49, paleness: 0.4 },
 ];
 const LILY_RINGS = [
-  { count: 10, length: 31, rotation: 0 },
-  { count: 10, length: 27, rotation: 0.31 },
-  { count: 8, length: 21.5, rotation: 0.1 },
+  { count: 8, length: 31.5, rotation: 0 },
+  { count: 8, length: 28.5, rotation: 0.39 },
+  { count: 8, length: 22, rotation: 0.1 },
   { count: 8, length: 15.5, rotation: 0.5 },
 ];
 
@@ -73,10 +74,10 @@ function paintStamens(
 
 function paintSeedPod(context: PaintContext, center: Point, radius: number): void {
   const { canvas, random } = context;
-  fillCircle(canvas, movePoint(center, 1, 0.9), radius, '#9A5A12', { blur: 0.7, opacity: 0.6 });
+  fillCircle(canvas, moveFromLight(center, 0.9), radius, '#9A5A12', { blur: 0.7, opacity: 0.6 });
   fillWatercolor(context, createBlob(random, { center, radius, irregularity: 0.04 }), {
     fill: {
-      center: movePoint(center, 1, -1.5),
+      center: moveFromLight(center, -1.5),
       radius: radius * 1.4,
       colors: ['#F4F29A', '#C9CE52'],
     },
@@ -89,7 +90,7 @@ function paintSeedPod(context: PaintContext, center: Point, radius: number): voi
   );
   for (const seed of [center, ...seeds]) {
     fillCircle(canvas, seed, 0.7, '#8F9A30');
-    fillCircle(canvas, movePoint(seed, 1, 0.15), 0.36, '#E8E88A');
+    fillCircle(canvas, moveFromLight(seed, 0.15), 0.36, '#E8E88A');
   }
 }
 
@@ -116,7 +117,7 @@ export const whiteWaterLily: SpriteDefinition = {
   shadow: { blur: 3 },
   paint(context) {
     const center: Point = [32, 32];
-    paintPetalRing(context, { center, count: 5, length: 31, rotation: 0.31 }, SEPAL);
+    paintPetalRing(context, { center, count: 4, length: 31.5, rotation: 0.3 }, SEPAL);
     LILY_RINGS.forEach((ring) => paintPetalRing(context, { ...ring, center }, LILY_PETAL));
     paintStamens(context, center, 8.5, 40);
     paintStamens(context, center, 5, 20);
@@ -131,7 +132,7 @@ export const lotusBud: SpriteDefinition = {
     const base: Point = [5, 19];
     const angle = -Math.PI / 4;
     const style = { ...LOTUS_PETAL, widths: [0.1, 0.42, 0.52, 0.48, 0.36, 0.18, 0] };
-    [-0.2, 0.2].forEach((offset) =>
+    [-0.13, 0.13].forEach((offset) =>
       paintPetal(context, { base, angle: angle + offset, length: 20 }, style),
     );
     paintPetal(context, { base, angle, length: 22 }, style);

@@ -1,5 +1,6 @@
 import {
   createArc,
+  createClosedSpline,
   createRange,
   createSpline,
   fillCircle,
@@ -17,18 +18,19 @@ import {
   type SpriteDefinition,
   strokeLine,
   transformPoints,
-  createClosedSpline,
 } from '../toolkit';
 import { type Bark, paintBranches } from './branch';
 import { paintBlade, paintShadow } from './foliage';
 
+/** The vines run on above the anchor, so that swaying shows no cut end. */
+const TOP_OVERRUN = 20;
 const DOWNWARD = Math.PI / 2;
 const VINE_BARK: Bark = { color: '#6E5A48', shadeColor: '#352A26', lightColor: '#C0AC8E' };
 /** Florets open from the top of a raceme, so the pale ones are there and the buds at its tip. */
-const FLORET_COLORS = ['#EDE3FC', '#CDB8F4', '#A98BE6', '#7F5ED0'];
+const FLORET_COLORS = ['#F5EEFE', '#DDCCF8', '#BDA4EE', '#9676DA'];
 const FLORET_SHADE = '#3B2580';
-const RACEME_HALF_WIDTHS = [5, 9, 8.5, 6.5, 3.8, 0.6];
-const FLORETS_PER_POINT = 0.8;
+const RACEME_HALF_WIDTHS = [4, 9.5, 9, 7.5, 4.8, 0.8];
+const FLORETS_PER_POINT = 0.56;
 const BANNER_OUTLINE = createClosedSpline([
   [0.5, 0],
   [0.3, 0.75],
@@ -51,33 +53,33 @@ const LEAFLET_PAIR_COUNT = 5;
 
 const VINES: Point[][] = [
   [
-    [92, -4],
-    [98, 10],
-    [82, 20],
-    [58, 16],
-    [38, 24],
-    [18, 20],
+    [140, -20],
+    [132, -6],
+    [116, 6],
+    [90, 8],
+    [66, 20],
+    [42, 18],
+    [22, 28],
   ],
   [
-    [100, -4],
-    [92, 10],
-    [112, 20],
-    [134, 14],
-    [154, 22],
-    [174, 18],
+    [52, -20],
+    [62, -6],
+    [80, 4],
+    [102, 16],
+    [126, 12],
+    [148, 18],
+    [168, 12],
   ],
 ];
 /** From the back to the front. */
 const RACEMES: { top: Point; length: number; shade: number }[] = [
-  { top: [40, 22], length: 62, shade: 0.3 },
-  { top: [78, 20], length: 84, shade: 0.3 },
-  { top: [118, 20], length: 76, shade: 0.3 },
-  { top: [152, 22], length: 66, shade: 0.3 },
-  { top: [22, 22], length: 54, shade: 0 },
-  { top: [58, 22], length: 100, shade: 0 },
-  { top: [98, 22], length: 122, shade: 0 },
-  { top: [135, 20], length: 96, shade: 0 },
-  { top: [169, 20], length: 50, shade: 0 },
+  { top: [47, 18], length: 50, shade: 0.22 },
+  { top: [92, 10], length: 72, shade: 0.22 },
+  { top: [141, 14], length: 92, shade: 0.22 },
+  { top: [28, 26], length: 62, shade: 0 },
+  { top: [68, 22], length: 96, shade: 0 },
+  { top: [115, 16], length: 126, shade: 0 },
+  { top: [163, 14], length: 64, shade: 0 },
 ];
 
 function paintFloret(
@@ -90,8 +92,13 @@ function paintFloret(
   const { canvas } = context;
   const transform = { position, rotation, scale: size };
   const banner = transformPoints(BANNER_OUTLINE, transform);
-  const keelColor = mixColors(color, '#5A38B5', 0.62);
-  paintShadow(canvas, banner, { elevation: 1.2, color: FLORET_SHADE, isInternal: true });
+  const keelColor = mixColors(color, '#6444BE', 0.66);
+  paintShadow(canvas, banner, {
+    elevation: 1.2,
+    color: FLORET_SHADE,
+    opacity: 0.3,
+    isInternal: true,
+  });
   fillWatercolor(context, banner, {
     fill: { center: position, radius: size, colors: [mixColors(color, '#FFFFFF', 0.55), color] },
     edgeColor: keelColor,
@@ -114,7 +121,7 @@ function paintRaceme(
   { top, length, shade }: (typeof RACEMES)[number],
 ): void {
   const { canvas, random } = context;
-  const stalk = createArc(top, DOWNWARD + random.jitter(0.08), length, random.jitter(0.25));
+  const stalk = createArc(top, DOWNWARD + random.jitter(0.06), length, random.between(0, 0.3));
   strokeLine(canvas, stalk, 0.6, '#7C8F58');
   createRange(Math.round(length * FLORETS_PER_POINT), 1, 0.05).forEach((fraction, index) => {
     const side = [-1, 0.35, 1, -0.35][index % 4] * random.between(0.6, 1.1);
@@ -132,7 +139,7 @@ function paintRaceme(
       context,
       position,
       DOWNWARD - side * 0.7 + random.jitter(0.3),
-      lerp(4.4, 1.6, fraction ** 1.6),
+      lerp(5, 1.9, fraction ** 1.8) * random.between(0.85, 1.1),
       color,
     );
   });
@@ -165,24 +172,25 @@ function paintCompoundLeaf(
 export const wisteria: SpriteDefinition = {
   name: 'wisteria',
   width: 190,
-  height: 150,
-  anchor: [95, 0],
+  height: 150 + TOP_OVERRUN,
+  anchor: [95, TOP_OVERRUN],
   shadow: { blur: 4 },
   paint(context) {
     const { random } = context;
-    const vines = VINES.map((points) => ({ spine: createSpline(points), baseWidth: 6 }));
+    context.canvas.translate(0, TOP_OVERRUN);
+    const vines = VINES.map((points) => ({ spine: createSpline(points), baseWidth: 5 }));
     function paintLeaves(fractions: number[], freshness: number): void {
       for (const { spine } of vines) {
         fractions.forEach((fraction, index) => {
           const { point, angle } = samplePolyline(spine, fraction);
-          const droop = Math.sign(Math.cos(angle)) * (index % 2 === 0 ? 0.9 : -0.3);
-          paintCompoundLeaf(context, point, angle + droop + random.jitter(0.2), freshness);
+          const droop = Math.sign(Math.cos(angle)) * (index % 2 === 0 ? 0.6 : -0.45);
+          paintCompoundLeaf(context, point, angle + droop + random.jitter(0.35), freshness);
         });
       }
     }
-    paintLeaves([0.3, 0.36, 0.5, 0.58, 0.7, 0.76, 0.84], 0.2);
+    paintLeaves([0.2, 0.25, 0.37, 0.46, 0.58, 0.65, 0.75, 0.8, 0.86], 0.2);
     RACEMES.forEach((raceme) => paintRaceme(context, raceme));
     paintBranches(context, vines, VINE_BARK);
-    paintLeaves([0.34, 0.44, 0.64, 0.74], 0.75);
+    paintLeaves([0.27, 0.5, 0.7], 0.75);
   },
 };

@@ -53,13 +53,17 @@ function createFrame({ sprite, x, y }: PackedSprite): Record<string, number> {
 }
 
 /** Renders and packs `definitions` into `<outputStem>.webp` and `<outputStem>.json`. */
-export function writeAtlas(outputStem: string, definitions: readonly SpriteDefinition[]): void {
+export function writeAtlas(
+  outputStem: string,
+  definitions: readonly SpriteDefinition[],
+  quality = WEBP_QUALITY,
+): void {
   const { packed, height } = packSprites(definitions.flatMap(renderSprite));
   const image = renderImage(WIDTH_PIXELS, height, (canvas) => {
     packed.forEach(({ sprite, x, y }) => canvas.drawImage(sprite.image, x, y));
   });
   const frames = Object.fromEntries(packed.map((entry) => [entry.sprite.name, createFrame(entry)]));
-  writeImage(`${outputStem}.webp`, image, WEBP_QUALITY);
+  writeImage(`${outputStem}.webp`, image, quality);
   writeOutputFile(`${outputStem}.json`, `${JSON.stringify(frames, null, 2)}\n`);
   [image, ...packed.map(({ sprite }) => sprite.image)].forEach((resource) => resource.delete());
 }

@@ -15,7 +15,7 @@ export type Fill =
   | (Gradient & { from: Point; to: Point })
   | (Gradient & { center: Point; radius: number });
 
-export interface PaintOptions {
+interface PaintOptions {
   opacity?: number;
   /** Gaussian sigma in canvas units. */
   blur?: number;

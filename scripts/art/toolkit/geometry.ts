@@ -13,9 +13,16 @@ export interface Transform {
 }
 
 const SAMPLES_PER_SEGMENT = 10;
+/** The light is at the upper left of every picture. */
+const SHADOW_ANGLE = 1;
 
 export function movePoint([x, y]: Point, angle: number, distance: number): Point {
   return [x + Math.cos(angle) * distance, y + Math.sin(angle) * distance];
+}
+
+/** Moves `point` the way shadows fall. A negative `distance` moves it toward the light. */
+export function moveFromLight(point: Point, distance: number): Point {
+  return movePoint(point, SHADOW_ANGLE, distance);
 }
 
 export function lerpPoint(from: Point, to: Point, fraction: number): Point {

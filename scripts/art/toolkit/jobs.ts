@@ -44,7 +44,7 @@ export interface RenderedSprite {
 const DEFAULT_PIXELS_PER_POINT = 3;
 const DEFAULT_GRAIN = 0.25;
 const SHADOW_PIXELS_PER_POINT = 0.75;
-const SHADOW_COLOR = '#04262E';
+const SHADOW_COLOR = '#02303F';
 const SHADOW_PADDING_SIGMAS = 3;
 
 function renderPainting(painting: Painting, seed: string): Image {
@@ -96,12 +96,8 @@ export function renderSprite(definition: SpriteDefinition): RenderedSprite[] {
     : [sprite];
 }
 
-export function renderImageJob(job: ImageJob): Image {
-  return renderPainting(job, job.outputPath);
-}
-
 export function writeImageJob(job: ImageJob): void {
-  const image = renderImageJob(job);
+  const image = renderPainting(job, job.outputPath);
   writeImage(job.outputPath, image, job.quality);
   image.delete();
 }

@@ -20,17 +20,41 @@ const SIZE_POINTS = 875;
 const PIXELS_PER_POINT = 1.6;
 const SIZE_PIXELS = SIZE_POINTS * PIXELS_PER_POINT;
 /** From the shallows to the deepest water. */
-const WATER_COLORS = ['#9CCBA8', '#6DB89F', '#45A195', '#2A8887', '#1B7079', '#155D6C'];
-const DEEP_BLUR_PIXELS = 5;
+const WATER_COLORS = ['#A6D2AC', '#78C2A6', '#4CAC9D', '#2D9490', '#1D7C83', '#166676'];
+/** Depth beside the channel, as a fraction of the depth in it. */
+const SHELF_DEPTH = 0.76;
+const DEEP_BLUR_PIXELS = 4;
+const BASIN = { radius: 1.25, exponent: 1.3 };
+/** Distances are fractions of half the bed's side. */
+const CHANNEL = { outerHalfWidth: 0.62, innerHalfWidth: 0.1, meander: 0.12, meanderFrequency: 3 };
+const UNEVENNESS = { amount: 0.12, size: 190 };
 const WASH_SIZES = [260, 170, 110];
+const WASH = { edgeSoftness: 0.025, rimWidth: 0.16, edgePigment: 0.045, bodyPigment: 0.03 };
+/** How much of the floor's contrast shows, and the depths between which it fades and blurs. */
+const FLOOR = {
+  minVisibility: 0.06,
+  maxVisibility: 0.6,
+  clearDepth: 0.18,
+  hiddenDepth: 1.05,
+  sharpDepth: 0.3,
+  blurredDepth: 0.95,
+};
 
-/** Returns depth in [0, 1]: a basin that is taller than wide, with an uneven shelf. */
+/** Returns depth in [0, 1]: a round basin with a winding channel, so a tall crop has shallower sides. */
 function createDepthField(random: Random): NoiseField {
   const shelf = createNoise(random, 3);
   return (x, y) => {
     const [offsetX, offsetY] = [(x / SIZE_POINTS) * 2 - 1, (y / SIZE_POINTS) * 2 - 1];
-    const distance = Math.hypot(offsetX * 1.08, offsetY) + 0.13 * shelf(x / 210, y / 210);
-    return 1 - clamp(distance / 1.22) ** 1.25;
+    const unevenness = UNEVENNESS.amount * shelf(x / UNEVENNESS.size, y / UNEVENNESS.size);
+    const basin =
+      1 - clamp((Math.hypot(offsetX, offsetY) + unevenness) / BASIN.radius) ** BASIN.exponent;
+    const meander = CHANNEL.meander * Math.sin(offsetY * CHANNEL.meanderFrequency);
+    const channel = smoothstep(
+      CHANNEL.outerHalfWidth,
+      CHANNEL.innerHalfWidth,
+      Math.abs(offsetX + meander) + unevenness,
+    );
+    return basin * lerp(SHELF_DEPTH, 1, channel);
   };
 }
 
@@ -40,8 +64,9 @@ function createWashField(random: Random): NoiseField {
   return (x, y) =>
     washes.reduce((pigment, { size, noise }) => {
       const level = noise(x / size, y / (size * 0.8));
-      const rim = smoothstep(0, 0.025, level) * (0.6 + 0.4 * smoothstep(0.16, 0, level));
-      return pigment + 0.036 * (rim - 0.3) + 0.03 * level;
+      const rim =
+        smoothstep(0, WASH.edgeSoftness, level) * lerp(0.6, 1, smoothstep(WASH.rimWidth, 0, level));
+      return pigment + WASH.edgePigment * (rim - 0.3) + WASH.bodyPigment * level;
     }, 0);
 }
 
@@ -50,8 +75,8 @@ export const BED_IMAGE: ImageJob = {
   width: SIZE_POINTS,
   height: SIZE_POINTS,
   pixelsPerPoint: PIXELS_PER_POINT,
-  grain: 0.16,
-  quality: 90,
+  grain: 0.2,
+  quality: 94,
   paint({ canvas, random }) {
     const getDepth = createDepthField(random);
     const getWash = createWashField(random);
@@ -70,8 +95,12 @@ export const BED_IMAGE: ImageJob = {
       const [x, y] = [column / PIXELS_PER_POINT, row / PIXELS_PER_POINT];
       const depth = getDepth(x, y);
       const water = sampleWater(depth + getWash(x, y));
-      const visibility = 0.03 + 0.62 * smoothstep(0.98, 0.05, depth) ** 1.3;
-      const blur = smoothstep(0.2, 0.85, depth);
+      const visibility = lerp(
+        FLOOR.minVisibility,
+        FLOOR.maxVisibility,
+        smoothstep(FLOOR.hiddenDepth, FLOOR.clearDepth, depth),
+      );
+      const blur = smoothstep(FLOOR.sharpDepth, FLOOR.blurredDepth, depth);
       const offset = (row * SIZE_PIXELS + column) * 4;
       return water.map((level, channel) => {
         const floorLevel =

@@ -10,19 +10,22 @@ import {
 
 const TILE_PIXELS = 512;
 const NOISE_PERIOD = 4;
+const LINE_BRIGHTNESS = 0.58;
+const GLOW_BRIGHTNESS = 0.38;
+const GLOW_WIDTH_RATIO = 5;
 /** Higher values give cells sharper corners. */
-const CORNER_SHARPNESS = 13;
+const CORNER_SHARPNESS = 15;
 /** Cell counts are per side of the tile. Line widths and warps are fractions of a cell. */
 const NETS = [
-  { cellCount: 5, lineWidth: 0.03, warp: 0.34, brightness: 1 },
-  { cellCount: 8, lineWidth: 0.035, warp: 0.45, brightness: 0.26 },
+  { cellCount: 6, lineWidth: 0.028, warp: 0.36, brightness: 1 },
+  { cellCount: 9, lineWidth: 0.035, warp: 0.5, brightness: 0.24 },
 ];
 
 /** Returns how far a position is from the edge of a rounded Voronoi cell. It tiles every `cellCount`. */
 function createCellEdgeField(random: Random, cellCount: number): NoiseField {
   const sites = Array.from({ length: cellCount ** 2 }, () => [
-    random.between(0.1, 0.9),
-    random.between(0.1, 0.9),
+    random.between(0.18, 0.82),
+    random.between(0.18, 0.82),
   ]);
   const wrapIndex = (index: number): number => (index + 2 * cellCount) % cellCount;
   return (x, y) => {
@@ -54,8 +57,8 @@ function createLightNet(random: Random, net: (typeof NETS)[number]): NoiseField 
     );
     const strength = 0.2 + 0.8 * smoothstep(-0.5, 0.45, focus(noiseX, noiseY));
     const line = Math.exp(-((distance / (net.lineWidth * (0.5 + strength))) ** 2));
-    const glow = Math.exp(-distance / (net.lineWidth * 5));
-    return net.brightness * strength * (0.58 * line + 0.38 * glow);
+    const glow = Math.exp(-distance / (net.lineWidth * GLOW_WIDTH_RATIO));
+    return net.brightness * strength * (LINE_BRIGHTNESS * line + GLOW_BRIGHTNESS * glow);
   };
 }
 

@@ -7,7 +7,7 @@ import {
   fillShape,
   getDistance,
   mixColors,
-  movePoint,
+  moveFromLight,
   type NoiseField,
   type PaintContext,
   type Point,
@@ -23,23 +23,23 @@ const PEBBLE_COLORS = [
   '#B4B6A6',
   '#98A39C',
   '#7C8B8A',
-  '#CDAE88',
-  '#BE9A7C',
+  '#D2BE94',
+  '#C4AC88',
   '#EDE9D4',
   '#8E9877',
 ];
 const FLOOR_SHADE = '#33494A';
-const WEED_COLORS = ['#4F7F45', '#6C9A48', '#3E6B48'];
+const WEED_COLORS = ['#66805C', '#7F9660', '#56705C'];
 /** From boulders to gravel. Each size fills the gaps that the larger ones leave. */
 const PEBBLE_SIZES = [
-  { radius: 21, attemptCount: 70 },
+  { radius: 19, attemptCount: 60 },
   { radius: 12, attemptCount: 900 },
   { radius: 7.5, attemptCount: 4200 },
   { radius: 4.4, attemptCount: 9000 },
   { radius: 2.4, attemptCount: 9000 },
 ];
 const DRIFT_SIZE = 130;
-const WEED_ATTEMPT_COUNT = 60;
+const WEED = { attemptCount: 26, bladeCount: 13, angle: -0.7, depth: 0.4, depthTolerance: 0.1 };
 
 interface Pebble {
   center: Point;
@@ -56,7 +56,7 @@ function scatterPebbles(random: Random, size: number, getDepth: NoiseField): Peb
       const density = smoothstep(
         -0.3,
         0.35,
-        drifts(x / DRIFT_SIZE, y / DRIFT_SIZE) + 0.7 * (0.55 - getDepth(x, y)),
+        drifts(x / DRIFT_SIZE, y / DRIFT_SIZE) + 0.6 * (0.85 - getDepth(x, y)),
       );
       const isOverlapping = (other: Pebble): boolean =>
         Math.abs(other.center[0] - x) < other.radius + radius &&
@@ -78,20 +78,19 @@ function paintPebble({ canvas, random }: PaintContext, { center, radius }: Pebbl
   });
   const color = random.pick(PEBBLE_COLORS);
   const shadow = transformPoints(outline, { position: [radius * 0.14, radius * 0.24] });
-  fillShape(canvas, shadow, FLOOR_SHADE, { blur: radius * 0.18, opacity: 0.6 });
+  fillShape(canvas, shadow, FLOOR_SHADE, { blur: radius * 0.18, opacity: 0.75 });
   fillShape(canvas, outline, {
-    center: movePoint(center, 1, -radius * 0.4),
+    center: moveFromLight(center, -radius * 0.4),
     radius: radius * 1.5,
     colors: [mixColors(color, '#FFFFF0', 0.3), color, mixColors(color, FLOOR_SHADE, 0.42)],
   });
 }
 
 function paintWeed({ canvas, random }: PaintContext, root: Point): void {
-  const currentAngle = -0.7;
-  for (let index = 0; index < 13; index++) {
+  for (let index = 0; index < WEED.bladeCount; index++) {
     const spine = createArc(
       root,
-      currentAngle + random.jitter(1.3),
+      WEED.angle + random.jitter(1.3),
       random.between(22, 58),
       random.normal(0.5, 0.7),
     );
@@ -106,8 +105,8 @@ export function paintFloor(context: PaintContext, size: number, getDepth: NoiseF
   const { canvas, random } = context;
   fillCanvas(canvas, SAND_COLOR);
   scatterPebbles(random, size, getDepth).forEach((pebble) => paintPebble(context, pebble));
-  for (let attempt = 0; attempt < WEED_ATTEMPT_COUNT; attempt++) {
+  for (let attempt = 0; attempt < WEED.attemptCount; attempt++) {
     const root: Point = [random.between(0, size), random.between(0, size)];
-    if (Math.abs(getDepth(...root) - 0.5) < 0.16) paintWeed(context, root);
+    if (Math.abs(getDepth(...root) - WEED.depth) < WEED.depthTolerance) paintWeed(context, root);
   }
 }
