@@ -57,7 +57,7 @@ function paintBody(context: PaintContext, { light, body, dark }: DragonflyColors
   const abdomen = createLimbOutline(ABDOMEN.line, ABDOMEN.widths);
   paintBothSides(canvas, () => {
     strokeLine(canvas, parseCurve('-28.5,0.4 -30,0.8 -31.4,0.5'), 0.4, dark);
-    strokeLine(canvas, parseCurve('2.5,1.5 4.4,3.3 7.6,3.5'), 0.3, dark);
+    strokeLine(canvas, parseCurve('2.5,1.5 4.4,3.1 7.6,3.2'), 0.3, dark);
   });
   paintBodyPart(context, abdomen, style);
   withClip(canvas, abdomen, () => {

@@ -67,7 +67,7 @@ function paintDuckling(context: PaintContext): void {
     shadow: { color: '#C87414E6', blur: 1.5 },
   });
   paintGlaze(canvas, [5.5, -0.3], [2.8, 2.2], '#FFF8C4');
-  paintBill(context, { position: [10.5, 0], scale: [0.34, 0.55] }, [
+  paintBill(context, { position: [10.5, 0], scale: [0.32, 0.55] }, [
     '#F58A3A',
     '#FFA850',
     '#C85E20',

@@ -19,7 +19,6 @@ import {
   paintEye,
   paintGlaze,
   parseCurve,
-  parseOutline,
   parseSymmetricOutline,
 } from './anatomy';
 import {
@@ -36,13 +35,13 @@ const INK = '#1E1A28';
 const IVORY = '#FFFBF0';
 const SHADOW_COLOR = '#1E142866';
 const DARK_PLUMAGE: Plumage = {
-  colors: ['#5E5446', '#44506A'],
+  colors: ['#5A4638', '#2E3454'],
   edgeColor: '#F2EAD8',
   shadowColor: SHADOW_COLOR,
 };
 const BACK_PLUMAGE: Plumage = {
-  colors: ['#7A5238', '#94763C', '#4E8E66'],
-  edgeColor: '#4A3A24',
+  colors: ['#8E5236', '#B8803E', '#D8AE62'],
+  edgeColor: '#5A3420',
   shadowColor: SHADOW_COLOR,
 };
 const BLUE_PLUMAGE: Plumage = {
@@ -109,8 +108,8 @@ function paintFlank(canvas: Canvas): void {
 
 function paintSail(context: PaintContext): void {
   const { canvas } = context;
-  const rim = parseCurve('-1,9 -5,14.5 -12,18.6 -19,19.4 -22.5,17.6');
-  const shaft = parseCurve('-22.5,17.6 -20,12 -12,8.2 -1,9');
+  const rim = parseCurve('-2,9.4 -4.5,15 -10,19.2 -17,20.2 -22.5,18');
+  const shaft = parseCurve('-22.5,18 -19.5,13 -14,8.6 -2,9.4');
   const outline = [...rim, ...shaft];
   paintBodyPart(context, outline, {
     fill: { from: [-9, 7], to: [-15, 20], colors: ['#D85A18', '#F68C2A', '#FFB44E'] },
@@ -124,12 +123,12 @@ function paintSail(context: PaintContext): void {
     strokeLine(canvas, [root, lerpPoint(root, tip, 0.95)], 0.2, '#B04A12', { opacity: 0.35 });
   }
   fillShape(canvas, createTaperedOutline(rim, [0, 0.6, 1, 0.9, 0.2]), '#FFF0CE');
-  fillShape(canvas, createTaperedOutline(shaft, [0.2, 1.3, 1.3, 0]), '#27367E');
+  fillShape(canvas, createTaperedOutline(shaft, [0, 0.7, 1.2, 0]), '#27367E');
 }
 
 function paintBack(context: PaintContext): void {
   const { canvas } = context;
-  paintGlaze(canvas, [-4, 0], [20, 6.5], '#6A5236');
+  paintGlaze(canvas, [-4, 0], [20, 6.5], '#7E5434');
   paintBothSides(canvas, () => {
     paintFeatherRow(context, WING_TIPS, DARK_PLUMAGE);
     paintFeatherRow(context, SCAPULARS, BLUE_PLUMAGE);

@@ -24,19 +24,19 @@ const RIPPLE_STYLE = { width: 1.1, opacity: 0.5 };
 
 function paintGoldenKoi({ canvas }: PaintContext): void {
   paintCurvedKoi(canvas, createKoiPainter(GOLDEN), {
-    headingDegrees: [176, 178, 168, 138, 122, 146, 196],
-    position: [102, 82],
-    scale: 0.82,
-    pixelsPerUnit: 4,
+    headingDegrees: [170, 176, 168, 138, 118, 146, 200],
+    finSpreadDegrees: [8, -4],
+    position: [102, 81],
+    scale: 0.85,
   });
 }
 
 function paintButterflyKoi({ canvas }: PaintContext): void {
   paintCurvedKoi(canvas, createKoiPainter(BUTTERFLY), {
-    headingDegrees: [30, 26, 12, 14, 42, 50, 20, -16],
-    position: [96, 78],
+    headingDegrees: [20, 14, 14, 30, 50, 42, 6, -22],
+    finSpreadDegrees: [-2, 6],
+    position: [97, 79],
     scale: 0.66,
-    pixelsPerUnit: 3,
   });
 }
 
@@ -63,7 +63,7 @@ function paintPondTurtle(context: PaintContext): void {
   paintRipples(context, { ...RIPPLE_STYLE, center: [100, 79], radii: [62, 73] });
   withTransform(
     context.canvas,
-    { position: [99, 79], rotation: toRadians(-30), scale: 2.2 },
+    { position: [99, 81], rotation: toRadians(-26), scale: 2.1 },
     () => {
       paintBothSides(context.canvas, () => {
         paintSprite(context, TURTLE_FLIPPER, { position: [11, 11], rotation: toRadians(52) });

@@ -161,7 +161,9 @@ function paintFlipper(context: PaintContext): void {
   toes.forEach((toe) =>
     fillShape(canvas, createTaperedOutline(toe, [1.6, 1.6, 1.2, 0]), '#F2E8C0'),
   );
-  const outline = parseSymmetricOutline('18,0 16.6,2.6 14,4.6 10.5,3.6 7,2.8 2,3.5 -1,2.4 -1.6,0');
+  const outline = parseSymmetricOutline(
+    '18,0 16.6,2.6 14,4.6 10.5,3.6 7,2.8 2,3.5 -0.6,2.4 -1.1,0',
+  );
   paintBodyPart(context, outline, SKIN);
   withClip(canvas, outline, () => {
     toes.forEach((toe) => strokeLine(canvas, toe.slice(7), 0.35, '#2F4724', { opacity: 0.4 }));

@@ -4,11 +4,12 @@ import { type KoiPose, paintCurvedKoi } from '../creatures/koi/curvedKoi';
 import { createKoiPainter } from '../creatures/koi/paintKoi';
 import { KOHAKU, type KoiVariety } from '../creatures/koi/varieties';
 import { paintRipples } from '../creatures/ripples';
+import { pinkLotus } from '../plants/waterFlowers';
 import {
   createRandom,
   type DropShadow,
   fillCanvas,
-  fillCircle,
+  paintSprite,
   type Point,
   withLayer,
 } from '../toolkit';
@@ -17,20 +18,28 @@ import { STENCIL_PAINTER } from './stencil';
 /** The emblem is painted around the origin and fills a square of this size. */
 export const EMBLEM_SIZE = 200;
 
-const RIPPLE_CENTER: Point = [28, 8];
-const RIPPLE_RADII = [11, 23, 39, 60, 86, 118];
-const INNER_RIPPLE_COUNT = 3;
+const LOTUS_CENTER: Point = [49, 1];
+const LOTUS_SCALE = 0.66;
+const RIPPLE_RADII = [31, 42, 60, 88];
+const INNER_RIPPLE_COUNT = 2;
 const POSE: KoiPose = {
-  headingDegrees: [176, 170, 146, 108, 66, 26, 4, 22],
-  position: [4, 6],
+  headingDegrees: [172, 168, 146, 110, 68, 26, -2, 0],
+  finSpreadDegrees: [16, -8],
+  position: [0, 3],
   scale: 1.04,
-  pixelsPerUnit: 6,
 };
-const SHADOW: DropShadow = { offset: [4, 7], blur: 4.5, color: '#032830A6' };
+/** Without the lotus, the koi moves to the middle. */
+const STENCIL_POSITION: Point = [10, 3];
+const SHADOW: DropShadow = { offset: [4, 7], blur: 4.5, color: '#03283099' };
 
-/** A kohaku with fewer and larger patches, which stay distinct at 60 pixels. */
+/** A kohaku with larger patches and denser fins, which stay distinct at 60 pixels. */
 const EMBLEM_KOI: KoiVariety = {
   ...KOHAKU,
+  finColors: {
+    ...KOHAKU.finColors,
+    shade: '#FFD2B4',
+    streak: { color: '#FFF4E6', frequency: 1, reach: 0.85 },
+  },
   markings: [
     {
       ...KOHAKU.markings[0],
@@ -51,29 +60,32 @@ export function paintWater(canvas: Canvas): void {
 function paintEmblemRipples(canvas: Canvas, radii: readonly number[]): void {
   const context = { canvas, random: createRandom('emblem') };
   paintRipples(context, {
-    center: RIPPLE_CENTER,
+    center: LOTUS_CENTER,
     radii,
-    width: 2.2,
-    opacity: 0.6,
+    width: 2,
+    opacity: 0.42,
     color: '#D6FFF0',
   });
-  fillCircle(canvas, RIPPLE_CENTER, 3.2, '#FFD27A');
+}
+
+function paintSubject(canvas: Canvas): void {
+  const context = { canvas, random: createRandom('emblem') };
+  paintCurvedKoi(canvas, createKoiPainter(EMBLEM_KOI), POSE);
+  paintSprite(context, pinkLotus, { position: LOTUS_CENTER, scale: LOTUS_SCALE });
 }
 
 /** The koi and the nearest ripples, for a transparent background. */
 export function paintCutout(canvas: Canvas): void {
   paintEmblemRipples(canvas, RIPPLE_RADII.slice(0, INNER_RIPPLE_COUNT));
-  paintCurvedKoi(canvas, createKoiPainter(EMBLEM_KOI), POSE);
+  paintSubject(canvas);
 }
 
 /** The koi with its shadow and every ripple, to be laid over the water. */
 export function paintForeground(canvas: Canvas): void {
   paintEmblemRipples(canvas, RIPPLE_RADII);
-  withLayer(canvas, { shadow: SHADOW }, () =>
-    paintCurvedKoi(canvas, createKoiPainter(EMBLEM_KOI), POSE),
-  );
+  withLayer(canvas, { shadow: SHADOW }, () => paintSubject(canvas));
 }
 
 export function paintStencil(canvas: Canvas): void {
-  paintCurvedKoi(canvas, STENCIL_PAINTER, POSE);
+  paintCurvedKoi(canvas, STENCIL_PAINTER, { ...POSE, position: STENCIL_POSITION });
 }

@@ -11,9 +11,9 @@ const WHITE = '#FFFFFF';
 const PAIRED_FIN_OPACITY = 0.72;
 const EYE = createEllipse([21, 8.6], [2.5, 2.1]);
 const PATCHES = [
-  '32,0 36,-8 46,-9 52,-1 47,8 37,8',
-  '62,-4 68,-14 84,-14 98,-7 100,6 88,14 77,9 67,7',
-  '112,0 118,-8 132,-6 142,0 132,6 120,8',
+  '30,0 34,-7 43,-8 48,0 43,8 34,7',
+  '62,-3 68,-12 81,-11 87,-3 96,2 93,11 81,11 75,4',
+  '110,-1 116,-7 127,-5 134,1 126,5 117,5',
 ].map(parseOutline);
 
 function fillFin(canvas: Canvas, fin: Fin, opacity: number): void {

@@ -20,14 +20,14 @@ import type { KoiPainter } from './paintKoi';
 export interface KoiPose extends Transform {
   /** The direction of the spine at even steps from snout to tail. */
   headingDegrees: readonly number[];
-  /** Resolution of the straight painting. Keep it near that of the result. */
-  pixelsPerUnit: number;
+  /** How far the paired fins swing out from the body, on the -y side and on the +y side. */
+  finSpreadDegrees: readonly [number, number];
 }
 
 const JOINT_COUNT = 120;
 const LANE_COUNT = 13;
-/** A fin points the way that the spine does this far behind its root, in koi units. */
-const FIN_LAG = 9;
+/** Texels of the straight painting per output pixel. Above 2, bilinear sampling aliases. */
+const OVERSAMPLING = 1.5;
 
 /** Returns the spine's joints, centered on their bounds. */
 function createSpine(length: number, headingDegrees: readonly number[]): Point[] {
@@ -62,12 +62,18 @@ function createGridIndices(): number[] {
 }
 
 /** Paired fins keep their shape, since a mesh would stretch the outer one and crush the inner. */
-function paintPairedFins(canvas: Canvas, painter: KoiPainter, spine: Polyline): void {
+function paintPairedFins(
+  canvas: Canvas,
+  painter: KoiPainter,
+  spine: Polyline,
+  pose: KoiPose,
+): void {
   const [length] = painter.fins.size;
   for (const fin of painter.fins.paired) {
     const [rootX, rootY] = parsePoints(fin.guides[1])[0];
-    const rotation = samplePolyline(spine, (rootX + FIN_LAG) / length).angle;
-    for (const side of [-1, 1]) {
+    const heading = samplePolyline(spine, rootX / length).angle;
+    for (const [index, side] of [-1, 1].entries()) {
+      const rotation = heading + side * toRadians(pose.finSpreadDegrees[index]);
       const position = offsetFromSpine(spine, rootX / length, side * rootY);
       withTransform(canvas, { position, rotation, scale: [1, side] }, () => {
         canvas.translate(-rootX, -rootY);
@@ -77,12 +83,9 @@ function paintPairedFins(canvas: Canvas, painter: KoiPainter, spine: Polyline): 
   }
 }
 
-function paintBentTrunk(
-  canvas: Canvas,
-  painter: KoiPainter,
-  spine: Polyline,
-  pixelsPerUnit: number,
-): void {
+function paintBentTrunk(canvas: Canvas, painter: KoiPainter, spine: Polyline): void {
+  const [scaleX, , , skewY] = canvas.getTotalMatrix();
+  const pixelsPerUnit = OVERSAMPLING * Math.hypot(scaleX, skewY);
   const { BlendMode, FilterMode, MakeVertices, MipmapMode, TileMode, VertexMode } = getCanvasKit();
   const [width, height] = painter.fins.size.map((units) => Math.round(units * pixelsPerUnit));
   const image = renderImage(width, height, (straightCanvas) =>
@@ -119,7 +122,7 @@ function paintBentTrunk(
 export function paintCurvedKoi(canvas: Canvas, painter: KoiPainter, pose: KoiPose): void {
   const spine = createSpine(painter.fins.size[0], pose.headingDegrees);
   withTransform(canvas, pose, () => {
-    paintPairedFins(canvas, painter, spine);
-    paintBentTrunk(canvas, painter, spine, pose.pixelsPerUnit);
+    paintPairedFins(canvas, painter, spine, pose);
+    paintBentTrunk(canvas, painter, spine);
   });
 }

@@ -34,9 +34,9 @@ const MEMBRANE_ALPHAS = [1, 0.92, 0.7, 0.48, 0.3];
 const WAVE = { cyclesAlong: 2.4, cyclesAcross: 1.4, raysPerScallop: 2.6, scallopDepth: 2.6 };
 const TIP_POINT_COUNT = 60;
 const FOLD = { lightOpacity: 0.5, shadeOpacity: 0.4, blur: 0.6 };
-const RAY = { widths: [0.1, 0.5, 0.5, 0.25], opacity: 0.6 };
-const LEADING_RAY = { widths: [2.2, 1.6, 0.9, 0.1], opacity: 0.8 };
-const STREAK = { widths: [1.4, 2.4, 2.2, 0], opacity: 0.8, blur: 0.7, variation: 0.16 };
+const RAY = { widths: [0.1, 0.5, 0.5, 0.25], opacity: 0.65, alphas: [0, 0.4, 1, 1] };
+const LEADING_RAY = { widths: [0, 1.5, 1.3, 0.8, 0.1], opacity: 0.8 };
+const STREAK = { widths: [1.6, 2.6, 2.4, 0], opacity: 0.9, blur: 0.7, variation: 0.16 };
 const RIM = { width: 1.8, opacity: 0.4, blur: 1 };
 
 function shortenRay(ray: Polyline, fraction: number): Point[] {
@@ -116,9 +116,12 @@ export function paintFin(context: PaintContext, fin: Fin, colors: FinColors): Po
         blur: FOLD.blur,
       });
     }
-    rays.forEach((ray) =>
-      fillShape(canvas, createTaperedOutline(ray, RAY.widths), colors.ray, RAY),
-    );
+    const rayFill = {
+      center: root,
+      radius,
+      colors: RAY.alphas.map((alpha) => withAlpha(colors.ray, alpha)),
+    };
+    rays.forEach((ray) => fillShape(canvas, createTaperedOutline(ray, RAY.widths), rayFill, RAY));
     strokeLine(canvas, tips, RIM.width, colors.ray, RIM);
   });
   fillShape(

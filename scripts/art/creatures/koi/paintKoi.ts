@@ -38,7 +38,7 @@ const LIP = {
   opacity: 0.16,
 };
 const NOSTRIL = { outline: createEllipse([14.5, 5], [1, 0.6], 0.5), opacity: 0.25 };
-export const EYE = {
+const EYE = {
   center: [21.5, 11.9],
   radius: [2.3, 1.4],
   rotation: 0.4,

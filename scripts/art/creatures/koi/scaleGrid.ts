@@ -1,7 +1,7 @@
 import { getHalfWidth } from './body';
 import { clamp, type Point } from '../../toolkit';
 
-export interface ScaleSample {
+interface ScaleSample {
   /** The middle of the scale's exposed part, in koi units. */
   center: Point;
   /** 0 where the scale emerges, 1 at its free edge. */

@@ -196,7 +196,7 @@ export const BUTTERFLY: KoiVariety = {
     membrane: '#FBF3FF',
     ray: '#FFFFFF',
     shade: '#A9A2E0',
-    streak: { color: '#FFAE66', frequency: 0.7, reach: 0.55 },
+    streak: { color: '#FF9E52', frequency: 0.9, reach: 0.6 },
   },
 };
 
