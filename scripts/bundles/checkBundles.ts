@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 
-import { exportBundle, PHONE_PLATFORMS } from './exportBundle';
+import { BYTECODE_BUDGET_MB, exportBundle, PHONE_PLATFORMS } from './exportBundle';
 
 const MEGABYTE = 1_000_000;
-const BYTECODE_BUDGET_MB = 6.5;
 const NON_SHIPPED_PATTERN = /^\/(dev|test|__tests__|e2e|scripts)\//;
 
 for (const platform of PHONE_PLATFORMS) {

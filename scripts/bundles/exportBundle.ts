@@ -3,6 +3,8 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+export const BYTECODE_BUDGET_MB = 6.5;
+
 export const PHONE_PLATFORMS = ['ios', 'android'] as const;
 
 export type PhonePlatform = (typeof PHONE_PLATFORMS)[number];

@@ -7,6 +7,10 @@ export function createFakeLinkSource() {
       if (currentListener) currentListener(url);
       else launchUrl = url;
     },
+    /** Sets the link of the next launch while an earlier one is still running. */
+    setLaunchLink(url: string) {
+      launchUrl = url;
+    },
     subscribe(listener: (url: string) => void) {
       currentListener = listener;
       if (launchUrl !== undefined) listener(launchUrl);

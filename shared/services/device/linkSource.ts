@@ -1,6 +1,6 @@
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { addNotificationResponseReceivedListener } from 'expo-notifications';
-import { addListener as addQuickActionListener } from 'expo-quick-actions';
+import { addListener as addQuickActionListener, initial as launchAction } from 'expo-quick-actions';
 import { AppState } from 'react-native';
 
 import { buildLinkUrl } from '@/shared/constants/links';
@@ -27,7 +27,7 @@ export const deviceLinkSource: LinkSource = {
         listener(buildLinkUrl(getLinkScheme(), 'current')),
       ),
     ];
-    deliverUrl(getLinkingURL());
+    deliverUrl(launchAction?.id ?? getLinkingURL());
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };
