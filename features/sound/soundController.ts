@@ -28,6 +28,8 @@ export interface SoundController {
   selectNextSleepSound: () => void;
   /** Pauses or resumes the active session's sound. Its timer keeps running. */
   toggleSoundPause: () => void;
+  /** Restarts a sound that the system paused. Does nothing after the user's own Pause. */
+  resumeInterruptedSound: () => void;
   /** Unsubscribes and releases every player. */
   stopController: () => void;
 }
@@ -62,6 +64,7 @@ export function createSoundController(dependencies: SoundDependencies): SoundCon
       selectSleepSound(nextSound.id);
     },
     toggleSoundPause: loopPlayback.toggleSoundPause,
+    resumeInterruptedSound: loopPlayback.resumeInterruptedSound,
     stopController: () => {
       loopPlayback.stopPlayback();
       cuePlayer.stopCue();

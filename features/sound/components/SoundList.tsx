@@ -7,6 +7,7 @@ import { useHaptic } from '@/shared/hooks/useHaptic';
 
 import { getSound, SOUND_CATALOGUE, type Sound } from '../catalogue';
 import type { SoundPreview } from '../hooks/useSoundPreview';
+import { useSoundController } from '../soundController';
 import { soundStrings } from '../strings';
 import { SOUND_ICONS } from './soundIcons';
 import { SoundRow } from './SoundRow';
@@ -20,6 +21,7 @@ export type SoundChoiceProps = { selectedSoundId: string | null } & (
 export function SoundList(props: SoundChoiceProps & { preview: SoundPreview }): ReactElement {
   const { selectedSoundId, allowsSilence, preview } = props;
   const playHaptic = useHaptic();
+  const { resumeInterruptedSound } = useSoundController();
   const selectedSound = allowsSilence && !selectedSoundId ? null : getSound(selectedSoundId);
 
   function selectSound(sound: Sound | null): void {
@@ -27,6 +29,8 @@ export function SoundList(props: SoundChoiceProps & { preview: SoundPreview }): 
     preview.togglePreview(sound);
     if (sound) props.onSelect(sound.id);
     else if (props.allowsSilence) props.onSelect(null);
+    // Focus has no other control that restarts a sound after the lock screen's Pause.
+    resumeInterruptedSound();
   }
 
   return (

@@ -38,7 +38,7 @@ export class LoopMixer {
     return this.currentTrack?.isInterrupted() ?? false;
   }
 
-  /** Idempotent. It never restarts a track that the system paused: see `resumeTrack`. */
+  /** Idempotent. It never restarts a track that the system paused: see `resumeInterruptedTrack`. */
   applyRequest(request: PlaybackRequest | null): void {
     if (request) {
       const track = this.loadTrack(request.sound);
@@ -52,8 +52,8 @@ export class LoopMixer {
     this.updateVolumes();
   }
 
-  resumeTrack(): void {
-    this.currentTrack?.play();
+  resumeInterruptedTrack(): void {
+    if (this.isInterrupted()) this.currentTrack?.play();
   }
 
   /** Reads the native state of every player, as each status event does. */

@@ -25,6 +25,7 @@ export interface LoopPlayback {
   hasTracks: () => boolean;
   setPreviewSound: (sound: Sound | null) => void;
   toggleSoundPause: () => void;
+  resumeInterruptedSound: () => void;
   stopPlayback: () => void;
 }
 
@@ -111,7 +112,11 @@ export function startLoopPlayback(
     const { status } = playbackStore.getState();
     if (!updateSessionSound({ isSoundPaused: status === 'playing' })) return;
     if (status === 'failed') failedSounds.clear();
-    if (mixer.isInterrupted()) mixer.resumeTrack();
+    resumeInterruptedSound();
+  }
+
+  function resumeInterruptedSound(): void {
+    mixer.resumeInterruptedTrack();
     syncPlayback();
   }
 
@@ -134,6 +139,7 @@ export function startLoopPlayback(
     hasTracks: () => mixer.hasTracks(),
     setPreviewSound,
     toggleSoundPause,
+    resumeInterruptedSound,
     stopPlayback: () => {
       isStopped = true;
       unsubscribeFromSession();
