@@ -75,6 +75,11 @@ module.exports = defineConfig([
   {
     files: WORKLET_FILES,
     rules: {
+      // The worklets plugin turns each function into a constant that captures at definition.
+      '@typescript-eslint/no-use-before-define': [
+        'error',
+        { typedefs: false, ignoreTypeReferences: true },
+      ],
       'no-restricted-syntax': [
         'error',
         {

@@ -8,20 +8,42 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify',
   'lucide-react-native',
+  'd3-',
+  'internmap',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const projectConfig = {
   roots: ['<rootDir>/__tests__'],
-  testMatch: ['**/*.test.ts?(x)'],
-  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  testEnvironment: 'node',
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
+  setupFiles: [
+    '<rootDir>/test/loadCanvasKit.js',
+    '<rootDir>/test/mockSafeArea.js',
+    '@shopify/react-native-skia/jestSetup.js',
+    '@shopify/flash-list/jestSetup',
+    'react-native-gesture-handler/jestSetup',
+  ],
   transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...projectConfig,
+      displayName: 'ios',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.ts?(x)', '!**/*.android.test.ts?(x)'],
+    },
+    {
+      ...projectConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['**/*.android.test.ts?(x)', '**/phoneEntry.test.ts?(x)'],
+    },
   ],
   // The first route test of a run also transforms React Native and the router.
   testTimeout: 180_000,

@@ -1,20 +1,21 @@
 import '@expo/metro-runtime';
+import './services/linkSource';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitWasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 import initSqlJs from 'sql.js';
-
-const CANVASKIT_URI = Asset.fromModule(require('canvaskit-wasm/bin/full/canvaskit.wasm')).uri;
-const SQLITE_URI = Asset.fromModule(require('sql.js/dist/sql-wasm-browser.wasm')).uri;
+import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 
 async function startPreview(): Promise<void> {
   const [sqlJs] = await Promise.all([
-    initSqlJs({ locateFile: () => SQLITE_URI }),
-    LoadSkiaWeb({ locateFile: () => CANVASKIT_URI }),
+    initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri }),
+    LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitWasm).uri }),
   ]);
   // Skia reads the CanvasKit global when its module is evaluated, so the app loads afterwards.
-  const { mountPreview } = await import('./mountPreview');
-  await mountPreview(sqlJs);
+  const { createPreviewApp } = await import('./createPreviewApp');
+  registerRootComponent(await createPreviewApp(sqlJs));
 }
 
 void startPreview();

@@ -6,11 +6,16 @@ import type { AppStatus } from '@/shared/services/AppStatus';
 import { FLAT_POSTURE } from '@/shared/services/Posture';
 import type { Services } from '@/shared/services/Services';
 
+import { createFakeActivityHost } from './fakes/fakeActivityHost';
+import { createFakeAudioOutput } from './fakes/fakeAudioOutput';
+import { createFakeBackupFiles } from './fakes/fakeBackupFiles';
 import { createFakeClock } from './fakes/fakeClock';
 import { createFakeDatabaseFile } from './fakes/fakeDatabaseFile';
 import { createFakeKeyValueStore } from './fakes/fakeKeyValueStore';
+import { createFakeLinkSource } from './fakes/fakeLinkSource';
 import { createFakeNotifier } from './fakes/fakeNotifier';
 import { createFakeSystemUi } from './fakes/fakeSystemUi';
+import { createFakeWidgetHost } from './fakes/fakeWidgetHost';
 import { fileImageLoader } from './fileImageLoader';
 
 /** A Wednesday. */
@@ -20,6 +25,7 @@ export const TEST_START_TIME_MS = Date.parse('2027-01-13T10:00:00Z');
 export async function createFakeServices() {
   const databaseFile = await createFakeDatabaseFile();
   jest.useFakeTimers({ now: TEST_START_TIME_MS, doNotFake: ['nextTick', 'queueMicrotask'] });
+  const appState = createStore<AppStatus>(() => 'active');
   return {
     accessibility: {
       settings: createStore(() => ({
@@ -31,15 +37,20 @@ export async function createFakeServices() {
       announceMessage: jest.fn(),
       moveFocus: jest.fn(),
     },
-    appState: createStore<AppStatus>(() => 'active'),
+    activityHost: createFakeActivityHost(),
+    appState,
+    audioOutput: createFakeAudioOutput(appState),
+    backupFiles: createFakeBackupFiles(),
     clock: createFakeClock(),
     databaseFile,
     haptics: { playHaptic: jest.fn(async () => {}) },
     imageLoader: fileImageLoader,
     keyValueStore: createFakeKeyValueStore(),
+    linkSource: createFakeLinkSource(),
     notifier: createFakeNotifier(),
     posture: createStore(() => FLAT_POSTURE),
     systemUi: createFakeSystemUi(),
+    widgetHost: createFakeWidgetHost(),
     createUuid: () => randomUUID(),
     logError: jest.fn(),
   } satisfies Services;

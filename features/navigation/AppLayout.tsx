@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { BackdropProvider } from '@/features/backdrop';
+import { useLinkNavigation } from '@/features/links';
 import { SessionContext, useSession } from '@/features/session';
 import { ResultDialog, useSessionNavigation } from '@/features/sessionScreens';
 import { OverlayHost } from '@/shared/components/overlay/OverlayHost';
@@ -21,6 +22,7 @@ export function AppLayout(): ReactElement {
   useEffect(() => {
     if (sessionStore.getState().activeSession) openRunningScreen();
   }, [openRunningScreen, sessionStore]);
+  useLinkNavigation();
 
   return (
     <BackdropProvider>

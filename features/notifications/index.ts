@@ -1,3 +1,4 @@
 export * from './notificationSync';
 export * from './permissionPrompts';
 export * from './permissionStore';
+export * from './strings';

@@ -1,3 +1,9 @@
+import { createBackupStore, type BackupStore } from '@/features/backup';
+import {
+  createLinkDestinationStore,
+  startLinkHandling,
+  type LinkDestinationStore,
+} from '@/features/links';
 import {
   createPermissionStore,
   startNotificationSync,
@@ -11,7 +17,15 @@ import {
   readLastSoundId,
   type PreferencesStore,
 } from '@/features/preferences';
-import { createSessionStore, startSessionLifecycle, type SessionStore } from '@/features/session';
+import {
+  createSessionStore,
+  startKeepAwakeSync,
+  startSessionLifecycle,
+  subscribeToLiveCompletions,
+  type SessionStore,
+} from '@/features/session';
+import { createSoundController, type SoundController } from '@/features/sound';
+import { startActivitySync, startSnapshotSync } from '@/features/widgets';
 import { createWriteGuard } from '@/shared/database/createWriteGuard';
 import { openDatabase } from '@/shared/database/openDatabase';
 import type { PlayHaptic } from '@/shared/hooks/useHaptic';
@@ -25,6 +39,9 @@ export interface Runtime extends StoreDependencies {
   pondStore: PondStore;
   sessionStore: SessionStore;
   permissionStore: PermissionStore;
+  backupStore: BackupStore;
+  linkDestinationStore: LinkDestinationStore;
+  soundController: SoundController;
   playHaptic: PlayHaptic;
   stopSubscriptions: () => void;
 }
@@ -51,6 +68,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     pondStore,
     sessionStore,
     permissionStore,
+    linkDestinationStore: createLinkDestinationStore(),
     playHaptic,
   };
 
@@ -60,9 +78,28 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     startSessionLifecycle(services, sessionStore),
     startNotificationSync(services, context),
     startPermissionPrompts(sessionStore, preferencesStore, permissionStore),
+    startKeepAwakeSync(services, sessionStore, preferencesStore),
+    startActivitySync(services, context),
+    startSnapshotSync(dependencies, pondStore),
   ];
+  // Audio subscribes after the others: iOS can suspend the app as soon as playback stops.
+  const soundController = createSoundController(context);
+  unsubscribers.push(
+    soundController.stopController,
+    subscribeToLiveCompletions(services, sessionStore, ({ kind }) => {
+      if (kind === 'sleep') return;
+      playHaptic('success');
+      if (kind === 'focus' || preferencesStore.getState().preferences.breatheChime) {
+        soundController.playCue('sessionComplete');
+      }
+    }),
+    startLinkHandling(services, { ...context, soundController }),
+  );
+
   return {
     ...context,
+    backupStore: createBackupStore(context),
+    soundController,
     stopSubscriptions: () => unsubscribers.forEach((unsubscribe) => unsubscribe()),
   };
 }

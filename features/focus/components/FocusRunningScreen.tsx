@@ -9,22 +9,22 @@ import {
   SessionScreenFrame,
   TimerControls,
 } from '@/features/sessionScreens';
-import { getSound } from '@/features/sound';
+import { getSound, usePlaybackStatus } from '@/features/sound';
 
 import { focusStrings } from '../strings';
 import { FocusCountdown } from './FocusCountdown';
 import { FocusSoundSheet } from './FocusSoundSheet';
 
-function describeSound({ soundId, isSoundPaused }: Session): string {
+function describeSound(soundId: string | null, isPlaying: boolean): string {
   if (soundId === null) return focusStrings.noSound;
   const { title } = getSound(soundId);
-  return isSoundPaused ? focusStrings.soundPaused(title) : title;
+  return isPlaying ? title : focusStrings.soundPaused(title);
 }
 
 export function FocusRunningScreen({ session }: { session: Session }): ReactElement {
   const [overlay, setOverlay] = useState<'sound' | 'end' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
-  const isSilent = session.soundId === null || session.isSoundPaused;
+  const isPlaying = usePlaybackStatus() === 'playing';
   return (
     <SessionScreenFrame
       kind="focus"
@@ -36,9 +36,9 @@ export function FocusRunningScreen({ session }: { session: Session }): ReactElem
           onEnd={() => setOverlay('end')}
           soundButton={
             <ControlButton
-              icon={isSilent ? VolumeOff : Music}
+              icon={isPlaying ? Music : VolumeOff}
               caption={focusStrings.sound}
-              label={focusStrings.soundLabel(describeSound(session))}
+              label={focusStrings.soundLabel(describeSound(session.soundId, isPlaying))}
               onPress={() => setOverlay('sound')}
             />
           }

@@ -11,7 +11,8 @@ export function useSessionNavigation(): SessionNavigation {
   const router = useRouter();
   const navigationRef = useNavigationContainerRef();
   return useMemo(() => {
-    const getRouteName = (): string | undefined => navigationRef.getCurrentRoute()?.name;
+    const getRouteName = (): string | undefined =>
+      (navigationRef.getCurrentRoute() as { name: string } | undefined)?.name;
     const openPond = (): void => {
       if (getRouteName() !== 'index') router.dismissTo('/');
     };

@@ -1,10 +1,13 @@
 import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { BackupContext } from '@/features/backup';
+import { LinkDestinationContext } from '@/features/links';
 import { PermissionContext } from '@/features/notifications';
 import { PondContext } from '@/features/pond';
 import { PreferencesContext } from '@/features/preferences';
 import { SessionContext } from '@/features/session';
+import { SoundControllerContext } from '@/features/sound';
 import { DatabaseContext } from '@/shared/database/DatabaseContext';
 import { HapticContext } from '@/shared/hooks/useHaptic';
 import { PaletteContext } from '@/shared/hooks/usePalette';
@@ -30,7 +33,15 @@ export function RuntimeProviders({ runtime, children }: RuntimeProvidersProps): 
             <PreferencesContext value={runtime.preferencesStore}>
               <PondContext value={runtime.pondStore}>
                 <SessionContext value={runtime.sessionStore}>
-                  <PermissionContext value={runtime.permissionStore}>{children}</PermissionContext>
+                  <PermissionContext value={runtime.permissionStore}>
+                    <BackupContext value={runtime.backupStore}>
+                      <SoundControllerContext value={runtime.soundController}>
+                        <LinkDestinationContext value={runtime.linkDestinationStore}>
+                          {children}
+                        </LinkDestinationContext>
+                      </SoundControllerContext>
+                    </BackupContext>
+                  </PermissionContext>
                 </SessionContext>
               </PondContext>
             </PreferencesContext>

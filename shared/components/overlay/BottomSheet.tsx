@@ -47,6 +47,7 @@ function SheetCard({ title, onClose, children }: BottomSheetProps): ReactElement
   const palette = usePalette();
   const dragOffset = useSharedValue(0);
   const dragGesture = usePanGesture({
+    testID: 'sheetHeader',
     activeOffsetY: SPACING.sm,
     onUpdate: ({ translationY }) => {
       'worklet';

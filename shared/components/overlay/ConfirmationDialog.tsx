@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_WIDTH, RADIUS, SPACING } from '@/shared/constants/tokens';
@@ -22,6 +22,8 @@ interface ConfirmationDialogProps {
   /** Also called for Back and for a tap on the backdrop, unless `onClose` is given. */
   cancelAction: DialogAction;
   onClose?: () => void;
+  /** Shown between the message and the actions. */
+  children?: ReactNode;
 }
 
 /** Open while it is mounted. */
@@ -31,6 +33,7 @@ export function ConfirmationDialog({
   confirmAction,
   cancelAction,
   onClose = cancelAction.onPress,
+  children,
 }: ConfirmationDialogProps): ReactElement {
   const palette = usePalette();
   return (
@@ -44,6 +47,7 @@ export function ConfirmationDialog({
         <AppText color="secondaryText" isCentered>
           {message}
         </AppText>
+        {children}
         <View style={styles.actions}>
           {confirmAction && (
             <PillButton

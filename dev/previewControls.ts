@@ -1,0 +1,43 @@
+import type { CollectibleId } from '@/features/pond';
+import { openDatabase } from '@/shared/database/openDatabase';
+import type { Services } from '@/shared/services/Services';
+import { keys, set } from 'idb-keyval';
+
+import { previewSettings, type PreviewSettings } from './previewSettings';
+import { loadSampleData } from './sampleData/loadSampleData';
+import { DATABASE_STORAGE_KEY } from './services/databaseFile';
+
+export type SampleDataOptions = { food?: number; placedItemIds?: CollectibleId[] } & (
+  { totalFed: number } | { sessionCount: number }
+);
+
+/** What the dev panel and the browser tests can do to the simulated phone. */
+export interface PreviewControls {
+  skipTime(durationMs: number): void;
+  updateSettings(changes: Partial<PreviewSettings>): void;
+  /** Overwrites the stored database with bytes that SQLite cannot open. */
+  corruptDatabase(): Promise<void>;
+  /** Replaces the stored data. The app reads it at the next reload. */
+  storeSampleData(options: SampleDataOptions): Promise<void>;
+}
+
+declare global {
+  var previewControls: PreviewControls;
+}
+
+export function createPreviewControls({ databaseFile, clock }: Services): PreviewControls {
+  return {
+    skipTime: (durationMs) =>
+      previewSettings.setState(({ clockOffsetMs }) => ({
+        clockOffsetMs: clockOffsetMs + durationMs,
+      })),
+    updateSettings: (changes) => previewSettings.setState(changes),
+    corruptDatabase: () =>
+      set(DATABASE_STORAGE_KEY, new TextEncoder().encode('corrupt'.repeat(100))),
+    storeSampleData: async (options) => {
+      loadSampleData(openDatabase(databaseFile), { ...options, clock });
+      // The save starts in a microtask, and IndexedDB runs this read after it.
+      await Promise.resolve().then(() => keys());
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import type { Page } from 'playwright-core';
+
+import type { SampleDataOptions } from '@/dev/previewControls';
+import { MINUTE_MS } from '@/shared/constants/time';
+
+import { clickControl, clickControls, skipTime } from './pageActions';
+
+export interface TourStep {
+  name: string;
+  /** Reaches this step's screen from the previous step's. */
+  run: (page: Page) => Promise<unknown>;
+}
+
+export const TOUR_SAMPLE_DATA: SampleDataOptions = { totalFed: 75, food: 7 };
+
+async function finishSession(page: Page): Promise<void> {
+  await skipTime(page, 60 * MINUTE_MS);
+  await page.getByRole('dialog').waitFor();
+}
+
+/** Every screen, sheet and dialog in one pass. The layout tests and the screenshots share it. */
+export const SCREEN_TOUR: TourStep[] = [
+  { name: 'pond', run: (page) => page.getByRole('button', { name: 'Feed' }).waitFor() },
+  { name: 'stats-7', run: (page) => clickControls(page, 'Stats') },
+  { name: 'stats-30', run: (page) => clickControl(page, '30 days', 'radio') },
+  { name: 'collection', run: (page) => clickControls(page, 'Back', 'Collection') },
+  { name: 'settings', run: (page) => clickControls(page, 'Back', 'Settings') },
+  { name: 'settings-focus', run: (page) => clickControls(page, /^Default focus/) },
+  { name: 'settings-pattern', run: (page) => clickControls(page, 'Close', /^Breathing pattern/) },
+  { name: 'settings-erase', run: (page) => clickControls(page, 'Close', 'Erase all data') },
+  { name: 'about', run: (page) => clickControls(page, 'Cancel', 'About') },
+  { name: 'focus-setup', run: (page) => clickControls(page, 'Back', 'Back', /^Focus, /) },
+  {
+    name: 'focus-running',
+    run: (page) => clickControls(page, 'Start').then(() => skipTime(page, 7.5 * MINUTE_MS)),
+  },
+  { name: 'focus-sound', run: (page) => clickControls(page, /^Sound, /) },
+  { name: 'focus-paused', run: (page) => clickControls(page, 'Close', 'Pause') },
+  { name: 'focus-end', run: (page) => clickControls(page, 'Resume', 'End') },
+  { name: 'pond-session', run: (page) => clickControls(page, 'Keep going', 'Show the pond') },
+  {
+    name: 'focus-result',
+    run: (page) => clickControls(page, /^Return to Focus/).then(() => finishSession(page)),
+  },
+  { name: 'breathe-setup', run: (page) => clickControls(page, 'Back to the pond', /^Breathe, /) },
+  {
+    name: 'breathe-running',
+    run: (page) =>
+      clickControls(page, 'Start').then(() =>
+        page.getByRole('img', { name: 'In', exact: true }).waitFor(),
+      ),
+  },
+  { name: 'breathe-paused', run: (page) => clickControls(page, 'Pause') },
+  { name: 'sleep-setup', run: (page) => clickControls(page, 'End', /^Sleep, /) },
+  { name: 'sleep-running', run: (page) => clickControls(page, 'Start') },
+  { name: 'sleep-sound', run: (page) => clickControls(page, /change sound/) },
+  {
+    name: 'sleep-result',
+    run: (page) => clickControls(page, 'Close').then(() => finishSession(page)),
+  },
+];

@@ -1,0 +1,6 @@
+/* global jest */
+// The real provider renders nothing until its native view reports insets.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
