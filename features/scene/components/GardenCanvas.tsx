@@ -8,6 +8,7 @@ import type { ImageLoader } from '@/shared/services/ImageLoader';
 
 import { useLoadedArt } from '../hooks/useLoadedArt';
 import type { SceneSettings } from '../types';
+import { FrameLoopCanvas } from './FrameLoopCanvas';
 import { formatRgbColor } from '../utils/formatRgbColor';
 import { SKIA_BINDINGS } from '../utils/skiaBindings';
 import { MAX_FRAMES_PER_SECOND } from '../worklets/frameRate';
@@ -15,7 +16,6 @@ import { drawGarden } from '../worklets/garden/drawGarden';
 import { computeGardenLayout } from '../worklets/garden/gardenLayout';
 import { easeGardenLighting, selectGardenLighting } from '../worklets/garden/gardenLighting';
 import { createGardenRenderer, type GardenRenderer } from '../worklets/garden/gardenRenderer';
-import { FrameLoopCanvas } from './FrameLoopCanvas';
 
 /** Nothing in the garden moves fast enough to need the pond's highest rate. */
 const GARDEN_FRAMES_PER_SECOND = 30;
@@ -103,7 +103,7 @@ export function GardenCanvas(props: GardenCanvasProps): ReactElement {
   const artState = useLoadedArt(loadGardenImage);
   const skyColor = formatRgbColor(selectGardenLighting(props).midSkyColor);
   return (
-    <View testID="garden-canvas" style={{ width, height, backgroundColor: skyColor }}>
+    <View testID="garden-sky" style={{ width, height, backgroundColor: skyColor }}>
       {artState.status === 'loaded' && (
         <LiveGarden {...props} image={artState.art} skyColor={skyColor} />
       )}

@@ -70,10 +70,14 @@ export interface Mound {
 const MOUND_ROWS = [0.8, 0.6, 0.4, 0.2];
 const CLUMP_HEIGHT_RATIO = 0.23;
 const CLUMP_ASPECT_RATIO = 1.45;
+const CLUMPS_PER_DIAMETER = 1.7;
+const SHOULDER_DROOP = 0.5;
+const CORE_RADIUS_RATIO = 0.42;
+const TONE_SPREAD = 0.34;
 
 /** Narrows `colors` to the part that a clump at the given exposure shows. */
 function selectTones(colors: readonly HexColor[], sunlight: number): HexColor[] {
-  return [-0.34, 0, 0.34].map((offset) => sampleColors(colors, sunlight + offset));
+  return [-TONE_SPREAD, 0, TONE_SPREAD].map((offset) => sampleColors(colors, sunlight + offset));
 }
 
 export function paintMound(context: PaintContext, mound: Mound): void {
@@ -82,24 +86,28 @@ export function paintMound(context: PaintContext, mound: Mound): void {
   const radiusY = height * CLUMP_HEIGHT_RATIO;
   const radiusX = radiusY * CLUMP_ASPECT_RATIO;
   const core = createBlob(random, {
-    center: [base[0], base[1] - height * 0.42],
-    radius: [width * 0.42, height * 0.42],
+    center: [base[0], base[1] - height * CORE_RADIUS_RATIO],
+    radius: [width * CORE_RADIUS_RATIO, height * CORE_RADIUS_RATIO],
     irregularity: 0.04,
   });
   fillShape(canvas, core, colors[0]);
 
   for (const elevation of MOUND_ROWS) {
     const reach = Math.max(0, (width / 2) * Math.sqrt(1 - elevation ** 2) - radiusX * 0.8);
-    for (const offsetX of createRange(Math.ceil((1.7 * reach) / radiusX) + 1, reach, -reach)) {
+    for (const offsetX of createRange(
+      Math.ceil((CLUMPS_PER_DIAMETER * reach) / radiusX) + 1,
+      reach,
+      -reach,
+    )) {
+      const side = (2 * offsetX) / width;
+      const droop = SHOULDER_DROOP * side ** 2 * elevation;
       const center: Point = [
         base[0] + offsetX + random.jitter(radiusX * 0.25),
-        base[1] -
-          height * elevation * (1 - 0.5 * (offsetX / width) ** 2 * 4 * elevation) +
-          random.jitter(radiusY * 0.3),
+        base[1] - height * elevation * (1 - droop) + random.jitter(radiusY * 0.3),
       ];
       const size = random.between(0.85, 1.15);
       const radius: Point = [radiusX * size, radiusY * size];
-      const sunlight = getSunlight([(2 * offsetX) / width, 0.9 - 2 * elevation]);
+      const sunlight = getSunlight([side, 0.9 - 2 * elevation]);
       paintClump(context, { center, radius, leafSize, colors: selectTones(colors, sunlight) });
       if (!blossomColors) continue;
       paintClump(context, {

@@ -1,3 +1,5 @@
+import type { Canvas } from 'canvaskit-wasm';
+
 import {
   HORIZON_Y,
   LANDSCAPE_HEIGHT,
@@ -47,11 +49,11 @@ const FIXTURES: Fixture[] = [
 ].sort((a, b) => a.groundY - b.groundY);
 
 /** Seeds by name, so that a fixture and its reflection are the same picture. */
-function paintFixture(canvas: PaintContext['canvas'], fixture: Fixture): void {
+function paintFixture(canvas: Canvas, fixture: Fixture): void {
   fixture.paint({ canvas, random: createRandom(fixture.name) });
 }
 
-function paintReflections(canvas: PaintContext['canvas']): void {
+function paintReflections(canvas: Canvas): void {
   for (const fixture of [TREE_LINE, ...FIXTURES]) {
     withTransform(canvas, { position: [0, 2 * fixture.groundY], scale: [1, -1] }, () =>
       paintFixture(canvas, fixture),

@@ -6,37 +6,18 @@ import {
   createNoise,
   createRange,
   drawImage,
-  type HexColor,
-  lerp,
   type PaintContext,
-  parseColor,
-  sampleProfile,
   smoothstep,
   type SpriteDefinition,
 } from '../toolkit';
 import { paintPagoda } from './pagoda';
+import { createCrest, createSlopeShading, type Ridge } from './ridge';
 import { paintCedar } from './trees';
-
-interface Ridge {
-  /** Evenly spaced y values of the crest across the landscape. */
-  crest: number[];
-  roughness: number;
-  /** Strength of the sunlit faces between gullies, in [0, 1]. */
-  relief: number;
-  color: HexColor;
-  /** Distance below the crest at which the slope has faded into mist. */
-  mistDepth: number;
-  cedarCount: number;
-}
 
 /** The part of the landscape that the sprite covers. */
 const TOP_Y = 14;
 const HEIGHT = 184;
 const PIXELS_PER_POINT = 1.42;
-const MIST_COLOR = '#EAF0E2';
-const SHADED_SNOW_COLOR = '#CBDDE8';
-const SUNLIT_SNOW_COLOR = '#FFFDF6';
-const SNOW_LINE_Y = 43;
 const CEDAR_GROVE_WIDTH = 70;
 
 /** Ordered from far to near. */
@@ -78,40 +59,18 @@ const RIDGES: Ridge[] = [
 function paintRidge(context: PaintContext, ridge: Ridge): void {
   const { canvas, random } = context;
   const noise = createNoise(random, 5);
-  const [color, mist, shadedSnow, sunlitSnow] = [
-    ridge.color,
-    MIST_COLOR,
-    SHADED_SNOW_COLOR,
-    SUNLIT_SNOW_COLOR,
-  ].map(parseColor);
-  const getCrestY = (x: number): number =>
-    sampleProfile(ridge.crest, x / LANDSCAPE_WIDTH) + ridge.roughness * noise(x / 48, 0.5);
+  const getCrestY = createCrest(ridge, noise);
+  const shadeSlope = createSlopeShading(ridge, noise);
   const columnCount = Math.round(LANDSCAPE_WIDTH * PIXELS_PER_POINT);
   const crestYs = createRange(columnCount, 0, LANDSCAPE_WIDTH).map(getCrestY);
 
   const image = computeImage(columnCount, Math.ceil(HEIGHT * PIXELS_PER_POINT), (column, row) => {
-    const [x, y] = [column / PIXELS_PER_POINT, TOP_Y + row / PIXELS_PER_POINT];
+    const y = TOP_Y + row / PIXELS_PER_POINT;
     const depth = y - crestYs[column];
-    if (depth < -1) return [0, 0, 0, 0];
-    // Gullies fan out from each peak because they lean with the slope of the crest above them.
-    const slope =
-      (sampleProfile(ridge.crest, (x + 30) / LANDSCAPE_WIDTH) -
-        sampleProfile(ridge.crest, (x - 30) / LANDSCAPE_WIDTH)) /
-      60;
-    const gully = noise((x - slope * depth * 1.6) / 26, y / 64 + 9);
-    const sunlight = smoothstep(-0.06, 0.1, gully - slope * 0.35) * smoothstep(-1, 5, depth);
-    const snowLineY = SNOW_LINE_Y + 24 * noise((x - slope * depth * 2) / 9, y / 50 + 4);
-    const snowCover =
-      smoothstep(1, -1, y - snowLineY) *
-      smoothstep(SNOW_LINE_Y + 2, SNOW_LINE_Y - 6, crestYs[column] - depth * 0.5);
-    const drift = noise(x / 130 + 20, y / 22);
-    const haze = smoothstep(0, ridge.mistDepth, depth * (1 + 0.7 * drift));
-    const fade = lerp(sunlight * ridge.relief, 1, haze);
-    const channels = [0, 1, 2].map((channel) => {
-      const snow = lerp(shadedSnow[channel], sunlitSnow[channel], sunlight);
-      return lerp(lerp(color[channel], mist[channel], fade), snow, snowCover);
-    });
-    return [...channels, clamp(depth * PIXELS_PER_POINT + 0.5)];
+    const coverage = clamp(depth * PIXELS_PER_POINT + 0.5);
+    return coverage === 0
+      ? [0, 0, 0, 0]
+      : [...shadeSlope(column / PIXELS_PER_POINT, y, depth), coverage];
   });
   drawImage(canvas, image, [0, TOP_Y, LANDSCAPE_WIDTH, HEIGHT]);
   image.delete();

@@ -37,6 +37,7 @@ const NEEDLE_COLORS = ['#143F3A', '#1F5A47', '#3A7F55', '#6FA662', '#B5CF7C'];
 const NEEDLE_LENGTH = 4.6;
 const NEEDLES_PER_TUFT = 7;
 const AREA_PER_TUFT = 4.2;
+const PAD = { roundness: 0.6, lobeFrequency: 0.085, lobeDepth: 0.22 };
 
 const LIMBS: Limb[] = [
   {
@@ -187,8 +188,8 @@ function paintNeedlePad(context: PaintContext, { base, width, height }: NeedlePa
   const lobePhase = random.between(0, Math.PI);
   const tufts = createRange(Math.round((width * height) / AREA_PER_TUFT)).map(() => {
     const [x, elevation] = [random.jitter(1), random.between(0, 1)];
-    const dome =
-      (1 - x * x) ** 0.6 * (0.78 + 0.22 * Math.abs(Math.sin(x * width * 0.085 + lobePhase)));
+    const lobe = Math.abs(Math.sin(x * width * PAD.lobeFrequency + lobePhase));
+    const dome = (1 - x * x) ** PAD.roundness * (1 - PAD.lobeDepth * (1 - lobe));
     const root: Point = [
       base[0] + (x * width) / 2,
       base[1] - elevation * dome * height + random.jitter(0.8),

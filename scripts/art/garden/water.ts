@@ -1,3 +1,5 @@
+import type { Canvas } from 'canvaskit-wasm';
+
 import {
   HORIZON_Y,
   LANDSCAPE_HEIGHT,
@@ -29,6 +31,16 @@ const WATER_HEIGHT = LANDSCAPE_HEIGHT - HORIZON_Y;
 const WATER_COLORS = ['#D2E6D6', '#93CBBC', '#5FB0A4', '#459C94'];
 const GLINT_COLOR = '#F1FBF0';
 const GLINT_COUNT = 110;
+const WAVE = {
+  count: 62,
+  perspective: 0.7,
+  lengthPixels: 70,
+  farShiftPixels: 1.5,
+  nearShiftPixels: 11,
+};
+/** The backs of waves, which reflect the sky instead. */
+const GAP = { lengthPixels: 110, noiseOffset: 31, strength: 0.55 };
+const REFLECTION_OPACITY = 0.85;
 const REFLECTION_PIXELS_PER_POINT = 2;
 /** Multiplies red, green and blue. */
 const REFLECTION_TINT = [0.9, 0.92, 0.9];
@@ -74,11 +86,43 @@ export function paintLilyPads(context: PaintContext): void {
   }
 }
 
-/** Paints the water, with what `paintMirrored` draws displaced by ripples that grow nearer. */
-export function paintWater(
-  context: PaintContext,
-  paintMirrored: (canvas: PaintContext['canvas']) => void,
+/** Displaces what `paintMirrored` draws by waves that grow toward the viewer. */
+function paintReflection(
+  { canvas, random }: PaintContext,
+  paintMirrored: (canvas: Canvas) => void,
 ): void {
+  const columnCount = LANDSCAPE_WIDTH * REFLECTION_PIXELS_PER_POINT;
+  const rowCount = WATER_HEIGHT * REFLECTION_PIXELS_PER_POINT;
+  const mirrored = renderImage(columnCount, rowCount, (target) => {
+    target.scale(REFLECTION_PIXELS_PER_POINT, REFLECTION_PIXELS_PER_POINT);
+    target.translate(0, -HORIZON_Y);
+    paintMirrored(target);
+  });
+  const pixels = readPixels(mirrored);
+  const noise = createNoise(random, 2);
+  const reflection = computeImage(columnCount, rowCount, (column, row) => {
+    const nearness = row / rowCount;
+    const wavePosition = WAVE.count * nearness ** WAVE.perspective;
+    const shift =
+      noise(column / WAVE.lengthPixels, wavePosition) *
+      lerp(WAVE.farShiftPixels, WAVE.nearShiftPixels, nearness);
+    const offset = (row * columnCount + clamp(Math.round(column + shift), 0, columnCount - 1)) * 4;
+    const gap = smoothstep(
+      0.15,
+      0.5,
+      noise(column / GAP.lengthPixels + GAP.noiseOffset, wavePosition * 1.2),
+    );
+    const opacity = REFLECTION_OPACITY * (1 - GAP.strength * gap) * smoothstep(1.08, 0.5, nearness);
+    return [...REFLECTION_TINT, opacity].map(
+      (factor, channel) => (factor * pixels[offset + channel]) / 255,
+    );
+  });
+  drawImage(canvas, reflection, [0, HORIZON_Y, LANDSCAPE_WIDTH, WATER_HEIGHT]);
+  mirrored.delete();
+  reflection.delete();
+}
+
+export function paintWater(context: PaintContext, paintMirrored: (canvas: Canvas) => void): void {
   const { canvas, random } = context;
   const [right, bottom] = [LANDSCAPE_WIDTH + 1, LANDSCAPE_HEIGHT + 1];
   fillWatercolor(
@@ -96,29 +140,7 @@ export function paintWater(
     },
   );
 
-  const columnCount = LANDSCAPE_WIDTH * REFLECTION_PIXELS_PER_POINT;
-  const rowCount = WATER_HEIGHT * REFLECTION_PIXELS_PER_POINT;
-  const mirrored = renderImage(columnCount, rowCount, (target) => {
-    target.scale(REFLECTION_PIXELS_PER_POINT, REFLECTION_PIXELS_PER_POINT);
-    target.translate(0, -HORIZON_Y);
-    paintMirrored(target);
-  });
-  const pixels = readPixels(mirrored);
-  const noise = createNoise(random, 2);
-  const reflection = computeImage(columnCount, rowCount, (column, row) => {
-    const nearness = row / rowCount;
-    const wavePosition = 62 * nearness ** 0.7;
-    const shift = noise(column / 70, wavePosition) * lerp(1.5, 11, nearness);
-    const offset = (row * columnCount + clamp(Math.round(column + shift), 0, columnCount - 1)) * 4;
-    const gap = smoothstep(0.15, 0.5, noise(column / 110 + 31, wavePosition * 1.2));
-    const opacity = 0.85 * (1 - 0.55 * gap) * smoothstep(1.08, 0.5, nearness);
-    return [...REFLECTION_TINT, opacity].map(
-      (factor, channel) => (factor * pixels[offset + channel]) / 255,
-    );
-  });
-  drawImage(canvas, reflection, [0, HORIZON_Y, LANDSCAPE_WIDTH, WATER_HEIGHT]);
-  mirrored.delete();
-  reflection.delete();
+  paintReflection(context, paintMirrored);
 
   for (const nearness of createRange(GLINT_COUNT, 0.05, 0.97)) {
     const length = random.between(10, 22 + 44 * nearness);

@@ -2,9 +2,6 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { setColorMatrix } from '../drawing/renderer';
-import { addSprite, flushSprites } from '../drawing/spriteBatch';
-import type { SpriteBatch } from '../drawing/types';
 import { drawGlows } from './drawGlows';
 import { drawSky } from './drawSky';
 import { computeFallingLeaves } from './fallingLeaves';
@@ -15,6 +12,9 @@ import {
   type GardenFrame,
   type GardenRenderer,
 } from './gardenRenderer';
+import { setColorMatrix } from '../drawing/renderer';
+import { addSprite, flushSprites } from '../drawing/spriteBatch';
+import type { SpriteBatch } from '../drawing/types';
 
 /** A slow gust with a faster tremor on top of it. Rates are radians a second. */
 const WIND = { gustRate: 0.55, tremorRate: 1.37, tremorShare: 0.3 };

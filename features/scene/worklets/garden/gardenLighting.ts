@@ -110,8 +110,8 @@ const SKY_LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, SkyLighting
     ...UNLIT,
     zenithColor: toChannels(0x113840),
     midSkyColor: toChannels(0x1d5458),
-    horizonColor: toChannels(0x44746a),
-    distanceMatrix: createDuotoneMatrix(0x10363a, 0x32605e),
+    horizonColor: toChannels(0x3b6a62),
+    distanceMatrix: createDuotoneMatrix(0x0e3236, 0x2c5756),
     lanternOpacity: 0.6,
   },
   sleep: {
