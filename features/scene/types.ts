@@ -1,5 +1,8 @@
 import type { CollectibleId } from '@/features/pond';
 
+// Worklet files may import only this file from outside their directory.
+export type { CollectibleId };
+
 export type SceneMode = 'pond' | 'focus' | 'breathe' | 'sleep';
 
 export type SceneLight = 'morning' | 'day' | 'dusk' | 'night';

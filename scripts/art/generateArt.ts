@@ -12,6 +12,8 @@ const GROUPS: Record<string, () => void | Promise<void>> = {
   tiles: () => [...PLANT_TILES, ...CREATURE_TILES].forEach(writeImageJob),
   garden: generateGarden,
   identity: () => IDENTITY_IMAGES.forEach(writeImageJob),
+  // The renderer imports atlas.json, so it is loaded only after the atlas has been written.
+  stills: async () => (await import('./stills/renderStills')).renderStills(),
 };
 
 /** Runs the groups named in `requestedNames`, or all of them if it is empty. */

@@ -7,6 +7,7 @@ import { useRequiredContext } from '@/shared/hooks/useRequiredContext';
 
 import { PondSceneContext } from '../hooks/usePondScene';
 import type { SceneSettings } from '../types';
+import { FrameLoopCanvas } from './FrameLoopCanvas';
 import { getWaterBackdropColor } from '../utils/getWaterBackdropColor';
 import { SKIA_BINDINGS } from '../utils/skiaBindings';
 import { drawPond } from '../worklets/drawing/drawPond';
@@ -16,7 +17,6 @@ import { MAX_FRAMES_PER_SECOND } from '../worklets/frameRate';
 import { applySettings } from '../worklets/simulation/applySettings';
 import { createScene } from '../worklets/simulation/createScene';
 import { stepScene } from '../worklets/simulation/stepScene';
-import { FrameLoopCanvas } from './FrameLoopCanvas';
 
 export interface PondArt {
   images: PondImages;

@@ -5,11 +5,11 @@ import type { ImageLoader } from '@/shared/services/ImageLoader';
 
 import { useLoadedArt } from '../hooks/useLoadedArt';
 import type { SceneSettings } from '../types';
+import { LivePond, type PondArt } from './LivePond';
 import { getWaterBackdropColor } from '../utils/getWaterBackdropColor';
 import { loadPondImages } from '../utils/loadPondImages';
 import { SKIA_BINDINGS } from '../utils/skiaBindings';
 import { compileWaterEffects } from '../worklets/drawing/waterShader';
-import { LivePond, type PondArt } from './LivePond';
 
 interface PondCanvasProps {
   settings: SceneSettings;

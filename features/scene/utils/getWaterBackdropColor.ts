@@ -1,8 +1,8 @@
+import { formatRgbColor } from './formatRgbColor';
 import type { SceneSettings } from '../types';
 import { getWaterColor, selectLighting } from '../worklets/light';
 
 /** The plain color that stands in for the pond in the light of `settings`. */
 export function getWaterBackdropColor(settings: SceneSettings): string {
-  const channels = getWaterColor(selectLighting(settings));
-  return `rgb(${channels.map((channel) => Math.round(255 * channel)).join(', ')})`;
+  return formatRgbColor(getWaterColor(selectLighting(settings)));
 }

@@ -2,11 +2,11 @@ import { ImageFormat } from '@shopify/react-native-skia';
 
 import type { CollectibleId } from '@/features/pond';
 
-import { createPondRenderer } from '../worklets/drawing/renderer';
-import type { PondImages } from '../worklets/drawing/types';
 import { rasterizeScene } from './rasterizeScene';
 import { SKIA_BINDINGS } from './skiaBindings';
 import { createWidgetScene, WIDGET_PIXELS_PER_POINT } from './widgetScene';
+import { createPondRenderer } from '../worklets/drawing/renderer';
+import type { PondImages } from '../worklets/drawing/types';
 
 const JPEG_QUALITY = 90;
 

@@ -8,9 +8,10 @@ export interface Lighting {
   waterMatrix: number[];
   landMatrix: number[];
   koiMatrix: number[];
-  /** The RGB sky reflection that is added to the water, strongest at the top left. */
-  skyColor: number[];
-  causticStrength: number;
+  /** How much a caustic brightens the bed's red, green and blue, before `waterMatrix`. */
+  causticGain: number[];
+  /** The RGB color of the low sun's reflection. Black when there is none. */
+  sunColor: number[];
   glintOpacity: number;
   moonOpacity: number;
   fireflyOpacity: number;
@@ -30,8 +31,12 @@ const IDENTITY_MATRIX = createColorMatrix([1, 0, 0, 0], [0, 1, 0, 0], [0, 0, 1, 
 const LAND_MATRICES: Record<SceneLight, number[]> = {
   morning: createColorMatrix([0.98, 0.03, 0, 0.035], [0.02, 0.95, 0, 0.035], [0, 0.02, 0.9, 0.04]),
   day: IDENTITY_MATRIX,
-  dusk: createColorMatrix([0.94, 0.04, 0, 0], [0.1, 0.66, 0, -0.01], [0.06, 0, 0.62, 0.02]),
-  night: createColorMatrix([0.46, 0.02, 0, 0], [0.08, 0.42, 0.04, 0.02], [0.12, 0.14, 0.4, 0.07]),
+  dusk: createColorMatrix([0.96, 0.04, 0, 0], [0.06, 0.76, 0, -0.02], [0.03, 0, 0.66, 0.02]),
+  night: createColorMatrix(
+    [0.52, 0.02, 0, -0.01],
+    [0.06, 0.5, 0.04, 0.01],
+    [0.1, 0.14, 0.48, 0.06],
+  ),
 };
 
 const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
@@ -39,8 +44,8 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     waterMatrix: createColorMatrix([0.96, 0.04, 0, 0.02], [0, 0.96, 0, 0.04], [0, 0, 0.92, 0.06]),
     landMatrix: LAND_MATRICES.morning,
     koiMatrix: LAND_MATRICES.morning,
-    skyColor: [0.26, 0.15, 0.06],
-    causticStrength: 0.8,
+    causticGain: [0.9, 0.32, 0.22],
+    sunColor: [0.5, 0.4, 0.2],
     glintOpacity: 1,
     moonOpacity: 0,
     fireflyOpacity: 0,
@@ -49,18 +54,22 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     waterMatrix: IDENTITY_MATRIX,
     landMatrix: IDENTITY_MATRIX,
     koiMatrix: IDENTITY_MATRIX,
-    skyColor: [0.03, 0.04, 0.04],
-    causticStrength: 1,
+    causticGain: [0.85, 0.34, 0.3],
+    sunColor: [0, 0, 0],
     glintOpacity: 0.8,
     moonOpacity: 0,
     fireflyOpacity: 0,
   },
   dusk: {
-    waterMatrix: createColorMatrix([0.9, 0, 0, -0.03], [0.2, 0.56, 0, -0.04], [0.1, 0, 0.6, 0.03]),
+    waterMatrix: createColorMatrix(
+      [0.78, 0, 0, -0.04],
+      [0.16, 0.66, 0, -0.05],
+      [0.04, 0, 0.64, 0.06],
+    ),
     landMatrix: LAND_MATRICES.dusk,
     koiMatrix: createColorMatrix([1, 0.02, 0, 0], [0.04, 0.84, 0, 0], [0.02, 0, 0.76, 0.01]),
-    skyColor: [0.42, 0.14, 0.04],
-    causticStrength: 0.6,
+    causticGain: [1.9, 0.36, 0.05],
+    sunColor: [1, 0.5, 0.14],
     glintOpacity: 0.4,
     moonOpacity: 0,
     fireflyOpacity: 0.5,
@@ -68,9 +77,9 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
   night: {
     waterMatrix: createColorMatrix([0.3, 0, 0, 0], [0.14, 0.3, 0, 0.01], [0.16, 0.1, 0.3, 0.08]),
     landMatrix: LAND_MATRICES.night,
-    koiMatrix: createColorMatrix([0.76, 0, 0, 0], [0.02, 0.76, 0, 0.02], [0.04, 0.04, 0.78, 0.07]),
-    skyColor: [0.03, 0.04, 0.08],
-    causticStrength: 0.6,
+    koiMatrix: createColorMatrix([0.84, 0, 0, 0], [0.02, 0.82, 0, 0.02], [0.02, 0.02, 0.84, 0.07]),
+    causticGain: [0.6, 0.4, 0.4],
+    sunColor: [0, 0, 0],
     glintOpacity: 0,
     moonOpacity: 1,
     fireflyOpacity: 1,
@@ -79,8 +88,8 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     waterMatrix: createColorMatrix([0.46, 0, 0, -0.04], [0, 0.5, 0, 0.02], [0, 0, 0.46, 0.08]),
     landMatrix: createColorMatrix([0.56, 0, 0, 0], [0, 0.54, 0, 0.03], [0, 0, 0.52, 0.05]),
     koiMatrix: createColorMatrix([0.78, 0, 0, 0], [0, 0.78, 0, 0.01], [0, 0, 0.76, 0.02]),
-    skyColor: [0, 0, 0],
-    causticStrength: 0.6,
+    causticGain: [0.6, 0.26, 0.24],
+    sunColor: [0, 0, 0],
     glintOpacity: 0,
     moonOpacity: 0,
     fireflyOpacity: 0,
@@ -89,8 +98,8 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     waterMatrix: createColorMatrix([0.56, 0, 0, -0.05], [0, 0.62, 0, 0.02], [0, 0, 0.58, 0.05]),
     landMatrix: createColorMatrix([0.66, 0, 0, 0], [0, 0.66, 0, 0.02], [0, 0, 0.62, 0.03]),
     koiMatrix: createColorMatrix([0.94, 0, 0, 0], [0, 0.93, 0, 0], [0, 0, 0.9, 0]),
-    skyColor: [0, 0, 0],
-    causticStrength: 0.75,
+    causticGain: [0.7, 0.3, 0.26],
+    sunColor: [0, 0, 0],
     glintOpacity: 0,
     moonOpacity: 0,
     fireflyOpacity: 0,
@@ -99,8 +108,8 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     waterMatrix: createColorMatrix([0.16, 0, 0, 0], [0.1, 0.14, 0, 0.01], [0.14, 0.06, 0.16, 0.06]),
     landMatrix: createColorMatrix([0.24, 0, 0, 0], [0.06, 0.18, 0, 0.02], [0.1, 0.08, 0.18, 0.06]),
     koiMatrix: createColorMatrix([0.34, 0, 0, 0], [0.04, 0.32, 0, 0.02], [0.08, 0.06, 0.34, 0.07]),
-    skyColor: [0.01, 0.015, 0.03],
-    causticStrength: 0.5,
+    causticGain: [0.5, 0.35, 0.35],
+    sunColor: [0, 0, 0],
     glintOpacity: 0,
     moonOpacity: 0.4,
     fireflyOpacity: 0.7,
@@ -135,8 +144,8 @@ export function mixLighting(from: Lighting, to: Lighting, fraction: number): Lig
     waterMatrix: mixValues(from.waterMatrix, to.waterMatrix, fraction),
     landMatrix: mixValues(from.landMatrix, to.landMatrix, fraction),
     koiMatrix: mixValues(from.koiMatrix, to.koiMatrix, fraction),
-    skyColor: mixValues(from.skyColor, to.skyColor, fraction),
-    causticStrength: lerp(from.causticStrength, to.causticStrength, fraction),
+    causticGain: mixValues(from.causticGain, to.causticGain, fraction),
+    sunColor: mixValues(from.sunColor, to.sunColor, fraction),
     glintOpacity: lerp(from.glintOpacity, to.glintOpacity, fraction),
     moonOpacity: lerp(from.moonOpacity, to.moonOpacity, fraction),
     fireflyOpacity: lerp(from.fireflyOpacity, to.fireflyOpacity, fraction),

@@ -9,7 +9,7 @@ import {
   WAKE_SEGMENT_COUNT,
   WAKE_SEGMENT_LENGTH,
 } from '../simulation/ducks';
-import { getPresence } from '../simulation/presence';
+import { getVisitorPresence } from '../simulation/presence';
 import type { Duck, PondScene } from '../simulation/types';
 import { SPRITE_FRAMES } from '../sprites';
 import { addShadow, SHADOW_STYLES } from './shadows';
@@ -18,20 +18,20 @@ import { divideEvenly, drawSpriteMesh, getSpriteMesh } from './spriteMesh';
 import type { PondRenderer, SpriteBatch } from './types';
 
 const SPECIES = {
-  duck: { head: 'duckHead', shadow: 'duckShadow', scale: 0.95, wakeOpacity: 0.6 },
+  duck: { head: 'duckHead', shadow: 'duckShadow', scale: 0.82, wakeOpacity: 0.42 },
   mandarinDuck: {
     head: 'mandarinDuckHead',
     shadow: 'mandarinDuckShadow',
-    scale: 0.88,
-    wakeOpacity: 0.9,
+    scale: 0.78,
+    wakeOpacity: 0.62,
   },
 } as const;
 const NECK_OFFSET = 16;
 const WADDLE = { rate: 4.2, angle: 0.045, headBob: 1.3 };
-const DUCKLING = { scale: 0.9, waddleRate: 6.5, waddleAngle: 0.1, phaseStep: 2.1 };
+const DUCKLING = { scale: 0.78, waddleRate: 6.5, waddleAngle: 0.1, phaseStep: 2.1 };
 /** Half of the glow sprite, stretched: bright at the breast and fading toward the end. */
 const WAKE_GRID = { columns: divideEvenly(0.5, 0.95, WAKE_SEGMENT_COUNT), rows: [0, 1] };
-const WAKE = { start: 22, startSpread: 9, endSpread: 46, startWidth: 6, endWidth: 15 };
+const WAKE = { start: 17, startSpread: 6, endSpread: 36, startWidth: 7, endWidth: 20 };
 
 function getPaddleStroke(scene: PondScene, duck: Duck): number {
   return Math.sin(scene.timeSeconds * WADDLE.rate) * (duck.speed / DUCK_SPEED);
@@ -48,7 +48,7 @@ function poseDuck(scene: PondScene, duck: Duck): SpritePose {
 }
 
 function poseDucklings(scene: PondScene): SpritePose[] {
-  const opacity = getPresence(scene, 'duckFamily');
+  const opacity = getVisitorPresence(scene, 'duckFamily');
   return scene.ducklings.map(({ x, y, heading }, index) => {
     const waddle = Math.sin(scene.timeSeconds * DUCKLING.waddleRate + index * DUCKLING.phaseStep);
     const effort = lerp(0.25, 1, scene.ducks[0].speed / DUCK_SPEED);

@@ -45,8 +45,10 @@ const GLOW_STYLES = {
   moonHalo: { scale: 4, opacity: 0.3, tint: [0.55, 0.68, 1] },
   lily: { scale: 1.7, opacity: 0.6, tint: [0.95, 0.95, 0.85] },
 };
+/** Its position is a fraction of the window. */
+const SUN = { x: 0.5, y: 0.2, scale: 7.5, opacity: 0.8 };
 const MOON_GRID = { columns: [0, 1], rows: divideEvenly(0, 1, 12) };
-const MOON = { opacity: 0.82, swellRate: 1.1, swellPerRow: 1.1, swell: 1.3, rippleShift: 12 };
+const MOON = { opacity: 0.76, swellRate: 1.1, swellPerRow: 0.7, swell: 1.4, rippleShift: 12 };
 
 function addGlow(batch: SpriteBatch, center: Point, style: GlowStyle, brightness: number): void {
   const { scale, tint } = style;
@@ -73,9 +75,13 @@ function locateSpark(
   };
 }
 
-/** Sun glints by day and the moon's halo by night. */
+/** The low sun's glow, glints by day, and the moon's halo by night. */
 export function addReflections(batch: SpriteBatch, scene: PondScene): void {
-  const { glintOpacity, moonOpacity } = scene.lighting;
+  const { glintOpacity, moonOpacity, sunColor } = scene.lighting;
+  if (sunColor[0] > 0) {
+    const center = { x: scene.layout.width * SUN.x, y: scene.layout.height * SUN.y };
+    addGlow(batch, center, { scale: SUN.scale, opacity: 1, tint: sunColor }, SUN.opacity);
+  }
   addGlow(batch, scene.anchors.moon, GLOW_STYLES.moonHalo, moonOpacity);
   if (glintOpacity === 0) return;
   for (const glint of GLINTS) {

@@ -1,13 +1,12 @@
 'worklet';
 
-import type { CollectibleId } from '@/features/pond';
-
+import type { CollectibleId } from '../../types';
 import type { AnchorName } from '../layout/pondLayout';
 import { lerp, smoothstep } from '../math';
 import { getPresence } from '../simulation/presence';
 import type { FloatingPlant, PondScene } from '../simulation/types';
 import { SPRITE_FRAMES, type SpriteName } from '../sprites';
-import { addShadow, LEAF_SHADOW_DIAMETER, SHADOW_STYLES, type ShadowStyle } from './shadows';
+import { addShadow, SHADOW_STYLES, type ShadowStyle } from './shadows';
 import { addSprite, type SpritePose } from './spriteBatch';
 import type { SpriteBatch } from './types';
 
@@ -34,7 +33,9 @@ const FLOWER_SHADOWS: Partial<Record<SpriteName, SpriteName>> = {
   pinkLotus: 'pinkLotusShadow',
   whiteWaterLily: 'whiteWaterLilyShadow',
 };
-const FLOWER_SHADOW_STYLE = { height: 0.3, opacity: 0.8 };
+const FLOWER_SHADOW_STYLE = { height: 0.3, opacity: 0.55 };
+/** The diameter of the leaf that the `leafShadow` sprite was painted for. */
+const LEAF_SHADOW_DIAMETER = 116;
 /** A newly placed plant grows from this fraction of its size. */
 const SPROUT_SCALE = 0.6;
 const BREEZE = { slowRate: 0.55, fastRate: 1.37, fastShare: 0.35, phasePerUnit: 0.006 };
@@ -54,7 +55,9 @@ function poseFloatingPlant(scene: PondScene, plant: FloatingPlant): SpritePose {
 
 export function addLeafShadows(batch: SpriteBatch, scene: PondScene): void {
   for (const { x, y, radius } of scene.leaves) {
-    const pose = { x, y, rotation: 0, scale: (2 * radius) / LEAF_SHADOW_DIAMETER, opacity: 1 };
+    const scale = (2 * radius) / LEAF_SHADOW_DIAMETER;
+    // A small leaf's shadow spreads thin on its way down.
+    const pose = { x, y, rotation: 0, scale, opacity: Math.sqrt(scale) };
     addShadow(batch, SPRITE_FRAMES.leafShadow, pose, SHADOW_STYLES.bed);
   }
 }

@@ -2,7 +2,6 @@
 
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { PondScene } from '../simulation/types';
 import { addDucks, addDuckShadows, drawWakes } from './drawDucks';
 import { drawKoi } from './drawKoi';
 import { addNightLights, addReflections, drawMoon } from './drawLights';
@@ -19,6 +18,7 @@ import { drawWater } from './drawWater';
 import { applyLighting } from './renderer';
 import { flushSprites } from './spriteBatch';
 import type { PondRenderer } from './types';
+import type { PondScene } from '../simulation/types';
 
 function drawUnderwater(canvas: SkCanvas, scene: PondScene, renderer: PondRenderer): void {
   const { batch, paints } = renderer;

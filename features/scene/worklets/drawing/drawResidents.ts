@@ -1,14 +1,14 @@
 'worklet';
 
 import { lerp, offsetPoint, smoothstep } from '../math';
-import { getPresence } from '../simulation/presence';
+import { getPresence, getVisitorPresence } from '../simulation/presence';
 import type { PondScene } from '../simulation/types';
 import { SPRITE_FRAMES } from '../sprites';
 import { addShadow, SHADOW_STYLES } from './shadows';
 import { addSprite } from './spriteBatch';
 import type { SpriteBatch } from './types';
 
-const TURTLE = { scale: 0.88, submergedTint: [0.74, 0.94, 0.96], strokeAngle: 0.55 };
+const TURTLE = { scale: 0.8, submergedTint: [0.74, 0.94, 0.96], strokeAngle: 0.55 };
 /** Each flipper's root, as an angle and distance from the shell's center, and its direction. */
 const FLIPPERS = [
   { rootAngle: 1, rootDistance: 15, angle: 1.2, phase: 0 },
@@ -19,15 +19,15 @@ const FLIPPERS = [
 const FROG = {
   scale: 0.92,
   crouchScale: 0.86,
-  peakScale: 1.4,
+  peakScale: 1.25,
   peakLift: 16,
   peakShadowHeight: 1.3,
   breathRate: 2.6,
   breathScale: 0.015,
 };
 const DRAGONFLY = {
-  flyingScale: 1.05,
-  perchedScale: 0.85,
+  flyingScale: 0.92,
+  perchedScale: 0.76,
   shadowHeight: 1.5,
   hoverRate: 2.3,
   hoverDistance: 2.5,
@@ -38,6 +38,7 @@ const DRAGONFLY = {
 export function addTurtle(batch: SpriteBatch, scene: PondScene): void {
   const { x, y, heading, submersion, strokePhase } = scene.turtle;
   const opacity = getPresence(scene, 'pondTurtle');
+  if (opacity === 0) return;
   const tint = TURTLE.submergedTint.map((channel) => lerp(1, channel, submersion));
   const pose = { x, y, rotation: heading, scale: TURTLE.scale, opacity, tint };
   const shadowHeight = lerp(SHADOW_STYLES.contact.height, SHADOW_STYLES.bed.height, submersion);
@@ -74,7 +75,8 @@ export function addFrog(batch: SpriteBatch, scene: PondScene): void {
 }
 
 export function addDragonflies(batch: SpriteBatch, scene: PondScene): void {
-  const opacity = getPresence(scene, 'dragonflies');
+  const opacity = getVisitorPresence(scene, 'dragonflies');
+  if (opacity === 0) return;
   scene.dragonflies.forEach(({ x, y, sprite, heading, altitude }, index) => {
     const hoverPhase = scene.timeSeconds * DRAGONFLY.hoverRate + index * Math.PI;
     const pose = {

@@ -3,10 +3,8 @@
 import { clamp, lerp, smoothstep, type Point } from '../math';
 import { getFallenLeafPresence, LEAF_FALL_SECONDS } from '../simulation/fallenLeaves';
 import { PELLET_FALL_SECONDS, STILL_PELLET_SECONDS } from '../simulation/pellets';
-import { getRippleFade, getRippleRadius } from '../simulation/ripples';
 import type { FallenLeaf, Pellet, PondScene } from '../simulation/types';
 import { SPRITE_FRAMES } from '../sprites';
-import { addShadow, LEAF_SHADOW_DIAMETER, SHADOW_STYLES } from './shadows';
 import { addSprite } from './spriteBatch';
 import type { SpriteBatch } from './types';
 
@@ -33,9 +31,9 @@ function addRing(batch: SpriteBatch, center: Point, radius: number, opacity: num
 
 export function addRippleRings(batch: SpriteBatch, scene: PondScene): void {
   for (const ripple of scene.ripples) {
-    const frontRadius = getRippleRadius(ripple);
+    const frontRadius = ripple.radius;
     const fadeIn = Math.min(ripple.ageSeconds / RING_FADE_IN_SECONDS, 1);
-    const opacity = getRippleFade(ripple) * fadeIn * Math.sqrt(ripple.strength);
+    const opacity = ripple.fade * fadeIn * Math.sqrt(ripple.strength);
     for (const ring of RINGS) {
       const radius = frontRadius * ring.radius;
       const fadeOut = smoothstep(RING_FADE_OUT_RADIUS.end, RING_FADE_OUT_RADIUS.start, radius);
@@ -83,17 +81,13 @@ function addFallenLeaf(batch: SpriteBatch, scene: PondScene, leaf: FallenLeaf): 
     scale: lerp(1, FALLEN_LEAF.fallScale, height),
     opacity: Math.min(leaf.ageSeconds, fadeOut, 1) * getFallenLeafPresence(scene, leaf),
   };
-  if (leaf.source === 'maple') {
-    const shadowScale = frame.width / frame.pixelsPerPoint / LEAF_SHADOW_DIAMETER;
-    const shadowPose = { ...pose, scale: shadowScale * 0.8 };
-    addShadow(batch, SPRITE_FRAMES.leafShadow, shadowPose, SHADOW_STYLES.stems);
-  }
   addSprite(batch, frame, pose);
 }
 
 /** Adds the leaves and petals that are still in the air, or those that float. */
 export function addFallenLeaves(batch: SpriteBatch, scene: PondScene, isAirborne: boolean): void {
   for (const leaf of scene.fallenLeaves) {
-    if (leaf.ageSeconds < LEAF_FALL_SECONDS === isAirborne) addFallenLeaf(batch, scene, leaf);
+    const isFalling = leaf.ageSeconds < LEAF_FALL_SECONDS;
+    if (isFalling === isAirborne) addFallenLeaf(batch, scene, leaf);
   }
 }

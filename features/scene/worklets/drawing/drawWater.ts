@@ -1,22 +1,15 @@
 'worklet';
 
-import type { SkCanvas, SkRect } from '@shopify/react-native-skia';
+import type { SkCanvas, SkRect, SkShader } from '@shopify/react-native-skia';
 
 import { FULL_TURN } from '../math';
-import {
-  getRippleFade,
-  getRippleRadius,
-  listRefractingRipples,
-  MAX_REFRACTING_RIPPLES,
-} from '../simulation/ripples';
-import type { PondScene, Ripple } from '../simulation/types';
+import { createImageShader } from './renderer';
 import type { PondRenderer } from './types';
+import { listRefractingRipples, MAX_REFRACTING_RIPPLES } from '../simulation/ripples';
+import type { PondScene, Ripple } from '../simulation/types';
 
-const SWELL_RATES = [0.62, 0.47];
-/** Pixels of the caustic tile per second, for x and y of each of the two layers. */
-const CAUSTIC_DRIFT_RATES = [3.4, 2.1, -2.6, 1.7];
-/** The share of the sky's falloff that runs along x and along y. */
-const SKY_FALLOFF = { x: 0.3, y: 0.75 };
+const SWELL_RATES = [0.8, 0.61];
+const CAUSTIC_DRIFT_TILES_PER_SECOND = [0.0085, 0.0053];
 /** Leaves a margin of the bed around the window for the refraction to sample. */
 const VISIBLE_BED_FRACTION = 0.96;
 
@@ -33,24 +26,44 @@ function getBedCrop(scene: PondScene, renderer: PondRenderer): SkRect {
   };
 }
 
-/** In the order of the shader's declarations. Time is wrapped to keep float precision. */
-function createUniforms(scene: PondScene, renderer: PondRenderer, ripples: Ripple[]): number[] {
-  const { layout, lighting, timeSeconds } = scene;
+/** The shader's children. They are rebuilt only when the window changes size. */
+export function getWaterTextures(scene: PondScene, renderer: PondRenderer): SkShader[] {
+  const { width, height } = scene.layout;
+  const cached = renderer.waterTextures;
+  if (cached?.width === width && cached.height === height) return cached.shaders;
+
+  cached?.shaders.forEach((shader) => shader.dispose());
+  const { skia, images } = renderer;
   const crop = getBedCrop(scene, renderer);
-  const tileSize = renderer.images.caustics.width();
-  const matrix = lighting.waterMatrix;
-  const uniforms = [crop.width / layout.width, crop.x, crop.y];
-  for (const rate of SWELL_RATES) uniforms.push((timeSeconds * rate) % FULL_TURN);
-  for (const rate of CAUSTIC_DRIFT_RATES) uniforms.push((timeSeconds * rate) % tileSize);
-  uniforms.push(lighting.causticStrength);
-  for (const row of [0, 5, 10]) uniforms.push(matrix[row], matrix[row + 1], matrix[row + 2]);
-  uniforms.push(matrix[4], matrix[9], matrix[14], ...lighting.skyColor);
-  uniforms.push(SKY_FALLOFF.x / layout.width, SKY_FALLOFF.y / layout.height);
+  const unitsPerPixel = width / crop.width;
+  const tilesPerPixel = 1 / images.caustics.width();
+  const bedMatrix = skia.Skia.Matrix()
+    .scale(unitsPerPixel, unitsPerPixel)
+    .translate(-crop.x, -crop.y);
+  const shaders = [
+    createImageShader(skia, images.bed, bedMatrix),
+    createImageShader(
+      skia,
+      images.caustics,
+      skia.Skia.Matrix().scale(tilesPerPixel, tilesPerPixel),
+    ),
+  ];
+  renderer.waterTextures = { width, height, shaders };
+  return shaders;
+}
+
+/** In the order of the shader's declarations. Time is wrapped to keep float precision. */
+function createUniforms({ lighting, timeSeconds }: PondScene, ripples: Ripple[]): number[] {
+  const uniforms = SWELL_RATES.map((rate) => (timeSeconds * rate) % FULL_TURN).concat(
+    CAUSTIC_DRIFT_TILES_PER_SECOND.map((rate) => (timeSeconds * rate) % 1),
+    lighting.causticGain,
+    0,
+  );
   if (ripples.length === 0) return uniforms;
 
   for (const ripple of ripples) {
-    const amplitude = ripple.strength * getRippleFade(ripple);
-    uniforms.push(ripple.x, ripple.y, getRippleRadius(ripple), amplitude);
+    const amplitude = ripple.strength * ripple.fade;
+    uniforms.push(ripple.x, ripple.y, ripple.radius, amplitude);
   }
   for (let index = ripples.length; index < MAX_REFRACTING_RIPPLES; index++) {
     uniforms.push(0, 0, 0, 0);
@@ -76,8 +89,8 @@ export function drawWater(canvas: SkCanvas, scene: PondScene, renderer: PondRend
   }
   const ripples = listRefractingRipples(scene);
   const effect = ripples.length > 0 ? waterEffects.rippled : waterEffects.calm;
-  const uniforms = createUniforms(scene, renderer, ripples);
-  const shader = effect.makeShaderWithChildren(uniforms, renderer.waterTextures);
+  const uniforms = createUniforms(scene, ripples);
+  const shader = effect.makeShaderWithChildren(uniforms, getWaterTextures(scene, renderer));
   paints.water.setShader(shader);
   canvas.drawRect(bounds, paints.water);
   shader.dispose();

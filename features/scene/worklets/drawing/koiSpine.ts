@@ -1,8 +1,8 @@
 'worklet';
 
-import { FULL_TURN, getDistance, lerp, smoothstep, type Point } from '../math';
+import { clamp, FULL_TURN, getDistance, lerp, smoothstep, type Point } from '../math';
 import { SPINE_SEGMENT_COUNT } from '../simulation/koi';
-import { getRippleSlope } from '../simulation/ripples';
+import { getRippleSlope, RIPPLE_BAND_WIDTH } from '../simulation/ripples';
 import type { Koi, Ripple } from '../simulation/types';
 
 /** A joint of the spine, with the unit vector that points toward the head there. */
@@ -14,14 +14,23 @@ export interface SpineJoint extends Point {
 /** A little over one wavelength on the body is what makes an S. */
 const WAVE_PHASE_PER_SEGMENT = (1.05 * FULL_TURN) / SPINE_SEGMENT_COUNT;
 /** The largest angle between a segment and the path, at full effort. */
-const WAVE_AMPLITUDE = { head: 0.2, tail: 0.72 };
+const WAVE_AMPLITUDE = { head: 0.26, tail: 0.82 };
+const WAVE_GROWTH_EXPONENT = 1.5;
 /** The head is rigid, so these segments share one angle. */
 const SKULL_SEGMENT_COUNT = 2;
-const GLIDE_AMPLITUDE_FACTOR = 0.62;
+const GLIDE_AMPLITUDE_FACTOR = 0.68;
 /** A koi that is already bent into a turn beats less. */
 const TURN_BEND = { start: 0.6, end: 2.2, amplitudeFactor: 0.45 };
 const SCALE_LOSS_AT_BED = 0.14;
 const RIPPLE_DISPLACEMENT = 4;
+
+/** For each joint: the segment behind it, and the delay and size of the wave there. */
+const JOINT_WAVES = Array.from({ length: SPINE_SEGMENT_COUNT + 1 }, (_, jointIndex) => {
+  const segment = clamp(jointIndex, SKULL_SEGMENT_COUNT - 1, SPINE_SEGMENT_COUNT - 1);
+  const growth = (segment / (SPINE_SEGMENT_COUNT - 1)) ** WAVE_GROWTH_EXPONENT;
+  const envelope = lerp(WAVE_AMPLITUDE.head, WAVE_AMPLITUDE.tail, growth);
+  return { segment, phaseLag: segment * WAVE_PHASE_PER_SEGMENT, envelope };
+});
 
 /** A deep koi is farther from the eye. */
 export function getDepthScale(koi: Koi): number {
@@ -40,10 +49,14 @@ function getWaveAmplitude(koi: Koi): number {
 
 function refractJoints(joints: SpineJoint[], ripple: Ripple): void {
   for (const joint of joints) {
-    const distance = getDistance(ripple, joint) + 1;
+    const deltaX = joint.x - ripple.x;
+    const deltaY = joint.y - ripple.y;
+    const distance = Math.sqrt(deltaX * deltaX + deltaY * deltaY) + 1;
+    const bandOffset = distance - ripple.radius;
+    if (bandOffset > RIPPLE_BAND_WIDTH || bandOffset < -RIPPLE_BAND_WIDTH) continue;
     const displacement = (getRippleSlope(ripple, distance) * RIPPLE_DISPLACEMENT) / distance;
-    joint.x += (joint.x - ripple.x) * displacement;
-    joint.y += (joint.y - ripple.y) * displacement;
+    joint.x += deltaX * displacement;
+    joint.y += deltaY * displacement;
   }
 }
 
@@ -53,20 +66,29 @@ export function poseSpine(koi: Koi, ripples: Ripple[]): SpineJoint[] {
   const amplitude = getWaveAmplitude(koi);
   const joints: SpineJoint[] = [];
   let { x, y } = koi;
-  let previousAngle = 0;
-  for (let index = 0; index <= SPINE_SEGMENT_COUNT; index++) {
-    const segment = Math.min(Math.max(index, SKULL_SEGMENT_COUNT - 1), SPINE_SEGMENT_COUNT - 1);
-    const tailFraction = segment / (SPINE_SEGMENT_COUNT - 1);
-    const envelope =
-      WAVE_AMPLITUDE.head + (WAVE_AMPLITUDE.tail - WAVE_AMPLITUDE.head) * tailFraction ** 2;
-    const wave = Math.sin(koi.wavePhase - segment * WAVE_PHASE_PER_SEGMENT);
-    const angle = koi.segmentAngles[segment] + wave * envelope * amplitude;
-    const jointAngle = index === 0 ? angle : (angle + previousAngle) / 2;
-    joints.push({ x, y, forwardX: Math.cos(jointAngle), forwardY: Math.sin(jointAngle) });
-    x -= Math.cos(angle) * segmentLength;
-    y -= Math.sin(angle) * segmentLength;
-    previousAngle = angle;
+  let previousX = 0;
+  let previousY = 0;
+  for (const { segment, phaseLag, envelope } of JOINT_WAVES) {
+    const angle =
+      koi.segmentAngles[segment] + Math.sin(koi.wavePhase - phaseLag) * envelope * amplitude;
+    const directionX = Math.cos(angle);
+    const directionY = Math.sin(angle);
+    // A joint faces the average of its two segments.
+    const share = joints.length === 0 ? 1 : 0.5;
+    joints.push({
+      x,
+      y,
+      forwardX: (directionX + previousX) * share,
+      forwardY: (directionY + previousY) * share,
+    });
+    x -= directionX * segmentLength;
+    y -= directionY * segmentLength;
+    previousX = directionX;
+    previousY = directionY;
   }
-  for (const ripple of ripples) refractJoints(joints, ripple);
+  for (const ripple of ripples) {
+    const frontDistance = Math.abs(getDistance(ripple, koi.center) - ripple.radius);
+    if (frontDistance < koi.length / 2 + RIPPLE_BAND_WIDTH) refractJoints(joints, ripple);
+  }
   return joints;
 }

@@ -1,17 +1,24 @@
 'worklet';
 
-import type { SkImage, SkPaint, SkShader, TileMode } from '@shopify/react-native-skia';
+import type { SkImage, SkMatrix, SkPaint, SkShader } from '@shopify/react-native-skia';
 
 import type { Lighting } from '../light';
 import { createSpriteBatch } from './spriteBatch';
 import type { PondImages, PondPaints, PondRenderer, SkiaBindings, WaterEffects } from './types';
 
-function createImageShader(skia: SkiaBindings, image: SkImage, tileMode: TileMode): SkShader {
-  return image.makeShaderOptions(tileMode, tileMode, skia.FilterMode.Linear, skia.MipmapMode.None);
+export function createImageShader(skia: SkiaBindings, image: SkImage, matrix?: SkMatrix): SkShader {
+  const { FilterMode, MipmapMode, TileMode } = skia;
+  return image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.None,
+    matrix,
+  );
 }
 
 function createPaints(skia: SkiaBindings, atlas: SkImage): PondPaints {
-  const { Skia, BlendMode, TileMode } = skia;
+  const { Skia, BlendMode } = skia;
   const paints = {
     water: Skia.Paint(),
     land: Skia.Paint(),
@@ -22,8 +29,9 @@ function createPaints(skia: SkiaBindings, atlas: SkImage): PondPaints {
   };
   // Sprites have soft edges of their own, and antialiased quads cost more.
   for (const paint of Object.values(paints)) paint.setAntiAlias(false);
+  paints.water.setBlendMode(BlendMode.Src);
   paints.glow.setBlendMode(BlendMode.Screen);
-  const atlasShader = createImageShader(skia, atlas, TileMode.Clamp);
+  const atlasShader = createImageShader(skia, atlas);
   paints.koiMesh.setShader(atlasShader);
   paints.plainMesh.setShader(atlasShader);
   atlasShader.dispose();
@@ -39,10 +47,7 @@ export function createPondRenderer(
     skia,
     images,
     waterEffects,
-    waterTextures: [
-      createImageShader(skia, images.bed, skia.TileMode.Clamp),
-      createImageShader(skia, images.caustics, skia.TileMode.Repeat),
-    ],
+    waterTextures: null,
     paints: createPaints(skia, images.atlas),
     batch: createSpriteBatch(skia, images.atlas),
     meshes: {},
@@ -62,6 +67,5 @@ export function applyLighting(renderer: PondRenderer, lighting: Lighting): void 
   const { skia, paints } = renderer;
   setColorMatrix(skia, paints.land, lighting.landMatrix);
   setColorMatrix(skia, paints.creature, lighting.koiMatrix);
-  // The water shader applies the matrix itself, before it adds the sky.
-  if (!renderer.waterEffects) setColorMatrix(skia, paints.water, lighting.waterMatrix);
+  setColorMatrix(skia, paints.water, lighting.waterMatrix);
 }

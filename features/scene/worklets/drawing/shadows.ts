@@ -13,9 +13,6 @@ export interface ShadowStyle {
 /** All shadows fall this way, per unit of height. */
 export const SHADOW_OFFSET = { x: 11, y: 19 };
 
-/** The diameter of the leaf that the `leafShadow` sprite was painted for. */
-export const LEAF_SHADOW_DIAMETER = 116;
-
 export const SHADOW_STYLES = {
   contact: { height: 0.16, opacity: 0.5 },
   bed: { height: 1, opacity: 0.4 },

@@ -1,7 +1,12 @@
 'worklet';
 
-import type * as SkiaPackage from '@shopify/react-native-skia';
 import type {
+  BlendMode,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  VertexMode,
   SkColor,
   SkImage,
   SkPaint,
@@ -16,10 +21,14 @@ import type { Point } from '../math';
 import type { SpriteName } from '../sprites';
 
 /** Handed in, because the app gets these from React Native Skia and scripts from its Node build. */
-export type SkiaBindings = Pick<
-  typeof SkiaPackage,
-  'Skia' | 'BlendMode' | 'FilterMode' | 'MipmapMode' | 'TileMode' | 'VertexMode'
->;
+export interface SkiaBindings {
+  Skia: typeof Skia;
+  BlendMode: typeof BlendMode;
+  FilterMode: typeof FilterMode;
+  MipmapMode: typeof MipmapMode;
+  TileMode: typeof TileMode;
+  VertexMode: typeof VertexMode;
+}
 
 export interface PondImages {
   atlas: SkImage;
@@ -64,7 +73,8 @@ export interface PondRenderer {
   images: PondImages;
   /** Null draws the bed without refraction or caustics. */
   waterEffects: WaterEffects | null;
-  waterTextures: SkShader[];
+  /** The bed and the caustics, mapped for a window of this size. */
+  waterTextures: { width: number; height: number; shaders: SkShader[] } | null;
   paints: PondPaints;
   batch: SpriteBatch;
   meshes: Partial<Record<SpriteName, SpriteMesh>>;

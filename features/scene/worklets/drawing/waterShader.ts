@@ -1,63 +1,52 @@
 'worklet';
 
+import type { SkiaBindings, WaterEffects } from './types';
 import {
   MAX_REFRACTING_RIPPLES,
   RIPPLE_BAND_WIDTH,
   RIPPLE_WAVE_NUMBER,
 } from '../simulation/ripples';
-import type { SkiaBindings, WaterEffects } from './types';
+
+const RIPPLE_DECLARATIONS = `
+  uniform float4 ripples[${MAX_REFRACTING_RIPPLES}]; // center, radius, amplitude
+  const float RIPPLE_REFRACTION = 13.0;
+  const float2 RIPPLE_SIDE_LIGHT = float2(-0.1, -0.14);
+  const float RIPPLE_CREST_LIGHT = 0.3;`;
 
 /** The same wave as `getRippleSlope`, so that the bed and the koi bend together. */
-const RIPPLE_SOURCE = `
+const RIPPLE_STATEMENTS = `
+  float3 waves = float3(0.0); // the gradient of the surface, then the sum of the slopes
   for (int index = 0; index < ${MAX_REFRACTING_RIPPLES}; index++) {
-    float2 fromCenter = position - ripples[index].xy;
+    float4 ripple = ripples[index];
+    float2 fromCenter = position - ripple.xy;
     float centerDistance = length(fromCenter) + 0.01;
-    float bandOffset = centerDistance - ripples[index].z;
-    float envelope = (1.0 - abs(bandOffset) / float(${RIPPLE_BAND_WIDTH})) * ripples[index].w;
-    if (envelope > 0.0) {
-      float slope = sin(bandOffset * ${RIPPLE_WAVE_NUMBER}) * envelope;
-      float2 gradient = fromCenter * (slope / centerDistance);
-      refraction += gradient * RIPPLE_REFRACTION;
-      highlight += slope * RIPPLE_HIGHLIGHT - (gradient.x + gradient.y) * RIPPLE_SIDE_LIGHT;
-    }
-  }`;
+    float bandOffset = centerDistance - ripple.z;
+    float envelope = max(1.0 - abs(bandOffset) * ${1 / RIPPLE_BAND_WIDTH}, 0.0) * ripple.w;
+    waves += float3(fromCenter / centerDistance, 1.0) * (sin(bandOffset * ${RIPPLE_WAVE_NUMBER}) * envelope);
+  }
+  position += waves.xy * RIPPLE_REFRACTION;
+  float highlight = dot(waves, float3(RIPPLE_SIDE_LIGHT, RIPPLE_CREST_LIGHT));`;
 
 function createWaterSource(hasRipples: boolean): string {
   return `
-  uniform shader bed;
-  uniform shader caustics;
-  uniform float3 bedTransform;    // pixels per unit, then the pixel offset
+  uniform shader bed;      // in scene units
+  uniform shader caustics; // in tiles
   uniform float2 swellPhase;
-  uniform float4 causticDrift;    // the pixel offsets of the two caustic layers
-  uniform float causticStrength;
-  uniform float3x3 lightMatrix;
-  uniform float3 lightOffset;
-  uniform float3 skyColor;
-  uniform float2 skyFalloff;
-  ${hasRipples ? `uniform float4 ripples[${MAX_REFRACTING_RIPPLES}]; // center, radius, amplitude` : ''}
+  uniform float2 causticDrift;
+  uniform float4 causticGain;
+  ${hasRipples ? RIPPLE_DECLARATIONS : ''}
 
-  const float2 SWELL_WAVE_NUMBER = float2(0.034, 0.027);
-  const float SWELL_REFRACTION = 2.4;
-  const float RIPPLE_REFRACTION = 11.0;
-  const float RIPPLE_HIGHLIGHT = 0.07;
-  const float RIPPLE_SIDE_LIGHT = 0.045;
-  const float3 CAUSTIC_COLOR = float3(0.34, 0.36, 0.26);
+  const float2 SWELL_WAVE_NUMBER = float2(0.043, 0.033);
+  const float SWELL_REFRACTION = 3.4;
+  const float CAUSTIC_TILES_PER_UNIT = 1.0 / 330.0;
 
   half4 main(float2 position) {
-    float2 refraction = sin(position.yx * SWELL_WAVE_NUMBER + swellPhase) * SWELL_REFRACTION;
-    float highlight = 0.0;
-    ${hasRipples ? RIPPLE_SOURCE : ''}
-    float3 color = bed.eval((position + refraction) * bedTransform.x + bedTransform.yz).rgb;
-
-    // Two layers drift apart, and are brightest where they cross and where the bed is shallow.
-    float2 causticPosition = position + refraction * 2.5;
-    float first = caustics.eval(causticPosition * 1.15 + causticDrift.xy).r;
-    float second = caustics.eval(causticPosition.yx * 0.85 + causticDrift.zw).r;
-    float caustic = (first * (0.55 + 1.4 * second) + second * 0.22) * (0.4 + 1.5 * color.r);
-    color += CAUSTIC_COLOR * (caustic * causticStrength) + highlight;
-
-    float sky = saturate(1.0 - dot(position, skyFalloff));
-    return half4(saturate(color * lightMatrix + lightOffset + skyColor * (sky * sky)), 1.0);
+    ${hasRipples ? RIPPLE_STATEMENTS : ''}
+    position += sin(position.yx * SWELL_WAVE_NUMBER + swellPhase) * SWELL_REFRACTION;
+    // On the CPU, wrapping with fract() costs a third of what a repeating sampler does.
+    return bed.eval(position) * (
+      caustics.eval(fract(position * CAUSTIC_TILES_PER_UNIT + causticDrift)) * causticGain
+      + ${hasRipples ? 'float4(float3(1.0 + highlight), 1.0)' : '1.0'});
   }`;
 }
 

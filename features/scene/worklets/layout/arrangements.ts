@@ -13,6 +13,8 @@ export interface SideAnchor {
 export interface SideArrangement<Name extends string> {
   /** The arrangement applies from this uncovered height, in scene units. */
   minHeight: number;
+  /** It applies up to this window width, in scene units. */
+  maxWidth: number;
   anchors: Record<Name, SideAnchor>;
 }
 
@@ -25,29 +27,32 @@ export type RightAnchorName = 'maple' | 'wisteria' | 'lilyCluster' | 'waterIris'
 export const LEFT_ARRANGEMENTS: SideArrangement<LeftAnchorName>[] = [
   {
     minHeight: 500,
+    maxWidth: 700,
     anchors: {
-      cattails: { inset: 62, heightFraction: 0.25, rotation: 0.95, scale: 0.9 },
-      cherryBlossom: { inset: -4, heightFraction: 0.45, rotation: -0.1, scale: 0.88 },
-      lotusCluster: { inset: 42, heightFraction: 0.78, rotation: 0, scale: 1 },
-      baskingStone: { inset: 212, heightFraction: 0.94, rotation: 0, scale: 1 },
+      cattails: { inset: 40, heightFraction: 0.27, rotation: 1.15, scale: 0.9 },
+      cherryBlossom: { inset: -4, heightFraction: 0.49, rotation: -0.25, scale: 0.82 },
+      lotusCluster: { inset: 30, heightFraction: 0.8, rotation: 0, scale: 0.95 },
+      baskingStone: { inset: 246, heightFraction: 0.945, rotation: 0, scale: 0.9 },
     },
   },
   {
     minHeight: 330,
+    maxWidth: Infinity,
     anchors: {
-      cattails: { inset: 14, heightFraction: 0.48, rotation: 1.05, scale: 0.9 },
+      cattails: { inset: 4, heightFraction: 0.42, rotation: 1.15, scale: 0.9 },
       cherryBlossom: { inset: 190, heightFraction: -0.01, rotation: 1.25, scale: 0.88 },
       lotusCluster: { inset: 84, heightFraction: 0.76, rotation: -0.5, scale: 0.95 },
-      baskingStone: { inset: 156, heightFraction: 0.4, rotation: 0, scale: 1 },
+      baskingStone: { inset: 172, heightFraction: 0.46, rotation: 0, scale: 1 },
     },
   },
   {
     minHeight: 0,
+    maxWidth: Infinity,
     anchors: {
-      cattails: { inset: 10, heightFraction: 0.7, rotation: 0.7, scale: 0.8 },
-      cherryBlossom: { inset: 160, heightFraction: -0.02, rotation: 1.1, scale: 0.75 },
+      cattails: { inset: 10, heightFraction: 0.6, rotation: 1.05, scale: 0.9 },
+      cherryBlossom: { inset: 180, heightFraction: -0.02, rotation: 1.1, scale: 0.75 },
       lotusCluster: { inset: 96, heightFraction: 0.84, rotation: -1, scale: 0.8 },
-      baskingStone: { inset: 226, heightFraction: 0.8, rotation: 0, scale: 0.9 },
+      baskingStone: { inset: 246, heightFraction: 0.84, rotation: 0, scale: 0.9 },
     },
   },
 ];
@@ -55,31 +60,34 @@ export const LEFT_ARRANGEMENTS: SideArrangement<LeftAnchorName>[] = [
 export const RIGHT_ARRANGEMENTS: SideArrangement<RightAnchorName>[] = [
   {
     minHeight: 500,
+    maxWidth: 700,
     anchors: {
-      maple: { inset: -6, heightFraction: 0.24, rotation: 0, scale: 0.92 },
+      maple: { inset: -6, heightFraction: 0.24, rotation: 0, scale: 0.85 },
       wisteria: { inset: 84, heightFraction: 0, rotation: 0, scale: 1.05 },
-      lilyCluster: { inset: 36, heightFraction: 0.63, rotation: 0, scale: 1 },
+      lilyCluster: { inset: 28, heightFraction: 0.63, rotation: 0, scale: 0.95 },
       waterIris: { inset: 4, heightFraction: 0.96, rotation: -0.65, scale: 1 },
       moon: { inset: 150, heightFraction: 0.72, rotation: 0, scale: 0.85 },
     },
   },
   {
     minHeight: 330,
+    maxWidth: Infinity,
     anchors: {
       maple: { inset: -6, heightFraction: 0.14, rotation: 0, scale: 0.9 },
-      wisteria: { inset: 250, heightFraction: 0, rotation: 0, scale: 0.9 },
-      lilyCluster: { inset: 136, heightFraction: 0.66, rotation: 0.5, scale: 0.95 },
+      wisteria: { inset: 300, heightFraction: 0, rotation: 0, scale: 0.9 },
+      lilyCluster: { inset: 140, heightFraction: 0.6, rotation: 0.5, scale: 0.95 },
       waterIris: { inset: 14, heightFraction: 0.92, rotation: -0.4, scale: 0.95 },
       moon: { inset: 280, heightFraction: 0.48, rotation: 0, scale: 0.85 },
     },
   },
   {
     minHeight: 0,
+    maxWidth: Infinity,
     anchors: {
       maple: { inset: -6, heightFraction: 0.08, rotation: 0.1, scale: 0.75 },
-      wisteria: { inset: 230, heightFraction: 0, rotation: 0, scale: 0.75 },
-      lilyCluster: { inset: 150, heightFraction: 0.72, rotation: 1.2, scale: 0.8 },
-      waterIris: { inset: 14, heightFraction: 1, rotation: -0.4, scale: 0.85 },
+      wisteria: { inset: 280, heightFraction: 0, rotation: 0, scale: 0.78 },
+      lilyCluster: { inset: 180, heightFraction: 0.76, rotation: 1.2, scale: 0.8 },
+      waterIris: { inset: 30, heightFraction: 0.96, rotation: -0.7, scale: 0.95 },
       moon: { inset: 380, heightFraction: 0.6, rotation: 0, scale: 0.8 },
     },
   },

@@ -42,7 +42,8 @@ const MIN_BANK_SCALE = 0.6;
 /** A panel that comes closer than this to a side covers the plants there. */
 const SIDE_WIDTH = 150;
 const MIN_SIDE_HEIGHT = 230;
-const CORNER_CLUSTER_OFFSET = { x: 150, y: 30 };
+/** From the bottom right corner, so that the leaves lie just off that bank. */
+const CORNER_CLUSTER_OFFSET = { x: 250, y: 30 };
 /** Plants whose anchor is closer than this to the ring withdraw toward their side. */
 const RING_CLEARANCE = 130;
 const MAX_WITHDRAWAL = 70;
@@ -71,10 +72,12 @@ function getWithdrawal(anchor: Point, ring: SceneCircle | null): number {
 function arrangeSide<Name extends string>(
   arrangements: SideArrangement<Name>[],
   side: { x: number; inwardSign: number; height: number },
-  ring: SceneCircle | null,
+  { width, ring }: Pick<PondLayout, 'width' | 'ring'>,
 ): Record<Name, Anchor> {
   const height = Math.max(side.height, MIN_SIDE_HEIGHT);
-  const [{ anchors }] = arrangements.filter((arrangement) => height >= arrangement.minHeight);
+  const [{ anchors }] = arrangements.filter(
+    ({ minHeight, maxWidth }) => height >= minHeight && width <= maxWidth,
+  );
   const placedAnchors = {} as Record<Name, Anchor>;
   for (const name in anchors) {
     const { inset, heightFraction, rotation, scale } = anchors[name];
@@ -105,10 +108,18 @@ export function createPondLayout(settings: SceneSettings): PondLayout {
     panel: settings.mode === 'pond' ? panel : null,
     ring,
     anchors: {
-      ...arrangeSide(LEFT_ARRANGEMENTS, { x: 0, inwardSign: 1, height: leftHeight }, ring),
-      ...arrangeSide(RIGHT_ARRANGEMENTS, { x: width, inwardSign: -1, height: rightHeight }, ring),
+      ...arrangeSide(
+        LEFT_ARRANGEMENTS,
+        { x: 0, inwardSign: 1, height: leftHeight },
+        { width, ring },
+      ),
+      ...arrangeSide(
+        RIGHT_ARRANGEMENTS,
+        { x: width, inwardSign: -1, height: rightHeight },
+        { width, ring },
+      ),
       cornerCluster: {
-        x: Math.max(CORNER_CLUSTER_OFFSET.x, width * 0.3),
+        x: width - CORNER_CLUSTER_OFFSET.x * bankScale,
         y: height - CORNER_CLUSTER_OFFSET.y,
         rotation: 0,
         scale: bankScale,

@@ -50,7 +50,7 @@ function fitToWindow(scene: PondScene, previous: PondLayout): void {
 function applyLayout(scene: PondScene, layout: PondLayout): void {
   const previous = scene.layout;
   scene.layout = layout;
-  scene.obstacles = createObstacles(layout, scene.leaves.concat(scene.flowers));
+
   scene.anchorSeconds = ANCHOR_TRANSITION_SECONDS;
   for (const swimmer of listSwimmers(scene)) swimmer.waypointSeconds = 0;
   const isResized = layout.width !== previous.width || layout.height !== previous.height;
@@ -72,5 +72,7 @@ export function applySettings(scene: PondScene, settings: SceneSettings): void {
   scene.needsRedraw = true;
   if (settings.isMotionReduced) scene.ripples = [];
   const layout = createPondLayout(settings);
+  const plants = scene.leaves.concat(scene.flowers);
+  scene.obstacles = createObstacles(layout, plants, settings.placedItemIds);
   if (JSON.stringify(layout) !== JSON.stringify(scene.layout)) applyLayout(scene, layout);
 }

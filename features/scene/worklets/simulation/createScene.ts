@@ -23,7 +23,7 @@ const WARM_UP_SECONDS = 4;
 function populateScene(scene: PondScene): void {
   const takenPositions: Point[] = [];
   const findPosition = (): Point => {
-    const position = findOpenWater(scene, scene.obstacles.surface, (point) => {
+    const position = findOpenWater(scene, scene.obstacles.overhead, (point) => {
       const neighbor = findNearest(takenPositions, point);
       return neighbor ? smoothstep(0, PREFERRED_SPACING, getDistance(neighbor, point)) : 1;
     });
@@ -55,7 +55,9 @@ export function createScene(settings: SceneSettings, seed: number): PondScene {
     lighting: selectLighting(settings),
     lightTransition: null,
     presence: Object.fromEntries(settings.placedItemIds.map((id) => [id, 1])),
+    visitorPresence: settings.mode === 'pond' ? 1 : 0,
     breathLevel: 0,
+    laggedBreathLevel: 0,
     needsRedraw: true,
     koi: [],
     ducks: [],
@@ -69,7 +71,7 @@ export function createScene(settings: SceneSettings, seed: number): PondScene {
     pellets: [],
     ripples: [],
     finger: null,
-    obstacles: createObstacles(layout, leaves.concat(flowers)),
+    obstacles: createObstacles(layout, leaves.concat(flowers), settings.placedItemIds),
   };
   populateScene(scene);
   settleScene(scene, WARM_UP_SECONDS);

@@ -3,7 +3,7 @@
 import { approach, getAngleDifference, getBearing, getDistance, type Point } from '../math';
 import { getRandomBetween, getRandomInRange, pickRandomItem } from '../random';
 import { findOpenWater } from './openWater';
-import { getPresence } from './presence';
+import { getVisitorPresence } from './presence';
 import type { Dragonfly, PondScene } from './types';
 
 /** The leaves that each dragonfly lands on: those that carry no flower and no frog. */
@@ -34,11 +34,8 @@ export function createDragonflies(findPosition: () => Point): Dragonfly[] {
 }
 
 function chooseDestination(scene: PondScene, dragonfly: Dragonfly, perchIndices: number[]): void {
-  const isSessionRunning = scene.settings.mode !== 'pond';
-  // Darting would distract from a session, so they stay on their leaves.
-  if (isSessionRunning && dragonfly.leafIndex !== null) return;
   const mayLand = dragonfly.leafIndex === null;
-  if (isSessionRunning || (mayLand && getRandomBetween(scene.random, 0, 1) < LANDING_PROBABILITY)) {
+  if (mayLand && getRandomBetween(scene.random, 0, 1) < LANDING_PROBABILITY) {
     dragonfly.leafIndex = pickRandomItem(scene.random, perchIndices);
     dragonfly.waitSeconds = getRandomInRange(scene.random, PERCH_SECONDS);
     return;
@@ -68,7 +65,7 @@ function fly(scene: PondScene, dragonfly: Dragonfly, stepSeconds: number): void 
 }
 
 export function stepDragonflies(scene: PondScene, stepSeconds: number): void {
-  if (getPresence(scene, 'dragonflies') === 0) return;
+  if (getVisitorPresence(scene, 'dragonflies') === 0) return;
   scene.dragonflies.forEach((dragonfly, index) => {
     dragonfly.waitSeconds -= stepSeconds;
     if (dragonfly.waitSeconds <= 0) chooseDestination(scene, dragonfly, PERCH_LEAF_INDICES[index]);

@@ -1,10 +1,9 @@
 'worklet';
 
 import { confineToWater } from '../layout/shoreline';
-import { approach, getAngleDifference, getBearing, getDistance, offsetPoint } from '../math';
-import type { Point } from '../math';
+import { approach, getAngleDifference, getBearing, offsetPoint, type Point } from '../math';
 import { getRandomBetween, getRandomInRange } from '../random';
-import { getPresence } from './presence';
+import { getPresence, getVisitorPresence } from './presence';
 import { addRipple, RIPPLE_STRENGTHS } from './ripples';
 import {
   avoidObstacles,
@@ -22,16 +21,16 @@ export const WAKE_SEGMENT_LENGTH = 15;
 
 export const WAKE_SEGMENT_COUNT = 7;
 const WAKE_MAX_JOINT_ANGLE = 0.22;
-const SESSION_SPEED_FACTOR = 0.6;
+
 const TURN_RADIUS = 34;
 const REST_PROBABILITY = 0.55;
 const REST_SECONDS = { min: 4, max: 11 };
-const RING_INTERVAL_SECONDS = { min: 1.6, max: 3.2 };
-const RING_STRENGTH = 1.6 * RIPPLE_STRENGTHS.faint;
+const RING_INTERVAL_SECONDS = { min: 2, max: 4 };
+
 const SEPARATION = { range: 110, weight: 3 };
 const HEAD = { glanceAngle: 0.7, glanceRate: 0.9, anglePerTurnRate: 0.6, responseRate: 4 };
 const DUCKLING_COUNT = 3;
-const DUCKLING = { firstGap: 50, gap: 28, tailPull: 0.1, responseRate: 5, shoreMargin: 12 };
+const DUCKLING = { firstGap: 42, gap: 24, tailPull: 0.1, responseRate: 5, shoreMargin: 12 };
 
 export function createDuck(species: Duck['species'], position: Point, heading: number): Duck {
   return {
@@ -52,21 +51,18 @@ export function createDucklings(mother: Duck): Duckling[] {
 }
 
 export function getDuckPresence(scene: PondScene, duck: Duck): number {
-  return getPresence(scene, duck.species === 'mandarinDuck' ? 'mandarinDuck' : null);
+  return getVisitorPresence(scene, duck.species === 'mandarinDuck' ? 'mandarinDuck' : null);
 }
 
 function paddle(scene: PondScene, duck: Duck, neighbors: Point[], stepSeconds: number): void {
-  const { ring } = scene.layout;
-  const isOverRing = ring !== null && getDistance(duck, ring) < ring.radius + TURN_RADIUS;
-  duck.restSeconds = isOverRing ? 0 : duck.restSeconds - stepSeconds;
+  duck.restSeconds -= stepSeconds;
   const isResting = duck.restSeconds > 0;
   if (!isResting && renewWaypoint(scene, duck, scene.obstacles.overhead, stepSeconds)) {
     const shouldRest = getRandomBetween(scene.random, 0, 1) < REST_PROBABILITY;
     if (shouldRest) duck.restSeconds = getRandomInRange(scene.random, REST_SECONDS);
   }
 
-  const isCalm = scene.settings.mode !== 'pond' && !isOverRing;
-  const speed = isResting ? 0 : DUCK_SPEED * (isCalm ? SESSION_SPEED_FACTOR : 1);
+  const speed = isResting ? 0 : DUCK_SPEED;
   const course = createCourse(getBearing(duck, duck.waypoint), speed, TURN_RADIUS);
   for (const neighbor of neighbors) {
     repelFromPoint(course, duck, neighbor, SEPARATION.range, SEPARATION.weight);
@@ -89,7 +85,7 @@ function stepDuck(scene: PondScene, duck: Duck, neighbors: Point[], stepSeconds:
   duck.ringSeconds -= stepSeconds;
   if (duck.ringSeconds > 0) return;
   duck.ringSeconds = getRandomInRange(scene.random, RING_INTERVAL_SECONDS);
-  addRipple(scene, duck, RING_STRENGTH);
+  addRipple(scene, duck, RIPPLE_STRENGTHS.duck);
 }
 
 function stepDucklings(scene: PondScene, stepSeconds: number): void {
@@ -111,6 +107,7 @@ function stepDucklings(scene: PondScene, stepSeconds: number): void {
 }
 
 export function stepDucks(scene: PondScene, stepSeconds: number): void {
+  if (scene.visitorPresence === 0) return;
   const [mother, mandarin] = scene.ducks;
   const hasMandarin = getDuckPresence(scene, mandarin) > 0;
   stepDuck(scene, mother, hasMandarin ? [mandarin] : [], stepSeconds);

@@ -64,7 +64,7 @@ export function stepFallenLeaves(scene: PondScene, stepSeconds: number): void {
     const wasFalling = leaf.ageSeconds < LEAF_FALL_SECONDS;
     drift(leaf, stepSeconds);
     if (wasFalling && leaf.ageSeconds >= LEAF_FALL_SECONDS) {
-      addRipple(scene, leaf, RIPPLE_STRENGTHS.faint);
+      addRipple(scene, leaf, RIPPLE_STRENGTHS.leaf);
     }
     if (leaf.ageSeconds > leaf.lifetimeSeconds) {
       scene.fallenLeaves[index] = releaseLeaf(scene, leaf.source);

@@ -1,11 +1,10 @@
 'worklet';
 
-import type { CollectibleId } from '@/features/pond';
-
+import type { CollectibleId } from '../../types';
 import type { Anchor, AnchorName } from '../layout/pondLayout';
 import { getBearing, getDistance, type Point } from '../math';
 import { SPRITE_FRAMES, type SpriteName } from '../sprites';
-import { getRippleFade, getRippleRadius, listRefractingRipples } from './ripples';
+import { listRefractingRipples } from './ripples';
 import type { FloatingPlant, PondScene, Ripple, Spring } from './types';
 
 interface PlantSpec {
@@ -26,8 +25,8 @@ export const LEAF_SPECS: PlantSpec[] = [
   { sprite: 'leafYoung', anchorName: 'lotusCluster', offset: { x: -24, y: 66 }, restRotation: 1.7, diameter: 64 },
   { sprite: 'leafSmall', anchorName: 'lotusCluster', offset: { x: 72, y: 96 }, restRotation: 3.2, diameter: 34 },
   { sprite: 'leafMedium', anchorName: 'lilyCluster', offset: { x: 0, y: -40 }, restRotation: 2.6, diameter: 82 },
-  { sprite: 'leafYoung', anchorName: 'lilyCluster', offset: { x: 12, y: 56 }, restRotation: 4.2, diameter: 66 },
-  { sprite: 'leafSmall', anchorName: 'lilyCluster', offset: { x: -46, y: 70 }, restRotation: 0.2, diameter: 30 },
+  { sprite: 'leafYoung', anchorName: 'lilyCluster', offset: { x: -2, y: 64 }, restRotation: 4.2, diameter: 66 },
+  { sprite: 'leafSmall', anchorName: 'lilyCluster', offset: { x: -58, y: 72 }, restRotation: 0.2, diameter: 30 },
   { sprite: 'leafMedium', anchorName: 'cornerCluster', offset: { x: 0, y: 6 }, restRotation: 1.2, diameter: 78 },
   { sprite: 'leafSmall', anchorName: 'cornerCluster', offset: { x: -34, y: -54 }, restRotation: 5, diameter: 38 },
 ];
@@ -36,7 +35,7 @@ export const LEAF_SPECS: PlantSpec[] = [
 export const FLOWER_SPECS: PlantSpec[] = [
   { sprite: 'lotusBud', anchorName: 'lotusCluster', offset: { x: 46, y: -30 }, restRotation: 0.5, diameter: 24 },
   { sprite: 'pinkLotus', anchorName: 'lotusCluster', offset: { x: 6, y: 6 }, restRotation: 0, diameter: 76, collectibleId: 'pinkLotus' },
-  { sprite: 'whiteWaterLily', anchorName: 'lilyCluster', offset: { x: -36, y: 20 }, restRotation: 0, diameter: 60, collectibleId: 'whiteWaterLily' },
+  { sprite: 'whiteWaterLily', anchorName: 'lilyCluster', offset: { x: -34, y: 14 }, restRotation: 0, diameter: 60, collectibleId: 'whiteWaterLily' },
 ];
 
 const SPRING = { stiffness: 70, damping: 7 };
@@ -93,9 +92,9 @@ export function wobblePlant(plant: FloatingPlant, source: Point, strength: numbe
 
 function rockWithRipples(plant: FloatingPlant, ripples: Ripple[], stepSeconds: number): void {
   for (const ripple of ripples) {
-    const frontDistance = Math.abs(getDistance(ripple, plant) - getRippleRadius(ripple));
+    const frontDistance = Math.abs(getDistance(ripple, plant) - ripple.radius);
     if (frontDistance > plant.radius) continue;
-    const amplitude = ripple.strength * getRippleFade(ripple);
+    const amplitude = ripple.strength * ripple.fade;
     wobblePlant(plant, ripple, amplitude * RIPPLE_WOBBLE_RATE * stepSeconds);
   }
 }

@@ -1,9 +1,15 @@
 'worklet';
 
-import type { CollectibleId } from '@/features/pond';
-
-import { approach, findNearest, FULL_TURN, getBearing, getDistance, offsetPoint } from '../math';
-import type { Point } from '../math';
+import type { CollectibleId } from '../../types';
+import {
+  approach,
+  findNearest,
+  FULL_TURN,
+  getBearing,
+  getDistance,
+  offsetPoint,
+  type Point,
+} from '../math';
 import { getRandomBetween, type RandomState } from '../random';
 import { SPRITE_FRAMES, type SpriteName } from '../sprites';
 import { planChase, planCruise, planOrbit, planVisit } from './koiCourse';
@@ -21,21 +27,22 @@ interface KoiVariety {
 export const SPINE_SEGMENT_COUNT = 14;
 
 const VARIETIES: KoiVariety[] = [
-  { sprite: 'koiKohaku', scale: 1, depth: 0, collectibleId: null },
-  { sprite: 'koiSanke', scale: 0.84, depth: 0.15, collectibleId: null },
-  { sprite: 'koiShowa', scale: 0.78, depth: 0.6, collectibleId: null },
-  { sprite: 'koiOrange', scale: 0.68, depth: 0.35, collectibleId: null },
-  { sprite: 'koiGolden', scale: 0.88, depth: 0.05, collectibleId: 'goldenKoi' },
-  { sprite: 'koiButterfly', scale: 0.95, depth: 0.1, collectibleId: 'butterflyKoi' },
+  { sprite: 'koiKohaku', scale: 0.92, depth: 0, collectibleId: null },
+  { sprite: 'koiSanke', scale: 0.78, depth: 0.15, collectibleId: null },
+  { sprite: 'koiShowa', scale: 0.7, depth: 0.6, collectibleId: null },
+  { sprite: 'koiOrange', scale: 0.62, depth: 0.35, collectibleId: null },
+  { sprite: 'koiGolden', scale: 0.8, depth: 0.05, collectibleId: 'goldenKoi' },
+  { sprite: 'koiButterfly', scale: 0.82, depth: 0.1, collectibleId: 'butterflyKoi' },
 ];
 
 const MAX_JOINT_ANGLE = 0.2;
+const CENTER_LENGTH_FRACTION = 0.33;
 const STROKE_CYCLE_SECONDS = 5.5;
 const EFFORT_RESPONSE_RATE = 2.5;
 /** Above this speed a koi pushes without gliding. */
 const HURRYING_SPEED = 60;
 const WAVE_RATE = { resting: 1.3, perSpeed: 0.055, perEffort: 0.9 };
-const DEPTH_RESPONSE_RATE = { cruising: 0.3, rising: 1.4 };
+const DEPTH_RESPONSE_RATE = { cruising: 0.5, rising: 1.4 };
 const ORBIT_DEPTH = 0.1;
 const STARTLE = { range: 130, seconds: 0.7, escapeDistance: 220, depth: 0.7 };
 const FINGER_REST_SECONDS = 0.9;
@@ -44,11 +51,13 @@ export function createKoiSchool(random: RandomState, findPosition: () => Point):
   return VARIETIES.map((variety) => {
     const heading = getRandomBetween(random, 0, FULL_TURN);
     const frame = SPRITE_FRAMES[variety.sprite];
+    const position = findPosition();
     return {
-      ...createSwimmer(findPosition(), heading),
+      ...createSwimmer(position, heading),
       ...variety,
       shadowSprite: variety.sprite === 'koiButterfly' ? 'koiButterflyShadow' : 'koiShadow',
       length: (frame.width / frame.pixelsPerPoint) * variety.scale,
+      center: position,
       segmentAngles: new Array<number>(SPINE_SEGMENT_COUNT).fill(heading),
       wavePhase: getRandomBetween(random, 0, FULL_TURN),
       effort: 0,
@@ -94,6 +103,7 @@ function swim(scene: PondScene, koi: Koi, course: Course, stepSeconds: number): 
   followCourse(scene, koi, course, stepSeconds);
   const segmentsTraveled = (koi.speed * stepSeconds * SPINE_SEGMENT_COUNT) / koi.length;
   dragSegments(koi.segmentAngles, koi.heading, segmentsTraveled, MAX_JOINT_ANGLE);
+  koi.center = offsetPoint(koi, koi.segmentAngles[2], -koi.length * CENTER_LENGTH_FRACTION);
 
   // Smaller koi beat faster, which also keeps the school out of step.
   koi.strokePhase += (FULL_TURN * stepSeconds) / (STROKE_CYCLE_SECONDS * koi.scale);
@@ -106,7 +116,7 @@ function swim(scene: PondScene, koi: Koi, course: Course, stepSeconds: number): 
 }
 
 function cruise(scene: PondScene, school: Koi[], koi: Koi, stepSeconds: number): void {
-  if (renewWaypoint(scene, koi, scene.obstacles.underwater, stepSeconds)) {
+  if (renewWaypoint(scene, koi, scene.obstacles.overhead, stepSeconds)) {
     // The power favors shallow water, where the colors show.
     koi.cruisingDepth = getRandomBetween(scene.random, 0, 1) ** 2.5;
   }

@@ -11,7 +11,14 @@ import {
   smoothstep,
   type Point,
 } from '../math';
-import { avoidObstacles, createCourse, repelFromPoint, type Course } from './steering';
+import { getDuckPresence } from './ducks';
+import {
+  avoidObstacles,
+  createCourse,
+  repelFromCircles,
+  repelFromPoint,
+  type Course,
+} from './steering';
 import type { Koi, PondScene } from './types';
 
 const CRUISING_SPEEDS: Record<SceneMode, number> = { pond: 36, focus: 21, breathe: 36, sleep: 14 };
@@ -19,26 +26,61 @@ const GLIDE_SPEED_FACTOR = 0.62;
 const PUSH_SPEED_FACTOR = 1.4;
 const CRUISING_TURN_RADIUS = 52;
 const STARTLED = { speed: 170, turnRadius: 44 };
-const CHASE = { speed: 135, arrivalSpeed: 34, brakingDistance: 110, turnRadius: 30 };
-const CURIOSITY = { speed: 52, arrivalSpeed: 9, brakingDistance: 130, turnRadius: 40 };
+/** The turn is tighter than the reach of a koi's suction, so no pellet is orbited. */
+const CHASE = { speed: 120, arrivalSpeed: 36, brakingDistance: 150, turnRadius: 26 };
+const CURIOSITY = { speed: 78, arrivalSpeed: 9, brakingDistance: 170, turnRadius: 40 };
+/** Weak, so that koi favor open water and still pass under a leaf now and then. */
+const COVER_AVOIDANCE = { lookAhead: 30, weight: 0.6 };
+
 const FINGER_KEEP_AWAY_DISTANCE = 30;
-const SEPARATION = { range: 92, weight: 2, lookAhead: 24 };
-/** Koi this far apart in depth pass over each other. */
-const PASSING_DEPTH_DIFFERENCE = 0.7;
+const SEPARATION = {
+  range: 150,
+  weight: 2.4,
+  braking: 0.7,
+  rearAwareness: 0.5,
+  sideSharpness: 6,
+  layeringCrowding: 0.7,
+};
+const VISIT_SEPARATION = { range: 46, weight: 2 };
+const PASSING_DEPTH = 0.55;
 /** The Breathe ring's radius with the breath out, as a fraction of its full radius. */
 const EXHALED_RING_FRACTION = 0.6;
-const ORBIT = { gap: 36, laneWidth: 20, speed: 44, turnRadius: 36, correctionDistance: 34 };
+/** The two lanes merge as the circle grows and has room for every koi. */
+const LANE_NARROWING = 0.7;
+const INHALATION_LEAD = 2.5;
+const ORBIT = { gap: 36, laneWidth: 26, speed: 44, turnRadius: 36, correctionDistance: 34 };
 
-function avoidOtherKoi(school: Koi[], koi: Koi, course: Course): void {
-  const probe = offsetPoint(koi, koi.heading, SEPARATION.lookAhead);
+/**
+ * Veers sideways around `neighbor`, and slows when it is straight ahead. A plain repulsion would
+ * send two koi into U-turns. Returns how crowded they are, from 0 to 1.
+ */
+function giveWay(koi: Koi, neighbor: Point, course: Course, weight: number): number {
+  const deltaX = neighbor.x - koi.center.x;
+  const deltaY = neighbor.y - koi.center.y;
+  const distance = Math.sqrt(deltaX * deltaX + deltaY * deltaY) + 1;
+  if (distance >= SEPARATION.range) return 0;
+  const forwardX = Math.cos(koi.heading);
+  const forwardY = Math.sin(koi.heading);
+  const ahead = (deltaX * forwardX + deltaY * forwardY) / distance;
+  const toRight = (deltaY * forwardX - deltaX * forwardY) / distance;
+  const crowding = 1 - distance / SEPARATION.range;
+  const urgency = crowding * weight * Math.max(ahead + SEPARATION.rearAwareness, 0);
+  const push = urgency * clamp(toRight * SEPARATION.sideSharpness, -1, 1) * SEPARATION.weight;
+  course.direction.x += forwardY * push;
+  course.direction.y -= forwardX * push;
+  course.speed *= 1 - SEPARATION.braking * crowding * weight * ahead;
+  return crowding;
+}
+
+function avoidNeighbors(scene: PondScene, school: Koi[], koi: Koi, course: Course): void {
   for (const other of school) {
-    if (other === koi || getDistance(probe, other) > SEPARATION.range + other.length) continue;
-    const depthOverlap = 1 - Math.abs(other.depth - koi.depth) / PASSING_DEPTH_DIFFERENCE;
-    const weight = SEPARATION.weight * Math.max(depthOverlap, 0.3);
-    const bodyCenter = offsetPoint(other, other.segmentAngles[3], -other.length * 0.45);
-    repelFromPoint(course, probe, other, SEPARATION.range, weight);
-    repelFromPoint(course, probe, bodyCenter, SEPARATION.range, weight);
+    if (other === koi) continue;
+    const crowding = giveWay(koi, other.center, course, 1);
+    // Two koi that cross anyway do so one well below the other.
+    if (crowding < SEPARATION.layeringCrowding) continue;
+    if (koi.depth > other.depth) koi.cruisingDepth = Math.max(koi.cruisingDepth, PASSING_DEPTH);
   }
+  for (const duck of scene.ducks) giveWay(koi, duck, course, getDuckPresence(scene, duck) / 2);
 }
 
 export function planCruise(scene: PondScene, school: Koi[], koi: Koi): Course {
@@ -49,7 +91,9 @@ export function planCruise(scene: PondScene, school: Koi[], koi: Koi): Course {
     isStartled ? STARTLED.speed : CRUISING_SPEEDS[scene.settings.mode] * strokeFactor,
     isStartled ? STARTLED.turnRadius : CRUISING_TURN_RADIUS,
   );
-  avoidOtherKoi(school, koi, course);
+  avoidNeighbors(scene, school, koi, course);
+  const probe = offsetPoint(koi, koi.heading, COVER_AVOIDANCE.lookAhead);
+  repelFromCircles(course, probe, scene.obstacles.cover, COVER_AVOIDANCE.weight);
   avoidObstacles(scene, koi, scene.obstacles.underwater, course);
   return course;
 }
@@ -58,10 +102,7 @@ function planArrival(koi: Koi, goal: Point, pace: typeof CHASE): Course {
   const distance = getDistance(koi, goal);
   const bearing = getBearing(koi, goal);
   const speed = lerp(pace.arrivalSpeed, pace.speed, smoothstep(0, pace.brakingDistance, distance));
-  // A goal inside the turning circle would be orbited forever, so the koi first swims on.
-  const sideways = Math.abs(Math.sin(bearing - koi.heading));
-  const isInsideTurn = distance < 1.6 * pace.turnRadius * sideways;
-  return createCourse(isInsideTurn ? koi.heading : bearing, speed, pace.turnRadius);
+  return createCourse(bearing, speed, pace.turnRadius);
 }
 
 export function planChase(koi: Koi, pellet: Point): Course {
@@ -71,8 +112,11 @@ export function planChase(koi: Koi, pellet: Point): Course {
 /** Comes close to a finger, or to a pellet that another koi will take. */
 export function planVisit(scene: PondScene, school: Koi[], koi: Koi, goal: Point): Course {
   const course = planArrival(koi, goal, CURIOSITY);
-  repelFromPoint(course, koi, goal, FINGER_KEEP_AWAY_DISTANCE, SEPARATION.weight);
-  avoidOtherKoi(school, koi, course);
+  repelFromPoint(course, koi, goal, FINGER_KEEP_AWAY_DISTANCE, VISIT_SEPARATION.weight);
+  for (const other of school) {
+    if (other !== koi)
+      repelFromPoint(course, koi, other, VISIT_SEPARATION.range, VISIT_SEPARATION.weight);
+  }
   avoidObstacles(scene, koi, scene.obstacles.underwater, course);
   return course;
 }
@@ -92,8 +136,12 @@ function getOrbitHeadway(school: Koi[], koi: Koi, ring: SceneCircle): number {
 /** Circles the Breathe ring clockwise, evenly spaced, at a radius that follows the breath. */
 export function planOrbit(scene: PondScene, school: Koi[], koi: Koi, ring: SceneCircle): Course {
   const lane = school.indexOf(koi) % 2;
-  const ringRadius = ring.radius * lerp(EXHALED_RING_FRACTION, 1, scene.breathLevel);
-  const radius = ringRadius + ORBIT.gap + lane * ORBIT.laneWidth * (1 - scene.breathLevel / 2);
+  // A koi's body trails its head, so it starts outward early, or the ring would overtake it.
+  const inhalation = Math.max(scene.breathLevel - scene.laggedBreathLevel, 0);
+  const level = Math.min(scene.breathLevel + inhalation * INHALATION_LEAD, 1);
+  const ringRadius = ring.radius * lerp(EXHALED_RING_FRACTION, 1, level);
+  const radius =
+    ringRadius + ORBIT.gap + lane * ORBIT.laneWidth * (1 - LANE_NARROWING * scene.breathLevel);
   const distance = getDistance(ring, koi);
   const inwardAngle = Math.atan((distance - radius) / ORBIT.correctionDistance);
   // Steering lags by the turn that a circle needs, so the course leads by that much.

@@ -1,6 +1,6 @@
 'worklet';
 
-import type { SceneCircle } from '../../types';
+import type { CollectibleId, SceneCircle } from '../../types';
 import type { PondLayout } from '../layout/pondLayout';
 import { offsetPoint } from '../math';
 import { getRestPosition } from './floatingPlants';
@@ -12,7 +12,7 @@ const RING_MARGIN = 14;
 /** Ducks push past leaves smaller than this. */
 const MIN_OBSTACLE_DIAMETER = 50;
 /** The foliage of a bough, as a circle this far from its anchor. */
-const FOLIAGE = { reach: 85, radius: 80 };
+const FOLIAGE = { reach: 75, radius: 70 };
 const GROWTH_ANGLES = { maple: 0.85 * Math.PI, cherryBlossom: 0, wisteria: Math.PI / 2 };
 /** The height of the status bar and the round buttons, in points. */
 const TOP_CONTROLS_HEIGHT_POINTS = 110;
@@ -38,23 +38,29 @@ function getTopControlsCircle(layout: PondLayout): SceneCircle {
   return { x: layout.width / 2, y: bottom - radius, radius };
 }
 
-export function createObstacles(layout: PondLayout, plants: FloatingPlant[]): Obstacles {
+export function createObstacles(
+  layout: PondLayout,
+  plants: FloatingPlant[],
+  placedItemIds: readonly CollectibleId[],
+): Obstacles {
   const { anchors, ring } = layout;
+  const isPresent = (id: CollectibleId | null): boolean =>
+    id === null || placedItemIds.includes(id);
   const stone = { x: anchors.baskingStone.x, y: anchors.baskingStone.y, radius: STONE_RADIUS };
   const ringCircles = ring ? [{ ...ring, radius: ring.radius + RING_MARGIN }] : [];
-  const underwater = ringCircles.concat(stone);
   const plantCircles = plants
-    .filter((plant) => plant.diameter >= MIN_OBSTACLE_DIAMETER)
+    .filter((plant) => plant.diameter >= MIN_OBSTACLE_DIAMETER && isPresent(plant.collectibleId))
     .map((plant) => {
       const anchor = anchors[plant.anchorName];
       return { ...getRestPosition(plant, anchor), radius: (plant.diameter / 2) * anchor.scale };
     });
+  const foliageCircles = (['maple', 'cherryBlossom', 'wisteria'] as const)
+    .filter((bough) => bough === 'maple' || isPresent(bough))
+    .map((bough) => getFoliageCircle(layout, bough));
+
+  const underwater = ringCircles.concat(stone);
   const surface = underwater.concat(plantCircles);
-  const overhead = surface.concat([
-    getFoliageCircle(layout, 'maple'),
-    getFoliageCircle(layout, 'cherryBlossom'),
-    getFoliageCircle(layout, 'wisteria'),
-    getTopControlsCircle(layout),
-  ]);
-  return { ring: ringCircles, underwater, surface, overhead };
+  const overhead = surface.concat(foliageCircles, getTopControlsCircle(layout));
+  const cover = plantCircles.concat(foliageCircles);
+  return { ring: ringCircles, underwater, surface, overhead, cover };
 }

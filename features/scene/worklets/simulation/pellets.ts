@@ -1,21 +1,22 @@
 'worklet';
 
-import { findNearest, getDistance, offsetPoint, smoothstep, type Point } from '../math';
+import { approach, findNearest, getDistance, offsetPoint, smoothstep, type Point } from '../math';
 import { getRandomBetween } from '../random';
 import { listPresentKoi } from './koi';
 import { findOpenWater, getClearance } from './openWater';
 import { addRipple, RIPPLE_STRENGTHS } from './ripples';
-import type { PondScene } from './types';
+import type { Koi, Pellet, PondScene } from './types';
 
 export const PELLET_FALL_SECONDS = 0.35;
 /** Under Reduce Motion no koi swims to a pellet, so it fades away over this time. */
 export const STILL_PELLET_SECONDS = 2.6;
 
-const BITE_DISTANCE = 13;
+const BITE_DISTANCE = 9;
+const SUCTION = { reach: 30, responseRate: 9 };
 /** A pellet floats at least this long, so that it is seen. */
 const MIN_FLOAT_SECONDS = 0.8;
 /** Far enough from every koi for the chase to be seen. */
-const PREFERRED_KOI_DISTANCE = 110;
+const PREFERRED_KOI_DISTANCE = 190;
 const STILL_MOUTH_DISTANCE = 20;
 const STILL_SCATTER_ANGLE = 0.7;
 
@@ -44,6 +45,16 @@ export function addPellet(scene: PondScene): void {
   scene.pellets.push({ x, y, ageSeconds: 0 });
 }
 
+/** Draws `pellet` toward a mouth that is within reach. Returns whether it has been swallowed. */
+function suckPellet(school: Koi[], pellet: Pellet, stepSeconds: number): boolean {
+  const koi = findNearest(school, pellet);
+  if (!koi || pellet.ageSeconds < MIN_FLOAT_SECONDS) return false;
+  if (getDistance(koi, pellet) > SUCTION.reach) return false;
+  pellet.x = approach(pellet.x, koi.x, SUCTION.responseRate, stepSeconds);
+  pellet.y = approach(pellet.y, koi.y, SUCTION.responseRate, stepSeconds);
+  return getDistance(koi, pellet) < BITE_DISTANCE;
+}
+
 export function stepPellets(scene: PondScene, stepSeconds: number): void {
   if (scene.pellets.length === 0) return;
   const school = listPresentKoi(scene);
@@ -53,9 +64,7 @@ export function stepPellets(scene: PondScene, stepSeconds: number): void {
     if (wasFalling && pellet.ageSeconds >= PELLET_FALL_SECONDS) {
       addRipple(scene, pellet, RIPPLE_STRENGTHS.pellet);
     }
-    const isEaten =
-      pellet.ageSeconds > MIN_FLOAT_SECONDS &&
-      school.some((koi) => getDistance(koi, pellet) < BITE_DISTANCE);
+    const isEaten = suckPellet(school, pellet, stepSeconds);
     if (isEaten) addRipple(scene, pellet, RIPPLE_STRENGTHS.gulp);
     return !isEaten;
   });

@@ -24,11 +24,11 @@ export interface Course {
 }
 
 const LOOK_AHEAD_DISTANCE = 42;
-const SHORE_AVOIDANCE_RANGE = 56;
-const PANEL_AVOIDANCE_RANGE = 30;
+const SHORE_AVOIDANCE_RANGE = 62;
+const PANEL_AVOIDANCE_RANGE = 44;
 const OBSTACLE_AVOIDANCE_RANGE = 34;
 const AVOIDANCE_WEIGHT = 2.4;
-const MIN_SHORE_DISTANCE = 12;
+const MIN_SHORE_DISTANCE = 16;
 /** Turn rate per radian of heading error. */
 const TURN_GAIN = 2.2;
 const TURN_RESPONSE_RATE = 7;
@@ -81,6 +81,21 @@ export function repelFromPoint(
   course.direction.y += (position.y - center.y) * push;
 }
 
+/** Adds a push that is `weight` at the edge of each circle and 0 a little outside it. */
+export function repelFromCircles(
+  course: Course,
+  position: Point,
+  circles: SceneCircle[],
+  weight: number,
+): void {
+  for (const circle of circles) {
+    const range = circle.radius + OBSTACLE_AVOIDANCE_RANGE;
+    if (Math.abs(position.x - circle.x) > range || Math.abs(position.y - circle.y) > range)
+      continue;
+    repelFromPoint(course, position, circle, range, (weight * range) / OBSTACLE_AVOIDANCE_RANGE);
+  }
+}
+
 /** Bends `course` away from the shore, the panel and `obstacles` ahead of `swimmer`. */
 export function avoidObstacles(
   scene: PondScene,
@@ -101,11 +116,7 @@ export function avoidObstacles(
     const overlap = 1 - getPanelDistance(panel, probe) / PANEL_AVOIDANCE_RANGE;
     course.direction.y -= AVOIDANCE_WEIGHT * clamp(overlap, 0, 2);
   }
-  for (const obstacle of obstacles) {
-    const range = obstacle.radius + OBSTACLE_AVOIDANCE_RANGE;
-    const weight = (AVOIDANCE_WEIGHT * range) / OBSTACLE_AVOIDANCE_RANGE;
-    repelFromPoint(course, probe, obstacle, range, weight);
-  }
+  repelFromCircles(course, probe, obstacles, AVOIDANCE_WEIGHT);
 }
 
 export function followCourse(

@@ -18,6 +18,7 @@ import type { PondScene } from './types';
 
 const LIGHT_TRANSITION_SECONDS = 0.9;
 const ANCHOR_RESPONSE_RATE = 1.6;
+const BREATH_LAG_RATE = 2;
 
 function stepLighting(scene: PondScene, stepSeconds: number): void {
   const transition = scene.lightTransition;
@@ -47,6 +48,12 @@ function stepAnchors(scene: PondScene, stepSeconds: number): void {
 function stepMotion(scene: PondScene, stepSeconds: number): void {
   scene.timeSeconds += stepSeconds;
   if (scene.finger) scene.finger.restSeconds += stepSeconds;
+  scene.laggedBreathLevel = approach(
+    scene.laggedBreathLevel,
+    scene.breathLevel,
+    BREATH_LAG_RATE,
+    stepSeconds,
+  );
   stepAnchors(scene, stepSeconds);
   stepRipples(scene, stepSeconds);
   stepFloatingPlants(scene, stepSeconds);

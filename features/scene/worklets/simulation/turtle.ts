@@ -4,8 +4,13 @@ import { approach, getBearing, getDistance, moveToward, type Point } from '../ma
 import { getRandomInRange } from '../random';
 import { getPresence } from './presence';
 import { addRipple, RIPPLE_STRENGTHS } from './ripples';
-import { avoidObstacles, createCourse, createSwimmer, followCourse } from './steering';
-import { renewWaypoint } from './steering';
+import {
+  avoidObstacles,
+  createCourse,
+  createSwimmer,
+  followCourse,
+  renewWaypoint,
+} from './steering';
 import type { PondScene, Turtle } from './types';
 
 const SPEED = 15;

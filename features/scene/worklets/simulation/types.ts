@@ -1,8 +1,6 @@
 'worklet';
 
-import type { CollectibleId } from '@/features/pond';
-
-import type { SceneCircle, SceneSettings } from '../../types';
+import type { CollectibleId, SceneCircle, SceneSettings } from '../../types';
 import type { Anchor, AnchorName, PondLayout } from '../layout/pondLayout';
 import type { Lighting } from '../light';
 import type { Point } from '../math';
@@ -32,6 +30,8 @@ export interface Koi extends Swimmer {
   collectibleId: CollectibleId | null;
   scale: number;
   length: number;
+  /** The middle of the body, which other koi keep away from. */
+  center: Point;
   /** The direction of each spine segment from head to tail, without the swimming wave. */
   segmentAngles: number[];
   wavePhase: number;
@@ -120,19 +120,24 @@ export interface Ripple extends Point {
   ageSeconds: number;
   /** 1 for a touch. Sets the reach, the lifetime and the brightness. */
   strength: number;
+  /** Of the wave front. */
+  radius: number;
+  /** Falls from 1 to 0 over the ripple's lifetime. */
+  fade: number;
 }
 
 export interface Finger extends Point {
   restSeconds: number;
 }
 
-/** Circles to keep out of. Each list includes the one before it. */
+/** Circles to keep out of. `underwater` includes `ring`, and so on up to `overhead`. */
 export interface Obstacles {
   ring: SceneCircle[];
   underwater: SceneCircle[];
   surface: SceneCircle[];
-  /** Also whatever hides the water from above. */
   overhead: SceneCircle[];
+  /** Leaves and boughs, which hide a koi that swims under them. */
+  cover: SceneCircle[];
 }
 
 export interface LightTransition {
@@ -154,8 +159,12 @@ export interface PondScene {
   lightTransition: LightTransition | null;
   /** From 0 (absent) to 1 (placed). Has a key for each item that was ever placed. */
   presence: Partial<Record<CollectibleId, number>>;
+  /** The presence of ducks and dragonflies, which would distract from a session. */
+  visitorPresence: number;
   /** 0 when the breath is out, 1 when it is in. */
   breathLevel: number;
+  /** Trails `breathLevel`, which tells In from Out. */
+  laggedBreathLevel: number;
   /** Whether the still pond of Reduce Motion has to be drawn again. */
   needsRedraw: boolean;
   koi: Koi[];

@@ -1,0 +1,32 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { ImageFormat as SkiaImageFormat, SkImage } from '@shopify/react-native-skia';
+import { ImageFormat } from '@shopify/react-native-skia/lib/commonjs/headless';
+
+import { rasterizeScene } from '@/features/scene/utils/rasterizeScene';
+import { createWidgetScene, WIDGET_PIXELS_PER_POINT } from '@/features/scene/utils/widgetScene';
+
+import { createNodeRenderer } from './createNodeRenderer';
+import { ART_DIRECTORY } from './readTextureFile';
+import { createResultScene, RESULT_CROP } from './resultScene';
+
+const RESULT_PIXELS_PER_POINT = 1050 / RESULT_CROP.width;
+const QUALITY = 90;
+
+function writeStill(fileName: string, image: SkImage, format: SkiaImageFormat): void {
+  writeFileSync(path.join(ART_DIRECTORY, fileName), image.encodeToBytes(format, QUALITY));
+  image.dispose();
+}
+
+/** Draws the default widget image and the result cards' pictures with the app's own renderer. */
+export async function renderStills(): Promise<void> {
+  const renderer = await createNodeRenderer();
+  const widgetImage = rasterizeScene(createWidgetScene([]), renderer, WIDGET_PIXELS_PER_POINT);
+  writeStill('widget-default.jpg', widgetImage, ImageFormat.JPEG);
+  for (const light of ['day', 'night'] as const) {
+    const scene = createResultScene(light);
+    const image = rasterizeScene(scene, renderer, RESULT_PIXELS_PER_POINT, RESULT_CROP);
+    writeStill(`result-${light}.webp`, image, ImageFormat.WEBP);
+  }
+}
