@@ -110,7 +110,7 @@ export class FakeSoundPlayer implements SoundPlayer {
   }
 
   private emitStatus(changes: Partial<SoundPlayerStatus> = {}) {
-    queueMicrotask(() => {
+    void Promise.resolve().then(() => {
       if (!this.isReleased) this.onStatus({ hasFinished: false, error: null, ...changes });
     });
   }
