@@ -132,7 +132,9 @@ export function selectGardenLighting(
   settings: Pick<SceneSettings, 'mode' | 'light'>,
 ): GardenLighting {
   const sky = SKY_LIGHTINGS[settings.mode === 'pond' ? settings.light : settings.mode];
-  return { ...sky, landMatrix: selectLighting(settings).landMatrix };
+  // The pond's Breathe grade leaves the pine too bright behind text.
+  const mode = settings.mode === 'breathe' ? 'focus' : settings.mode;
+  return { ...sky, landMatrix: selectLighting({ mode, light: settings.light }).landMatrix };
 }
 
 /** Moves `from` toward `to` by the part of a transition that `stepSeconds` covers. */
