@@ -11,6 +11,8 @@ const ARCHIVE_PREFIX = 'archive-';
 /** An in-memory SQLite database that is copied to IndexedDB after each write. */
 export async function createPreviewDatabaseFile(sqlJs: SqlJsStatic): Promise<DatabaseFile> {
   let connection = new sqlJs.Database(await get<Uint8Array>(DATABASE_STORAGE_KEY));
+  // The launch benchmark starts here, because SQLite on a phone does not load the whole file.
+  performance.mark('databaseLoaded');
   let isSavePending = false;
 
   // Transactions are synchronous, so none is open when the microtask runs.

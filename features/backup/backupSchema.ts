@@ -8,10 +8,12 @@ export const BACKUP_FORMAT = 'stillpond-backup';
 export const BACKUP_VERSION = 1;
 
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+// Any offset is accepted. The output is UTC, as in the database.
 const timestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
-  v.check((timestamp) => !Number.isNaN(Date.parse(timestamp))),
+  v.toDate(),
+  v.transform((date) => date.toISOString()),
 );
 // `isoDate` accepts 31 February, which `Date` reads as a day in March or as invalid.
 const localDateSchema = v.pipe(

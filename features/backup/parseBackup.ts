@@ -5,7 +5,7 @@ import { findInconsistency, type Inconsistency } from './findInconsistency';
 
 export type Refusal =
   | { cause: 'sessionActive' | 'tooLarge' | 'unreadable' }
-  | { cause: 'incomplete' | 'foreign' | 'newerVersion' | Inconsistency }
+  | { cause: 'invalidJson' | 'foreign' | 'newerVersion' | Inconsistency }
   | { cause: 'invalidField'; fieldPath: string };
 
 export type ParseResult = { backup: Backup } | { refusal: Refusal };
@@ -20,7 +20,8 @@ export function parseBackup(fileText: string): ParseResult {
   try {
     json = JSON.parse(text);
   } catch {
-    return { refusal: { cause: text === '' || text.startsWith('{') ? 'incomplete' : 'foreign' } };
+    const resemblesBackup = text === '' || text.startsWith('{') || text.includes(BACKUP_FORMAT);
+    return { refusal: { cause: resemblesBackup ? 'invalidJson' : 'foreign' } };
   }
   if (!v.is(formatSchema, json)) return { refusal: { cause: 'foreign' } };
   if (v.is(newerVersionSchema, json)) return { refusal: { cause: 'newerVersion' } };

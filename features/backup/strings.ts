@@ -7,7 +7,8 @@ const REFUSAL_MESSAGES: Record<Exclude<Refusal['cause'], 'invalidField'>, string
   sessionActive: 'Finish or end the current session first.',
   tooLarge: `This file is over ${MAX_BACKUP_MEGABYTES} MB, which is too large to be a Stillpond backup.`,
   unreadable: "This file couldn't be opened. Save a copy to this phone, then choose the copy.",
-  incomplete: 'This file is cut off or damaged. Download it again, or export a new backup.',
+  invalidJson:
+    'This file is cut off, or an edit has broken it. Use the original, or export a new backup.',
   foreign: "This file isn't a Stillpond backup, or it wasn't saved as plain UTF-8 text.",
   newerVersion:
     'This backup comes from a newer version of Stillpond. Update the app, then try again.',

@@ -72,9 +72,14 @@ export function readPendingResult(database: Database): Session | null {
   );
 }
 
-/** In insertion order. */
+/** One JSON value is far cheaper to transfer than a value per column and row. */
 export function readFinishedSessions(database: Database): Session[] {
-  return selectSessions(database, `WHERE ${IS_FINISHED} ORDER BY rowid`);
+  const entryList = COLUMNS.map((column) => `'${column}', ${column}`).join(', ');
+  const [{ json }] = database.selectRows<{ json: string }>(
+    `SELECT json_group_array(json_object(${entryList})) AS json
+     FROM sessions WHERE ${IS_FINISHED}`,
+  );
+  return (JSON.parse(json) as SessionRow[]).map(parseRow);
 }
 
 export function countFinishedSessions(database: Database): number {
