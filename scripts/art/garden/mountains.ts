@@ -18,6 +18,7 @@ import { paintCedar } from './trees';
 const TOP_Y = 14;
 const HEIGHT = 184;
 const PIXELS_PER_POINT = 1.42;
+const EDGE_MARGIN = 3;
 const CEDAR_GROVE_WIDTH = 70;
 
 /** Ordered from far to near. */
@@ -67,10 +68,10 @@ function paintRidge(context: PaintContext, ridge: Ridge): void {
   const image = computeImage(columnCount, Math.ceil(HEIGHT * PIXELS_PER_POINT), (column, row) => {
     const y = TOP_Y + row / PIXELS_PER_POINT;
     const depth = y - crestYs[column];
+    // The transparent pixels next to the crest keep its color, or filtering would darken the edge.
+    if (depth < -EDGE_MARGIN) return [0, 0, 0, 0];
     const coverage = clamp(depth * PIXELS_PER_POINT + 0.5);
-    return coverage === 0
-      ? [0, 0, 0, 0]
-      : [...shadeSlope(column / PIXELS_PER_POINT, y, depth), coverage];
+    return [...shadeSlope(column / PIXELS_PER_POINT, y, depth), coverage];
   });
   drawImage(canvas, image, [0, TOP_Y, LANDSCAPE_WIDTH, HEIGHT]);
   image.delete();

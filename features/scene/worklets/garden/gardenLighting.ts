@@ -120,7 +120,7 @@ const SKY_LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, SkyLighting
     midSkyColor: toChannels(0x0d1632),
     horizonColor: toChannels(0x25365e),
     distanceMatrix: createDuotoneMatrix(0x0a1226, 0x1c2a4a),
-    moonColor: toChannels(0xc2c2bc),
+    moonColor: toChannels(0xd8dce6),
     moonOpacity: 1,
     starOpacity: 0.6,
     lanternOpacity: 0.5,
