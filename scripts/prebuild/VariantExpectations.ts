@@ -1,0 +1,6 @@
+/** What the generated projects of one variant must contain. */
+export interface VariantExpectations {
+  applicationId: string;
+  schemes: string[];
+  isInternetBlocked: boolean;
+}
