@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SOUND_CATALOGUE } from '@/features/sound/catalogue';
 import { PLAYER_STATUS_INTERVAL_MS } from '@/shared/services/AudioOutput';

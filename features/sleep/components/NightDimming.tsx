@@ -7,7 +7,7 @@ import { PALETTES } from '@/shared/constants/palettes';
 const { background } = PALETTES.sleep;
 
 /** From top to bottom, with hexadecimal alpha. The koi stay visible in the lighter middle. */
-const GRADIENT_COLORS = [`${background}59`, `${background}33`, `${background}80`] as const;
+const GRADIENT_COLORS = [`${background}33`, `${background}0D`, `${background}40`] as const;
 
 /** Darkens the night pond enough for a bedroom. */
 export function NightDimming(): ReactElement {

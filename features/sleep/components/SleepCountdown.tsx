@@ -16,7 +16,7 @@ import { SECOND_MS } from '@/shared/constants/time';
 
 import { sleepStrings } from '../strings';
 
-const NUMERAL_SIZE_RATIO = 0.28;
+const NUMERAL_SIZE_RATIO = 0.34;
 
 interface SleepCountdownProps {
   session: Session;

@@ -9,6 +9,9 @@ import { NightDimming } from './NightDimming';
 import { SleepCountdown } from './SleepCountdown';
 import { SoundBar } from './SoundBar';
 
+/** The countdown has no ring, so it needs less of the pond than Focus does. */
+const HERO_SCALE = 0.78;
+
 export function SleepRunningScreen({ session }: { session: Session }): ReactElement {
   const [overlay, setOverlay] = useState<'sound' | 'end' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
@@ -22,7 +25,10 @@ export function SleepRunningScreen({ session }: { session: Session }): ReactElem
       <SessionScreenFrame
         kind="sleep"
         session={{ ...session, isSoundPaused }}
-        hero={{ render: (size) => <SleepCountdown session={session} size={size} /> }}
+        hero={{
+          scale: HERO_SCALE,
+          render: (size) => <SleepCountdown session={session} size={size} />,
+        }}
         footer={
           <>
             <SoundBar sound={sound} onChangeSound={() => setOverlay('sound')} />

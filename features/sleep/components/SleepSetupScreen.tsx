@@ -10,6 +10,9 @@ import { RADIUS, SPACING } from '@/shared/constants/tokens';
 import { sleepStrings } from '../strings';
 import { SleepLengthStepper } from './SleepLengthStepper';
 
+/** Keeps the scrim close around the stepper, whose size is fixed. */
+const HERO_SCALE = 0.6;
+
 export function SleepSetupScreen(): ReactElement {
   const lastSleepMin = usePreferences((state) => state.preferences.lastSleepMin);
   const lastSoundId = usePreferences((state) => state.lastSoundId);
@@ -34,7 +37,10 @@ export function SleepSetupScreen(): ReactElement {
   return (
     <SessionScreenFrame
       kind="sleep"
-      hero={{ render: () => <SleepLengthStepper minutes={minutes} onChange={setMinutes} /> }}
+      hero={{
+        scale: HERO_SCALE,
+        render: () => <SleepLengthStepper minutes={minutes} onChange={setMinutes} />,
+      }}
       options={
         <View style={styles.card}>
           <SoundList selectedSoundId={soundId} onSelect={selectSound} preview={preview} />
