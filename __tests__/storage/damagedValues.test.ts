@@ -1,4 +1,4 @@
-import { parseBackup } from '@/features/backup/parseBackup';
+import { parseBackupText } from '@/features/backup/parseBackupText';
 import { DEFAULT_PREFERENCES } from '@/features/preferences';
 import { MINUTE_MS } from '@/shared/constants/time';
 import { launchRuntime } from '@/test/launchRuntime';
@@ -48,7 +48,7 @@ test.each(CASES)('the app launches with usable values after %s', async (sql, exp
 
 test.each(CASES)('the exported backup can be restored after %s', async (sql) => {
   const text = await exportBackupText(await launchAfterDamage(sql));
-  expect(parseBackup(text)).toHaveProperty('backup');
+  expect(parseBackupText(text)).toHaveProperty('backup');
 });
 
 test('a completion awards food when the pond row is missing', async () => {

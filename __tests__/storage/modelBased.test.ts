@@ -1,7 +1,7 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createBackup } from '@/features/backup/createBackup';
-import { parseBackup } from '@/features/backup/parseBackup';
+import { parseBackupText } from '@/features/backup/parseBackupText';
 import { replaceRuntime } from '@/test/launchRuntime';
 import { commandArbitrary } from '@/test/model/modelCommands';
 import { createModelHarness } from '@/test/model/modelHarness';
@@ -25,7 +25,7 @@ test(
             harness.checkInvariants();
           }
           const { backup } = createBackup(harness.app.database, null, Date.now());
-          expect(parseBackup(JSON.stringify(backup))).toEqual({ backup });
+          expect(parseBackupText(JSON.stringify(backup))).toEqual({ backup });
         } finally {
           replaceRuntime();
           harness.services.databaseFile.closeConnection();

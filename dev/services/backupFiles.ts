@@ -1,6 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import type { BackupFiles } from '@/shared/services/BackupFiles';
+import { getDocumentAsync } from 'expo-document-picker';
 
 /** A download stands in for the share sheet. */
 export function createPreviewBackupFiles(): BackupFiles {

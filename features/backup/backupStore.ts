@@ -9,7 +9,7 @@ import { getLocalDate } from '@/shared/utils/localTime';
 
 import type { UserData } from './backupSchema';
 import { createBackup } from './createBackup';
-import type { ParseResult } from './parseBackup';
+import type { ParseResult } from './parseBackupText';
 import { pickBackup } from './pickBackup';
 import { EMPTY_USER_DATA, replaceUserData } from './replaceUserData';
 import { backupStrings } from './strings';

@@ -15,7 +15,7 @@ import {
 import { sumFoodAwarded } from './findInconsistency';
 
 /**
- * Reads the database into a backup that `parseBackup` always accepts. An intact database is copied
+ * Reads the database into a backup that `parseBackupText` always accepts. An intact database is copied
  * exactly. From a damaged one, invalid sessions are omitted and the pond follows from the others.
  */
 export function createBackup(

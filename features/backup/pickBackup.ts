@@ -1,6 +1,6 @@
 import type { Services } from '@/shared/services/Services';
 
-import { parseBackup, type ParseResult } from './parseBackup';
+import { parseBackupText, type ParseResult } from './parseBackupText';
 
 export const MAX_BACKUP_MEGABYTES = 50;
 const MEGABYTE_BYTES = 1_000_000;
@@ -14,7 +14,7 @@ export async function pickBackup({ backupFiles, logError }: Services): Promise<P
       if (file.byteCount > MAX_BACKUP_MEGABYTES * MEGABYTE_BYTES) {
         return { refusal: { cause: 'tooLarge' } };
       }
-      return parseBackup(await file.readText());
+      return parseBackupText(await file.readText());
     } finally {
       file.deleteCopy();
     }

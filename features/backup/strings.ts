@@ -1,4 +1,4 @@
-import type { Refusal } from './parseBackup';
+import type { Refusal } from './parseBackupText';
 import { MAX_BACKUP_MEGABYTES } from './pickBackup';
 
 const NO_CHANGE_NOTE = 'Nothing on this phone has changed.';

@@ -27,6 +27,11 @@ export const EMPTY_MODEL: AppModel = {
   placedItemIds: [],
 };
 
+/** True when more than the planned length remains. */
+export function hasExcessTime({ session }: AppModel, nowMs: number) {
+  return session !== null && 'endsAtMs' in session && session.endsAtMs > nowMs + session.plannedMs;
+}
+
 export const reconcileModel: Transition = (model, nowMs) => {
   const { session } = model;
   if (!session || !('endsAtMs' in session)) return model;

@@ -1,4 +1,6 @@
-import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
+
+import * as fc from 'fast-check';
 
 import { listUnlockedCollectibles } from '@/features/pond';
 import { recoverSessionInBackground } from '@/features/startup';
@@ -12,6 +14,7 @@ import {
   EMPTY_MODEL,
   endModelSession,
   feedModelKoi,
+  hasExcessTime,
   pauseModelSession,
   reconcileModel,
   resumeModelSession,
@@ -58,7 +61,8 @@ export const commandArbitrary = fc.oneof(
   ),
   defineCommand('openLink', 3, requestArbitrary, ({ services, runStep }, { kind, minutes }) =>
     runStep(
-      () => services.linkSource.openLink(`app://session/${kind}?min=${minutes}`),
+      // The app ignores a URL that repeats within a second, so each link is unique.
+      () => services.linkSource.openLink(`app://session/${kind}?min=${minutes}&id=${randomUUID()}`),
       [reconcileModel, createStartTransition(kind, minutes * MINUTE_MS)],
     ),
   ),
@@ -95,9 +99,11 @@ export const commandArbitrary = fc.oneof(
     runStep(app.backupStore.getState().eraseAllData, [() => EMPTY_MODEL]),
   ),
 
-  defineCommand('waitOneSecond', 2, noArgument, ({ runStep }) =>
-    runStep(() => jest.advanceTimersByTimeAsync(SECOND_MS), [reconcileModel]),
-  ),
+  defineCommand('waitOneSecond', 2, noArgument, ({ model, runStep }) => {
+    // A tick or an audio event repairs such an end time, at an instant that the model cannot know.
+    if (hasExcessTime(model, Date.now())) return;
+    return runStep(() => jest.advanceTimersByTimeAsync(SECOND_MS), [reconcileModel]);
+  }),
   defineCommand(
     'leaveApp',
     4,

@@ -24,14 +24,14 @@ export function DataSettingsSection(): ReactElement {
         <OperationRow
           icon={Upload}
           label={backupStrings.exportRow}
-          progressText={activeOperation === 'export' ? backupStrings.progress.export : null}
+          progressText={activeOperation === 'export' ? backupStrings.progress.export : undefined}
           disabled={activeOperation !== null}
           onPress={() => void exportBackup()}
         />
         <OperationRow
           icon={Download}
           label={backupStrings.restoreRow}
-          progressText={isRestoring ? backupStrings.progress[activeOperation] : null}
+          progressText={isRestoring ? backupStrings.progress[activeOperation] : undefined}
           disabled={activeOperation !== null}
           onPress={() => void selectBackup()}
         />

@@ -1,4 +1,4 @@
-import { parseBackup } from '@/features/backup/parseBackup';
+import { parseBackupText } from '@/features/backup/parseBackupText';
 import { readFixture } from '@/test/userData';
 
 const TEXT = readFixture('version1.json').toString();
@@ -7,7 +7,7 @@ const BACKUP = JSON.parse(TEXT);
 function parseEditedBackup(edit: (backup: typeof BACKUP) => unknown) {
   const backup = JSON.parse(TEXT);
   edit(backup);
-  return parseBackup(JSON.stringify(backup));
+  return parseBackupText(JSON.stringify(backup));
 }
 
 function reverseKeys(_key: string, value: unknown) {
@@ -26,17 +26,17 @@ test.each([
   ],
   ['an unknown key', JSON.stringify({ ...BACKUP, comment: 'old phone' })],
 ])('a file with %s parses to the same backup', (_name, text) => {
-  expect(parseBackup(text)).toEqual({ backup: BACKUP });
+  expect(parseBackupText(text)).toEqual({ backup: BACKUP });
 });
 
 test('a file truncated at any length is refused as invalid JSON', () => {
   const text = JSON.stringify(BACKUP);
-  const results = Array.from(text, (_, length) => parseBackup(text.slice(0, length)));
+  const results = Array.from(text, (_, length) => parseBackupText(text.slice(0, length)));
   expect(results).toEqual(Array(text.length).fill({ refusal: { cause: 'invalidJson' } }));
 });
 
 test('a backup with added text around it is refused as invalid JSON', () => {
-  expect(parseBackup(`// old phone\n${TEXT}`)).toEqual({ refusal: { cause: 'invalidJson' } });
+  expect(parseBackupText(`// old phone\n${TEXT}`)).toEqual({ refusal: { cause: 'invalidJson' } });
 });
 
 test.each([
@@ -46,11 +46,11 @@ test.each([
   ['a JSON array', '[]'],
   ['JSON null', 'null'],
 ])('%s is refused as foreign', (_name, text) => {
-  expect(parseBackup(text)).toEqual({ refusal: { cause: 'foreign' } });
+  expect(parseBackupText(text)).toEqual({ refusal: { cause: 'foreign' } });
 });
 
 test('a newer version is refused as such, whatever its other fields are', () => {
-  expect(parseBackup('{"format":"stillpond-backup","version":2}')).toEqual({
+  expect(parseBackupText('{"format":"stillpond-backup","version":2}')).toEqual({
     refusal: { cause: 'newerVersion' },
   });
 });

@@ -13,7 +13,7 @@ export type ParseResult = { backup: Backup } | { refusal: Refusal };
 const formatSchema = v.object({ format: v.literal(BACKUP_FORMAT) });
 const newerVersionSchema = v.object({ version: v.pipe(v.number(), v.gtValue(BACKUP_VERSION)) });
 
-export function parseBackup(fileText: string): ParseResult {
+export function parseBackupText(fileText: string): ParseResult {
   // `trim` also removes a byte order mark, which `JSON.parse` rejects.
   const text = fileText.trim();
   let json: unknown;
