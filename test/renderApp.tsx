@@ -17,9 +17,7 @@ export async function renderApp(existingServices?: FakeServices) {
   await unmountApp?.();
   const services = existingServices ?? (await createFakeServices());
   const launchStore = createLaunchStore(services);
-  await launchStore.getState().launchApp();
-  const runtime = launchStore.getState().runtime!;
-  replaceRuntime(runtime ?? undefined);
+  launchStore.subscribe(({ runtime }) => runtime && replaceRuntime(runtime));
 
   const view = await renderRouter('./app', {
     wrapper: ({ children }) => (
@@ -30,7 +28,7 @@ export async function renderApp(existingServices?: FakeServices) {
   });
   unmountApp = view.unmount;
   await advanceTime(0);
-  return { ...runtime, services, getPathname: view.getPathname };
+  return { ...launchStore.getState().runtime!, services, getPathname: view.getPathname };
 }
 
 /** Moves the clock and runs the timers that fall due. */

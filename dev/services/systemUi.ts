@@ -6,7 +6,10 @@ import { previewSettings } from '../previewSettings';
 
 /** The Escape key stands in for Android's Back button. */
 export const previewSystemUi: SystemUi = {
-  hideSplashScreen: () => void document.body.toggleAttribute('data-ready', true),
+  hideSplashScreen: () => {
+    performance.mark('splashScreenHidden');
+    document.body.toggleAttribute('data-ready', true);
+  },
   interceptBackButton: (listener) => {
     const handleKey = ({ key }: KeyboardEvent): void => {
       if (key === 'Escape') listener();

@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePond } from '@/features/pond';
 import {
@@ -20,8 +19,6 @@ import { getLocalHour } from '@/shared/utils/localTime';
 
 import { useSceneRegions } from './regionStore';
 
-const STATUS_BAR_SCRIM_OPACITY = 0.45;
-
 interface PondBackdropProps {
   mode: SceneMode;
   /** True while an opaque screen hides the pond. */
@@ -32,8 +29,7 @@ interface PondBackdropProps {
 export function PondBackdrop({ mode, isCovered }: PondBackdropProps): ReactElement {
   const palette = usePalette();
   const { systemUi } = useServices();
-  const statusBarHeight = useSafeAreaInsets().top;
-  const { top, width, height, gardenHeight } = useScreenLayout();
+  const { top, width, height, gardenHeight, statusBarHeight } = useScreenLayout();
   const { isMotionReduced } = useAccessibilitySettings();
   const placedItemIds = usePond((state) => state.placedItemIds);
   const panel = useSceneRegions((state) => state.panel);
@@ -78,9 +74,9 @@ export function PondBackdrop({ mode, isCovered }: PondBackdropProps): ReactEleme
           onReady={systemUi.hideSplashScreen}
         />
       </View>
-      {statusBarHeight > 0 && (
+      {(mode === 'pond' || gardenHeight > 0) && statusBarHeight > 0 && (
         <View style={[styles.statusBar, { height: statusBarHeight / 2 }]}>
-          <EdgeScrim edge="top" opacity={STATUS_BAR_SCRIM_OPACITY} />
+          <EdgeScrim edge="top" />
         </View>
       )}
     </View>

@@ -71,8 +71,15 @@ async function corruptDatabase(page: Page): Promise<void> {
 export const SPECIAL_STATES: SpecialStates[] = [
   { options: { startTime: MORNING_TIME }, steps: listLightSteps('pond-new') },
   {
-    options: { startTime: MORNING_TIME, sampleData: { totalFed: 150, food: 12 } },
-    steps: listLightSteps('pond-full'),
+    options: { startTime: MORNING_TIME, sampleData: { sessionCount: 140, food: 12 } },
+    steps: [
+      ...listLightSteps('pond-full'),
+      {
+        name: 'stats-full-30',
+        run: (page) =>
+          clickControls(page, 'Stats').then(() => clickControl(page, '30 days', 'radio')),
+      },
+    ],
   },
   {
     options: { settings: { notificationPermission: 'denied' } },

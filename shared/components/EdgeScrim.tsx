@@ -19,15 +19,14 @@ const GRADIENT_VECTORS = {
 interface EdgeScrimProps {
   /** The screen edge that the parent touches. The scrim fades out past the opposite side. */
   edge: keyof typeof GRADIENT_VECTORS;
-  opacity?: number;
 }
 
 /** Darkens the pond behind its parent view, for the text in it. */
-export function EdgeScrim({ edge, opacity }: EdgeScrimProps): ReactElement {
+export function EdgeScrim({ edge }: EdgeScrimProps): ReactElement {
   const { scrim } = usePalette();
   const [first, second, ...rest] = FADE_ALPHAS.map((alpha) => scrim + alpha);
   return (
-    <View style={[styles.scrim, { backgroundColor: scrim, opacity: useScrimOpacity(opacity) }]}>
+    <View style={[styles.scrim, { backgroundColor: scrim, opacity: useScrimOpacity() }]}>
       <LinearGradient
         {...GRADIENT_VECTORS[edge]}
         colors={[first, second, ...rest]}

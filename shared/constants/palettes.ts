@@ -64,10 +64,10 @@ const dark: Palette = {
 
 const focus: Palette = {
   ...dark,
-  surface: '#0F2B2F',
-  track: '#244348',
+  surface: '#173C41',
+  track: '#2B5358',
   text: '#F7F5EC',
-  secondaryText: '#DCE7E1',
+  secondaryText: '#E4EDE8',
   accent: '#FFC98A',
   onAccent: '#16302F',
   accentSurface: '#3A2A1E',
@@ -81,10 +81,10 @@ const breathe: Palette = { ...focus, accent: '#BDF0E2', accentSurface: '#173733'
 const sleep: Palette = {
   ...dark,
   background: '#060A16',
-  surface: '#111C33',
-  track: '#232E4A',
+  surface: '#15213B',
+  track: '#27334F',
   text: '#D5D9F5',
-  secondaryText: '#AAB3D6',
+  secondaryText: '#B9C0E4',
   accent: '#C3C8F5',
   onAccent: '#111C33',
   accentSurface: '#232748',

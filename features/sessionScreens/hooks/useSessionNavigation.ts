@@ -11,8 +11,11 @@ export function useSessionNavigation(): SessionNavigation {
   const router = useRouter();
   const navigationRef = useNavigationContainerRef();
   return useMemo(() => {
-    const getRouteName = (): string | undefined =>
-      (navigationRef.getCurrentRoute() as { name: string } | undefined)?.name;
+    // At launch the navigator is not ready yet, and it starts on the Pond.
+    const getRouteName = (): string =>
+      navigationRef.isReady()
+        ? (navigationRef.getCurrentRoute() as unknown as { name: string }).name
+        : 'index';
     const openPond = (): void => {
       if (getRouteName() !== 'index') router.dismissTo('/');
     };

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { OverlayHost } from '@/shared/components/overlay/OverlayHost';
+import { ScreenLayoutProvider } from '@/shared/components/ScreenLayoutProvider';
 import { FONT_ASSETS } from '@/shared/constants/typography';
 import { PaletteContext } from '@/shared/hooks/usePalette';
 import type { Services } from '@/shared/services/Services';
@@ -40,15 +41,17 @@ export function AppProviders({ services, launchStore, children }: AppProvidersPr
       <PaletteContext value={systemPaletteName}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            {isMotionReduced && <ReducedMotionConfig mode={ReduceMotion.Always} />}
-            {canShowText && runtime && (
-              <RuntimeProviders runtime={runtime}>{children}</RuntimeProviders>
-            )}
-            {canShowText && error !== null && (
-              <OverlayHost>
-                <DatabaseErrorScreen error={error} onRetry={() => void launchApp()} />
-              </OverlayHost>
-            )}
+            <ScreenLayoutProvider>
+              {isMotionReduced && <ReducedMotionConfig mode={ReduceMotion.Always} />}
+              {canShowText && runtime && (
+                <RuntimeProviders runtime={runtime}>{children}</RuntimeProviders>
+              )}
+              {canShowText && error !== null && (
+                <OverlayHost>
+                  <DatabaseErrorScreen error={error} onRetry={() => void launchApp()} />
+                </OverlayHost>
+              )}
+            </ScreenLayoutProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </PaletteContext>

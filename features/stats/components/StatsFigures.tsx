@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: '30%',
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.lg,
   },

@@ -9,7 +9,7 @@ import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 
 import { OverlayPortal } from './OverlayPortal';
 
-const BACKDROP_OPACITY = 0.6;
+const BACKDROP_OPACITY = 0.55;
 const OPAQUE_BACKDROP_OPACITY = 0.96;
 
 interface ModalFrameProps {
