@@ -65,10 +65,13 @@ export function readActiveSession(database: Database): Session | null {
   return selectSessions(database, "WHERE state IN ('running', 'paused')")[0] ?? null;
 }
 
-/** The latest completed session whose result the user has not dismissed. */
+/**
+ * The latest completed session whose result the user has not dismissed. The order is by `rowid`,
+ * because `endedAt` decreases when the clock is set back.
+ */
 export function readPendingResult(database: Database): Session | null {
   return (
-    selectSessions(database, 'WHERE isResultPending = 1 ORDER BY endedAt DESC LIMIT 1')[0] ?? null
+    selectSessions(database, 'WHERE isResultPending = 1 ORDER BY rowid DESC LIMIT 1')[0] ?? null
   );
 }
 

@@ -25,7 +25,7 @@ export const MIGRATIONS: readonly string[] = [
   -- The indexed expression is 1 for every included row, so at most one session is active.
   CREATE UNIQUE INDEX activeSession ON sessions (state IN ('running', 'paused'))
     WHERE state IN ('running', 'paused');
-  CREATE INDEX pendingResults ON sessions (endedAt) WHERE isResultPending = 1;
+  CREATE INDEX pendingResults ON sessions (isResultPending) WHERE isResultPending = 1;
   CREATE INDEX completedFocusByDate ON sessions (endedLocalDate, plannedSeconds)
     WHERE kind = 'focus' AND state = 'completed';
 
