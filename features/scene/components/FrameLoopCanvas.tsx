@@ -12,7 +12,7 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { useAppState } from '@/shared/hooks/useAppState';
 
-import { isFrameDue, MAX_STEP_SECONDS } from '../worklets/frameRate';
+import { getNextFrameDueMs, MAX_STEP_SECONDS } from '../worklets/frameRate';
 
 const FADE_IN_DURATION_MS = 600;
 
@@ -55,6 +55,7 @@ export function FrameLoopCanvas({
   const [emptyPicture] = useState(() => recordPicture(() => undefined));
   const picture = useSharedValue(emptyPicture);
   const lastFrameTimestampMs = useSharedValue(0);
+  const nextFrameDueMs = useSharedValue(0);
   const hasDrawn = useSharedValue(false);
   const opacity = useSharedValue(0);
 
@@ -79,12 +80,13 @@ export function FrameLoopCanvas({
   const handleDisplayFrame = useCallback(
     ({ timestamp }: FrameInfo) => {
       'worklet';
+      if (timestamp < nextFrameDueMs.get()) return;
+      nextFrameDueMs.set(getNextFrameDueMs(nextFrameDueMs.get(), timestamp, maxFramesPerSecond));
       const elapsedMs = timestamp - lastFrameTimestampMs.get();
-      if (!isFrameDue(elapsedMs, maxFramesPerSecond)) return;
       lastFrameTimestampMs.set(timestamp);
       if (advanceFrame(Math.min(elapsedMs / 1000, MAX_STEP_SECONDS))) replacePicture();
     },
-    [advanceFrame, lastFrameTimestampMs, maxFramesPerSecond, replacePicture],
+    [advanceFrame, lastFrameTimestampMs, maxFramesPerSecond, nextFrameDueMs, replacePicture],
   );
   const frameLoop = useFrameCallback(handleDisplayFrame, false);
   const isRunning = isVisible && !isInBackground;

@@ -48,5 +48,5 @@ export function PondCanvas({ settings, isVisible, onReady }: PondCanvasProps): R
   }
   const { width, height } = settings;
   const backgroundColor = hasFailed ? getWaterBackdropColor(settings) : undefined;
-  return <View style={{ width, height, backgroundColor }} />;
+  return <View testID="pond-backdrop" style={{ width, height, backgroundColor }} />;
 }

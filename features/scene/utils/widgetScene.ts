@@ -1,7 +1,7 @@
-import { stageKoi, type KoiStaging } from './stageKoi';
 import type { CollectibleId } from '../types';
 import { createScene } from '../worklets/simulation/createScene';
 import { createDuck, createDucklings } from '../worklets/simulation/ducks';
+import { stageKoi, type KoiStaging } from '../worklets/simulation/stageKoi';
 import type { PondScene } from '../worklets/simulation/types';
 
 const WIDTH_POINTS = 504;

@@ -12,9 +12,14 @@ export const MAX_FRAMES_PER_SECOND: Record<SceneMode, number> = {
 /** A longer gap between frames slows the animation down, so nothing jumps. */
 export const MAX_STEP_SECONDS = 0.1;
 
-/** Display timestamps jitter. Without a tolerance a 60 Hz display would drop to 30 frames. */
-const TIMESTAMP_TOLERANCE_MS = 1.5;
+/** How late a frame may be and keep the schedule. It absorbs the jitter of display timestamps. */
+const SCHEDULE_SLACK_MS = 4;
 
-export function isFrameDue(elapsedMs: number, maxFramesPerSecond: number): boolean {
-  return elapsedMs >= 1000 / maxFramesPerSecond - TIMESTAMP_TOLERANCE_MS;
+/** When the next frame is due, after the one that was due at `dueMs` is drawn at `timestampMs`. */
+export function getNextFrameDueMs(
+  dueMs: number,
+  timestampMs: number,
+  maxFramesPerSecond: number,
+): number {
+  return Math.max(dueMs, timestampMs - SCHEDULE_SLACK_MS) + 1000 / maxFramesPerSecond;
 }

@@ -45,7 +45,7 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     landMatrix: LAND_MATRICES.morning,
     koiMatrix: LAND_MATRICES.morning,
     causticGain: [0.9, 0.32, 0.22],
-    sunColor: [0.5, 0.4, 0.2],
+    sunColor: [0.66, 0.62, 0.36],
     glintOpacity: 1,
     moonOpacity: 0,
     fireflyOpacity: 0,

@@ -1,5 +1,4 @@
 import type { SceneLight } from '@/features/scene/types';
-import { stageKoi, type KoiStaging } from '@/features/scene/utils/stageKoi';
 import { createScene } from '@/features/scene/worklets/simulation/createScene';
 import { stepFloatingPlants } from '@/features/scene/worklets/simulation/floatingPlants';
 import { stepFrog } from '@/features/scene/worklets/simulation/frog';
@@ -8,6 +7,7 @@ import {
   RIPPLE_STRENGTHS,
   stepRipples,
 } from '@/features/scene/worklets/simulation/ripples';
+import { stageKoi, type KoiStaging } from '@/features/scene/worklets/simulation/stageKoi';
 import type { PondScene } from '@/features/scene/worklets/simulation/types';
 import type { SpriteName } from '@/features/scene/worklets/sprites';
 
@@ -46,7 +46,10 @@ export function createResultScene(light: SceneLight): PondScene {
     SEED,
   );
   scene.visitorPresence = 0;
-  KOI.forEach((staging, index) => stageKoi(scene.koi[index], staging));
+  KOI.forEach((staging, index) => {
+    scene.koi[index].sprite = staging.sprite;
+    stageKoi(scene.koi[index], staging);
+  });
   for (const name of Object.keys(ANCHOR_POSITIONS) as (keyof typeof ANCHOR_POSITIONS)[]) {
     Object.assign(scene.anchors[name], ANCHOR_POSITIONS[name]);
   }

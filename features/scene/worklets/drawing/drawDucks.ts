@@ -18,7 +18,7 @@ import { divideEvenly, drawSpriteMesh, getSpriteMesh } from './spriteMesh';
 import type { PondRenderer, SpriteBatch } from './types';
 
 const SPECIES = {
-  duck: { head: 'duckHead', shadow: 'duckShadow', scale: 0.82, wakeOpacity: 0.42 },
+  duck: { head: 'duckHead', shadow: 'duckShadow', scale: 0.86, wakeOpacity: 0.42 },
   mandarinDuck: {
     head: 'mandarinDuckHead',
     shadow: 'mandarinDuckShadow',

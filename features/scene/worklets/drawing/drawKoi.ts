@@ -9,7 +9,7 @@ import { getPresence } from '../simulation/presence';
 import { listRefractingRipples } from '../simulation/ripples';
 import type { Koi, PondScene } from '../simulation/types';
 import { SPRITE_FRAMES } from '../sprites';
-import { getDepthScale, poseSpine, type SpineJoint } from './koiSpine';
+import { getDepthScale, poseSpine, smoothJoint, type SpineJoint } from './koiSpine';
 import { setColorMatrix } from './renderer';
 import { SHADOW_OFFSET, SHADOW_STYLES } from './shadows';
 import { divideEvenly, drawSpriteMesh, getSpriteMesh } from './spriteMesh';
@@ -72,7 +72,7 @@ function drawShadow(canvas: SkCanvas, renderer: PondRenderer, posed: PosedKoi): 
   for (let column = 0; column <= lastColumn; column++) {
     // The blur pads the sprite at both ends, which spreads the columns past the joints.
     const setback = frame.anchorX * unitsPerPixel * ((2 * column) / lastColumn - 1);
-    const joint = joints[column * JOINTS_PER_SHADOW_COLUMN];
+    const joint = smoothJoint(joints, column * JOINTS_PER_SHADOW_COLUMN);
     placeVertexPair(mesh, 2 * column, 2 * column + 1, joint, halfWidth, setback);
   }
   const opacity = SHADOW_STYLES.bed.opacity * posed.presence;

@@ -46,7 +46,7 @@ const GLOW_STYLES = {
   lily: { scale: 1.7, opacity: 0.6, tint: [0.95, 0.95, 0.85] },
 };
 /** Its position is a fraction of the window. */
-const SUN = { x: 0.5, y: 0.2, scale: 7.5, opacity: 0.8 };
+const SUN = { x: 0.5, y: 0.2, scale: 8, opacity: 0.7 };
 const MOON_GRID = { columns: [0, 1], rows: divideEvenly(0, 1, 12) };
 const MOON = { opacity: 0.76, swellRate: 1.1, swellPerRow: 0.7, swell: 1.4, rippleShift: 12 };
 

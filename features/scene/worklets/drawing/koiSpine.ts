@@ -12,17 +12,18 @@ export interface SpineJoint extends Point {
 }
 
 /** A little over one wavelength on the body is what makes an S. */
-const WAVE_PHASE_PER_SEGMENT = (1.05 * FULL_TURN) / SPINE_SEGMENT_COUNT;
+const WAVE_PHASE_PER_SEGMENT = (1.15 * FULL_TURN) / SPINE_SEGMENT_COUNT;
 /** The largest angle between a segment and the path, at full effort. */
-const WAVE_AMPLITUDE = { head: 0.26, tail: 0.82 };
+const WAVE_AMPLITUDE = { head: 0.28, tail: 0.86 };
 const WAVE_GROWTH_EXPONENT = 1.5;
 /** The head is rigid, so these segments share one angle. */
 const SKULL_SEGMENT_COUNT = 2;
-const GLIDE_AMPLITUDE_FACTOR = 0.68;
+const GLIDE_AMPLITUDE_FACTOR = 0.8;
 /** A koi that is already bent into a turn beats less. */
-const TURN_BEND = { start: 0.6, end: 2.2, amplitudeFactor: 0.45 };
+const TURN_BEND = { start: 0.6, end: 2.2, amplitudeFactor: 0.6 };
 const SCALE_LOSS_AT_BED = 0.14;
 const RIPPLE_DISPLACEMENT = 4;
+const CHORD_REACH = 5;
 
 /** For each joint: the segment behind it, and the delay and size of the wave there. */
 const JOINT_WAVES = Array.from({ length: SPINE_SEGMENT_COUNT + 1 }, (_, jointIndex) => {
@@ -91,4 +92,13 @@ export function poseSpine(koi: Koi, ripples: Ripple[]): SpineJoint[] {
     if (frontDistance < koi.length / 2 + RIPPLE_BAND_WIDTH) refractJoints(joints, ripple);
   }
   return joints;
+}
+
+/** A joint that faces along a long chord of the spine. A wide mesh on such joints does not fold. */
+export function smoothJoint(joints: SpineJoint[], index: number): SpineJoint {
+  const front = joints[index > CHORD_REACH ? index - CHORD_REACH : 0];
+  const back = joints[Math.min(index + CHORD_REACH, SPINE_SEGMENT_COUNT)];
+  const length = getDistance(back, front);
+  const { x, y } = joints[index];
+  return { x, y, forwardX: (front.x - back.x) / length, forwardY: (front.y - back.y) / length };
 }

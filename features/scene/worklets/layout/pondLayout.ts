@@ -91,8 +91,9 @@ function arrangeSide<Name extends string>(
 
 export function createPondLayout(settings: SceneSettings): PondLayout {
   const pointsPerUnit = getPointsPerUnit(settings.width, settings.height);
-  const width = settings.width / pointsPerUnit;
-  const height = settings.height / pointsPerUnit;
+  // A window has no size until it is measured, and positions are divided by these.
+  const width = Math.max(settings.width / pointsPerUnit, 1);
+  const height = Math.max(settings.height / pointsPerUnit, 1);
   const panel = settings.panelRect && scaleRect(settings.panelRect, 1 / pointsPerUnit);
   const ring = settings.ring && scaleCircle(settings.ring, 1 / pointsPerUnit);
   const bankScale = clamp(height / FULL_SIZE_BANK_HEIGHT, MIN_BANK_SCALE, 1);

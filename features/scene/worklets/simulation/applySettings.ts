@@ -5,16 +5,14 @@ import { createPondLayout, type PondLayout } from '../layout/pondLayout';
 import { confineToWater } from '../layout/shoreline';
 import { selectLighting } from '../light';
 import type { Point } from '../math';
+import { composeScene } from './composeScene';
 import { stepFloatingPlants } from './floatingPlants';
 import { stepFrog } from './frog';
 import { createObstacles } from './obstacles';
-import { settleScene } from './stepScene';
 import type { PondScene, Swimmer } from './types';
 
 const ANCHOR_TRANSITION_SECONDS = 5;
 const RESIZE_SHORE_MARGIN = 50;
-/** Long enough for the slowest swimmer to leave the ring. */
-const STILL_REARRANGEMENT_SECONDS = 12;
 
 function listSwimmers(scene: PondScene): Swimmer[] {
   return [...scene.koi, ...scene.ducks, scene.turtle];
@@ -50,29 +48,34 @@ function fitToWindow(scene: PondScene, previous: PondLayout): void {
 function applyLayout(scene: PondScene, layout: PondLayout): void {
   const previous = scene.layout;
   scene.layout = layout;
-
   scene.anchorSeconds = ANCHOR_TRANSITION_SECONDS;
   for (const swimmer of listSwimmers(scene)) swimmer.waypointSeconds = 0;
-  const isResized = layout.width !== previous.width || layout.height !== previous.height;
-  if (isResized) fitToWindow(scene, previous);
-
-  // A still pond cannot swim clear of a ring, so it cuts to the result.
-  const hasNewRing = JSON.stringify(layout.ring) !== JSON.stringify(previous.ring);
-  if (scene.settings.isMotionReduced && (isResized || hasNewRing)) {
-    settleScene(scene, STILL_REARRANGEMENT_SECONDS);
+  if (layout.width !== previous.width || layout.height !== previous.height) {
+    fitToWindow(scene, previous);
   }
+}
+
+/** Leaves out the light and the panel's exact size, which are no reason to rearrange a still. */
+function getCompositionKey(settings: SceneSettings): string {
+  const { width, height, mode, ring, placedItemIds, panelRect, isMotionReduced } = settings;
+  return JSON.stringify([width, height, mode, ring, placedItemIds, !panelRect, isMotionReduced]);
 }
 
 /** Hands new settings to a living pond. Lights, plants and collectibles then ease to them. */
 export function applySettings(scene: PondScene, settings: SceneSettings): void {
-  if (selectLighting(settings) !== selectLighting(scene.settings)) {
+  const previous = scene.settings;
+  if (selectLighting(settings) !== selectLighting(previous)) {
     scene.lightTransition = { from: scene.lighting, progress: 0 };
   }
   scene.settings = settings;
   scene.needsRedraw = true;
-  if (settings.isMotionReduced) scene.ripples = [];
   const layout = createPondLayout(settings);
   const plants = scene.leaves.concat(scene.flowers);
   scene.obstacles = createObstacles(layout, plants, settings.placedItemIds);
   if (JSON.stringify(layout) !== JSON.stringify(scene.layout)) applyLayout(scene, layout);
+
+  // Nothing in a still pond can swim out of the way, so it cuts to a new arrangement.
+  if (settings.isMotionReduced && getCompositionKey(settings) !== getCompositionKey(previous)) {
+    composeScene(scene);
+  }
 }

@@ -18,16 +18,17 @@ const PREFERRED_DART_DISTANCE = 130;
 const RESPONSE_RATES = { dart: 3.2, turn: 10, altitude: 3 };
 const ARRIVAL_DISTANCE = 10;
 
-export function createDragonflies(findPosition: () => Point): Dragonfly[] {
+export function createDragonflies(findPose: () => Point & { heading: number }): Dragonfly[] {
   return (['dragonflyBlue', 'dragonflyRed'] as const).map((sprite, index) => {
-    const position = findPosition();
+    const { x, y, heading } = findPose();
     return {
-      ...position,
+      x,
+      y,
       sprite,
-      heading: 0,
-      destination: position,
+      heading,
+      destination: { x, y },
       leafIndex: null,
-      waitSeconds: index,
+      waitSeconds: 1 + index,
       altitude: 1,
     };
   });

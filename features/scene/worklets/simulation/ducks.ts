@@ -35,6 +35,7 @@ const DUCKLING = { firstGap: 42, gap: 24, tailPull: 0.1, responseRate: 5, shoreM
 export function createDuck(species: Duck['species'], position: Point, heading: number): Duck {
   return {
     ...createSwimmer(position, heading),
+    speed: DUCK_SPEED,
     species,
     restSeconds: 0,
     headAngle: 0,

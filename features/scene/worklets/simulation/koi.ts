@@ -20,49 +20,52 @@ import type { Koi, Pellet, PondScene } from './types';
 interface KoiVariety {
   sprite: SpriteName;
   scale: number;
-  depth: number;
+  maxDepth: number;
   collectibleId: CollectibleId | null;
 }
 
 export const SPINE_SEGMENT_COUNT = 14;
 
 const VARIETIES: KoiVariety[] = [
-  { sprite: 'koiKohaku', scale: 0.92, depth: 0, collectibleId: null },
-  { sprite: 'koiSanke', scale: 0.78, depth: 0.15, collectibleId: null },
-  { sprite: 'koiShowa', scale: 0.7, depth: 0.6, collectibleId: null },
-  { sprite: 'koiOrange', scale: 0.62, depth: 0.35, collectibleId: null },
-  { sprite: 'koiGolden', scale: 0.8, depth: 0.05, collectibleId: 'goldenKoi' },
-  { sprite: 'koiButterfly', scale: 0.82, depth: 0.1, collectibleId: 'butterflyKoi' },
+  { sprite: 'koiKohaku', scale: 0.92, maxDepth: 0.3, collectibleId: null },
+  { sprite: 'koiSanke', scale: 0.78, maxDepth: 0.7, collectibleId: null },
+  { sprite: 'koiShowa', scale: 0.7, maxDepth: 1, collectibleId: null },
+  { sprite: 'koiOrange', scale: 0.62, maxDepth: 0.4, collectibleId: null },
+  { sprite: 'koiGolden', scale: 0.8, maxDepth: 0.3, collectibleId: 'goldenKoi' },
+  { sprite: 'koiButterfly', scale: 0.82, maxDepth: 0.35, collectibleId: 'butterflyKoi' },
 ];
 
 const MAX_JOINT_ANGLE = 0.2;
-const CENTER_LENGTH_FRACTION = 0.33;
+export const CENTER_LENGTH_FRACTION = 0.33;
 const STROKE_CYCLE_SECONDS = 5.5;
 const EFFORT_RESPONSE_RATE = 2.5;
 /** Above this speed a koi pushes without gliding. */
 const HURRYING_SPEED = 60;
 const WAVE_RATE = { resting: 1.3, perSpeed: 0.055, perEffort: 0.9 };
 const DEPTH_RESPONSE_RATE = { cruising: 0.5, rising: 1.4 };
-const ORBIT_DEPTH = 0.1;
+/** Favors shallow water, where the colors show. */
+const DEPTH_EXPONENT = 2;
+const VISITING_DEPTH_FRACTION = 0.3;
 const STARTLE = { range: 130, seconds: 0.7, escapeDistance: 220, depth: 0.7 };
 const FINGER_REST_SECONDS = 0.9;
 
-export function createKoiSchool(random: RandomState, findPosition: () => Point): Koi[] {
+/** The koi have no place yet; `stageKoi` gives each one. */
+export function createKoiSchool(random: RandomState): Koi[] {
   return VARIETIES.map((variety) => {
-    const heading = getRandomBetween(random, 0, FULL_TURN);
     const frame = SPRITE_FRAMES[variety.sprite];
-    const position = findPosition();
+
     return {
-      ...createSwimmer(position, heading),
+      ...createSwimmer({ x: 0, y: 0 }, 0),
       ...variety,
       shadowSprite: variety.sprite === 'koiButterfly' ? 'koiButterflyShadow' : 'koiShadow',
       length: (frame.width / frame.pixelsPerPoint) * variety.scale,
-      center: position,
-      segmentAngles: new Array<number>(SPINE_SEGMENT_COUNT).fill(heading),
-      wavePhase: getRandomBetween(random, 0, FULL_TURN),
+      center: { x: 0, y: 0 },
+      segmentAngles: new Array<number>(SPINE_SEGMENT_COUNT).fill(0),
+      wavePhase: 0,
       effort: 0,
       strokePhase: getRandomBetween(random, 0, FULL_TURN),
-      cruisingDepth: variety.depth,
+      depth: 0,
+      cruisingDepth: 0,
       startledSeconds: 0,
     };
   });
@@ -117,11 +120,17 @@ function swim(scene: PondScene, koi: Koi, course: Course, stepSeconds: number): 
 
 function cruise(scene: PondScene, school: Koi[], koi: Koi, stepSeconds: number): void {
   if (renewWaypoint(scene, koi, scene.obstacles.overhead, stepSeconds)) {
-    // The power favors shallow water, where the colors show.
-    koi.cruisingDepth = getRandomBetween(scene.random, 0, 1) ** 2.5;
+    koi.cruisingDepth = getRandomBetween(scene.random, 0, 1) ** DEPTH_EXPONENT;
   }
-  koi.depth = approach(koi.depth, koi.cruisingDepth, DEPTH_RESPONSE_RATE.cruising, stepSeconds);
+  const depth = koi.cruisingDepth * koi.maxDepth;
+  koi.depth = approach(koi.depth, depth, DEPTH_RESPONSE_RATE.cruising, stepSeconds);
+  const { ring } = scene.layout;
+  const minRingDistance = ring ? Math.min(getDistance(ring, koi), ring.radius) : 0;
   swim(scene, koi, planCruise(scene, school, koi), stepSeconds);
+  // A U-turn beside the ring would cut through the digits, so the head slides along it.
+  if (ring && getDistance(ring, koi) < minRingDistance) {
+    Object.assign(koi, offsetPoint(ring, getBearing(ring, koi), minRingDistance));
+  }
 }
 
 export function stepKoi(scene: PondScene, stepSeconds: number): void {
@@ -140,7 +149,7 @@ export function stepKoi(scene: PondScene, stepSeconds: number): void {
       cruise(scene, school, koi, stepSeconds);
       continue;
     }
-    const depth = pellet ? 0 : ORBIT_DEPTH + koi.cruisingDepth / 3;
+    const depth = pellet ? 0 : koi.maxDepth * VISITING_DEPTH_FRACTION;
     koi.depth = approach(koi.depth, depth, DEPTH_RESPONSE_RATE.rising, stepSeconds);
     // An interrupted koi picks a new waypoint afterward, which disperses the school.
     koi.waypointSeconds = 0;

@@ -25,6 +25,8 @@ const CRUISING_SPEEDS: Record<SceneMode, number> = { pond: 36, focus: 21, breath
 const GLIDE_SPEED_FACTOR = 0.62;
 const PUSH_SPEED_FACTOR = 1.4;
 const CRUISING_TURN_RADIUS = 52;
+/** A koi that is behind the digits when a session starts leaves at this higher speed. */
+const RING_EXIT = { radiusFraction: 0.85, speed: 52 };
 const STARTLED = { speed: 170, turnRadius: 44 };
 /** The turn is tighter than the reach of a koi's suction, so no pellet is orbited. */
 const CHASE = { speed: 120, arrivalSpeed: 36, brakingDistance: 150, turnRadius: 26 };
@@ -42,13 +44,14 @@ const SEPARATION = {
   layeringCrowding: 0.7,
 };
 const VISIT_SEPARATION = { range: 46, weight: 2 };
-const PASSING_DEPTH = 0.55;
+const PASSING_DEPTH = 0.8;
 /** The Breathe ring's radius with the breath out, as a fraction of its full radius. */
 const EXHALED_RING_FRACTION = 0.6;
 /** The two lanes merge as the circle grows and has room for every koi. */
 const LANE_NARROWING = 0.7;
 const INHALATION_LEAD = 2.5;
-const ORBIT = { gap: 36, laneWidth: 26, speed: 44, turnRadius: 36, correctionDistance: 34 };
+export const ORBIT_GAP = 36;
+const ORBIT = { laneWidth: 26, speed: 44, turnRadius: 36, correctionDistance: 34 };
 
 /**
  * Veers sideways around `neighbor`, and slows when it is straight ahead. A plain repulsion would
@@ -85,10 +88,14 @@ function avoidNeighbors(scene: PondScene, school: Koi[], koi: Koi, course: Cours
 
 export function planCruise(scene: PondScene, school: Koi[], koi: Koi): Course {
   const isStartled = koi.startledSeconds > 0;
+  const { ring } = scene.layout;
+  const isInRing =
+    ring !== null && getDistance(ring, koi.center) < RING_EXIT.radiusFraction * ring.radius;
+  const cruisingSpeed = isInRing ? RING_EXIT.speed : CRUISING_SPEEDS[scene.settings.mode];
   const strokeFactor = lerp(GLIDE_SPEED_FACTOR, PUSH_SPEED_FACTOR, koi.effort);
   const course = createCourse(
     getBearing(koi, koi.waypoint),
-    isStartled ? STARTLED.speed : CRUISING_SPEEDS[scene.settings.mode] * strokeFactor,
+    isStartled ? STARTLED.speed : cruisingSpeed * strokeFactor,
     isStartled ? STARTLED.turnRadius : CRUISING_TURN_RADIUS,
   );
   avoidNeighbors(scene, school, koi, course);
@@ -141,7 +148,7 @@ export function planOrbit(scene: PondScene, school: Koi[], koi: Koi, ring: Scene
   const level = Math.min(scene.breathLevel + inhalation * INHALATION_LEAD, 1);
   const ringRadius = ring.radius * lerp(EXHALED_RING_FRACTION, 1, level);
   const radius =
-    ringRadius + ORBIT.gap + lane * ORBIT.laneWidth * (1 - LANE_NARROWING * scene.breathLevel);
+    ringRadius + ORBIT_GAP + lane * ORBIT.laneWidth * (1 - LANE_NARROWING * scene.breathLevel);
   const distance = getDistance(ring, koi);
   const inwardAngle = Math.atan((distance - radius) / ORBIT.correctionDistance);
   // Steering lags by the turn that a circle needs, so the course leads by that much.

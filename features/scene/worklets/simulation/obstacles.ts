@@ -9,8 +9,8 @@ import type { FloatingPlant, Obstacles } from './types';
 const STONE_RADIUS = 30;
 /** Half a koi's width, so that its fins clear the ring too. */
 const RING_MARGIN = 14;
-/** Ducks push past leaves smaller than this. */
-const MIN_OBSTACLE_DIAMETER = 50;
+/** Swimmers ignore leaves smaller than this. */
+const MIN_OBSTACLE_RADIUS = 22;
 /** The foliage of a bough, as a circle this far from its anchor. */
 const FOLIAGE = { reach: 75, radius: 70 };
 const GROWTH_ANGLES = { maple: 0.85 * Math.PI, cherryBlossom: 0, wisteria: Math.PI / 2 };
@@ -49,7 +49,7 @@ export function createObstacles(
   const stone = { x: anchors.baskingStone.x, y: anchors.baskingStone.y, radius: STONE_RADIUS };
   const ringCircles = ring ? [{ ...ring, radius: ring.radius + RING_MARGIN }] : [];
   const plantCircles = plants
-    .filter((plant) => plant.diameter >= MIN_OBSTACLE_DIAMETER && isPresent(plant.collectibleId))
+    .filter((plant) => isPresent(plant.collectibleId))
     .map((plant) => {
       const anchor = anchors[plant.anchorName];
       return { ...getRestPosition(plant, anchor), radius: (plant.diameter / 2) * anchor.scale };
@@ -59,8 +59,9 @@ export function createObstacles(
     .map((bough) => getFoliageCircle(layout, bough));
 
   const underwater = ringCircles.concat(stone);
-  const surface = underwater.concat(plantCircles);
-  const overhead = surface.concat(foliageCircles, getTopControlsCircle(layout));
-  const cover = plantCircles.concat(foliageCircles);
+  const largePlantCircles = plantCircles.filter((circle) => circle.radius >= MIN_OBSTACLE_RADIUS);
+  const surface = underwater.concat(largePlantCircles);
+  const overhead = underwater.concat(plantCircles, foliageCircles, getTopControlsCircle(layout));
+  const cover = largePlantCircles.concat(foliageCircles);
   return { ring: ringCircles, underwater, surface, overhead, cover };
 }

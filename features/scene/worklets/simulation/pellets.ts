@@ -1,6 +1,6 @@
 'worklet';
 
-import { approach, findNearest, getDistance, offsetPoint, smoothstep, type Point } from '../math';
+import { approach, findNearest, getDistance, offsetPoint, type Point } from '../math';
 import { getRandomBetween } from '../random';
 import { listPresentKoi } from './koi';
 import { findOpenWater, getClearance } from './openWater';
@@ -15,16 +15,20 @@ const BITE_DISTANCE = 9;
 const SUCTION = { reach: 30, responseRate: 9 };
 /** A pellet floats at least this long, so that it is seen. */
 const MIN_FLOAT_SECONDS = 0.8;
-/** Far enough from every koi for the chase to be seen. */
-const PREFERRED_KOI_DISTANCE = 190;
+/** From the nearest koi, which lets the chase be seen, and from the nearest pellet. */
+const PREFERRED_DISTANCES = { koi: 190, pellet: 50 };
+const DISTANCE_TOLERANCE = 400;
 const STILL_MOUTH_DISTANCE = 20;
 const STILL_SCATTER_ANGLE = 0.7;
 
+/** The first pellet lands away from the koi, and later ones near it, so that the school gathers. */
 function findFeedingPoint(scene: PondScene): Point {
-  const school = listPresentKoi(scene);
+  const hasPellets = scene.pellets.length > 0;
+  const neighbors: Point[] = hasPellets ? scene.pellets : listPresentKoi(scene);
+  const preferredDistance = hasPellets ? PREFERRED_DISTANCES.pellet : PREFERRED_DISTANCES.koi;
   return findOpenWater(scene, scene.obstacles.overhead, (point) => {
-    const nearestKoi = findNearest(school, point);
-    return nearestKoi ? smoothstep(0, PREFERRED_KOI_DISTANCE, getDistance(nearestKoi, point)) : 1;
+    const distance = getDistance(findNearest(neighbors, point) ?? point, point);
+    return 1 - 2 * Math.tanh(Math.abs(distance - preferredDistance) / DISTANCE_TOLERANCE);
   });
 }
 
@@ -35,7 +39,7 @@ function findStillFeedingPoint(scene: PondScene): Point {
       const scatter = getRandomBetween(scene.random, -STILL_SCATTER_ANGLE, STILL_SCATTER_ANGLE);
       return offsetPoint(koi, koi.heading + scatter, STILL_MOUTH_DISTANCE);
     })
-    .filter((point) => getClearance(scene, point, scene.obstacles.overhead) > 0);
+    .filter((point) => getClearance(scene.layout, point, scene.obstacles.overhead) > 0);
   return points.length > 0 ? points[scene.pellets.length % points.length] : findFeedingPoint(scene);
 }
 

@@ -36,6 +36,9 @@ const SPEED_RESPONSE_RATE = 2;
 const WAYPOINT_ARRIVAL_DISTANCE = 56;
 const WAYPOINT_TIMEOUT_SECONDS = 16;
 const PREFERRED_WAYPOINT_DISTANCE = 300;
+/** The way to a point farther around the ring than this would lead through it. */
+const MAX_ANGLE_AROUND_RING = 1.7;
+const RING_CROSSING_PREFERENCE = -0.95;
 
 export function createSwimmer(position: Point, heading: number): Swimmer {
   const { x, y } = position;
@@ -44,6 +47,12 @@ export function createSwimmer(position: Point, heading: number): Swimmer {
 
 export function createCourse(angle: number, speed: number, turnRadius: number): Course {
   return { direction: { x: Math.cos(angle), y: Math.sin(angle) }, speed, turnRadius };
+}
+
+function isAcrossRing({ layout: { ring } }: PondScene, from: Point, to: Point): boolean {
+  if (!ring) return false;
+  const angle = getAngleDifference(getBearing(ring, from), getBearing(ring, to));
+  return Math.abs(angle) > MAX_ANGLE_AROUND_RING;
 }
 
 /** Picks a new waypoint when the current one is reached or overdue. Returns whether it did. */
@@ -59,6 +68,7 @@ export function renewWaypoint(
   swimmer.waypointSeconds = WAYPOINT_TIMEOUT_SECONDS;
   // A far point ahead gives a long arc.
   swimmer.waypoint = findOpenWater(scene, obstacles, (point) => {
+    if (isAcrossRing(scene, swimmer, point)) return RING_CROSSING_PREFERENCE;
     const alignment = Math.cos(getBearing(swimmer, point) - swimmer.heading);
     const reach = Math.min(getDistance(swimmer, point) / PREFERRED_WAYPOINT_DISTANCE, 1);
     return reach * (0.75 + 0.25 * alignment);

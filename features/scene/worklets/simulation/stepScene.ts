@@ -66,14 +66,6 @@ function stepMotion(scene: PondScene, stepSeconds: number): void {
   stepFallenLeaves(scene, stepSeconds);
 }
 
-/** Runs `durationSeconds` of motion at once and leaves the water calm, even under Reduce Motion. */
-export function settleScene(scene: PondScene, durationSeconds: number): void {
-  for (let elapsed = 0; elapsed < durationSeconds; elapsed += MAX_STEP_SECONDS) {
-    stepMotion(scene, MAX_STEP_SECONDS);
-  }
-  scene.ripples = [];
-}
-
 /** Advances the pond by `elapsedSeconds` and returns whether it has to be drawn again. */
 export function stepScene(scene: PondScene, elapsedSeconds: number): boolean {
   const stepSeconds = clamp(elapsedSeconds, 0, MAX_STEP_SECONDS);

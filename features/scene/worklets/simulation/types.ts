@@ -40,6 +40,9 @@ export interface Koi extends Swimmer {
   strokePhase: number;
   /** 0 at the surface, 1 on the bed. */
   depth: number;
+  /** Low for the bright varieties, whose colors deep water would dull. */
+  maxDepth: number;
+  /** The depth that it heads for, as a fraction of `maxDepth`. */
   cruisingDepth: number;
   startledSeconds: number;
 }
