@@ -4,7 +4,5 @@ export { SoundList } from './components/SoundList';
 export { SoundSheet } from './components/SoundSheet';
 export { usePlaybackStatus } from './hooks/usePlaybackStatus';
 export { useSoundPreview } from './hooks/useSoundPreview';
-export type { SoundCueName } from './playback/CuePlayer';
 export { SLEEP_FADE_MS } from './playback/playbackRequest';
 export * from './soundController';
-export { soundStrings } from './strings';

@@ -7,6 +7,7 @@ import { SLEEP_STEP_MINUTES } from '@/features/preferences';
 import { AppText } from '@/shared/components/AppText';
 import { LargeNumeral } from '@/shared/components/LargeNumeral';
 import { RoundButton } from '@/shared/components/RoundButton';
+import { PALETTES } from '@/shared/constants/palettes';
 import { SESSION_MINUTE_LIMITS } from '@/shared/constants/sessionKinds';
 import { useHaptic } from '@/shared/hooks/useHaptic';
 import { sharedStrings } from '@/shared/strings';
@@ -41,6 +42,7 @@ export function SleepLengthStepper({ minutes, onChange }: SleepLengthStepperProp
         label={sleepStrings.shorten(SLEEP_STEP_MINUTES)}
         disabled={minutes <= min}
         onPress={() => stepMinutes(-1)}
+        style={styles.button}
       />
       <View
         {...createAdjustableProps(sleepStrings.length, sharedStrings.minutes(minutes), stepMinutes)}
@@ -56,6 +58,7 @@ export function SleepLengthStepper({ minutes, onChange }: SleepLengthStepperProp
         label={sleepStrings.lengthen(SLEEP_STEP_MINUTES)}
         disabled={minutes >= max}
         onPress={() => stepMinutes(1)}
+        style={styles.button}
       />
     </View>
   );
@@ -63,5 +66,6 @@ export function SleepLengthStepper({ minutes, onChange }: SleepLengthStepperProp
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row' },
+  button: { backgroundColor: PALETTES.sleep.track },
   value: { width: VALUE_WIDTH },
 });
