@@ -5,7 +5,7 @@ import { AppRegistry, Platform } from 'react-native';
 // Connects to Metro when it is imported.
 jest.mock('@expo/metro-runtime', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
 /** The native modules that jest-expo mocks incompletely or not at all. */
@@ -31,7 +31,7 @@ beforeAll(() => {
   const requirePrototype = Object.getPrototypeOf(require);
   requirePrototype.context = () => routeContext;
   try {
-    require('@/index');
+    jest.requireActual('@/index');
   } finally {
     delete requirePrototype.context;
   }

@@ -8,14 +8,15 @@ import {
   withPlugins,
   withStringsXml,
   XML,
+  type ConfigPlugin,
 } from 'expo/config-plugins';
 
+import type { VariantPlugin } from './VariantPlugin';
 import { APP_VARIANTS } from '../shared/constants/appVariants';
 import { buildLinkUrl } from '../shared/constants/links';
 import { SESSION_KINDS } from '../shared/constants/sessionKinds';
 import { SYMBOL_NAMES } from '../targets/resources';
 import { targetStrings } from '../targets/strings';
-import type { VariantPlugin } from './VariantPlugin';
 
 const SHORTCUTS_META_DATA = {
   'android:name': 'android.app.shortcuts',
@@ -33,7 +34,7 @@ const withIosShortcutItems: VariantPlugin = (config, variantName) =>
     return modConfig;
   });
 
-const withAndroidShortcutLabels: VariantPlugin = (config) =>
+const withAndroidShortcutLabels: ConfigPlugin = (config) =>
   withStringsXml(config, (modConfig) => {
     const items = SESSION_KINDS.map((kind) =>
       AndroidConfig.Resources.buildResourceItem({
@@ -77,7 +78,7 @@ const withAndroidShortcutsFile: VariantPlugin = (config, variantName) =>
     },
   ]);
 
-const withAndroidShortcutsMetaData: VariantPlugin = (config) =>
+const withAndroidShortcutsMetaData: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
     Object.assign(activity, { 'meta-data': [{ $: SHORTCUTS_META_DATA }] });

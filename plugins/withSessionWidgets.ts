@@ -1,10 +1,10 @@
 import { withPlugins } from 'expo/config-plugins';
 import configureWidgets from 'expo-widgets/plugin';
 
-import { APP_VARIANTS } from '../shared/constants/appVariants';
-import { targetStrings } from '../targets/strings';
 import type { VariantPlugin } from './VariantPlugin';
 import { withAndroidWidgetResources, withIosWidgetResources } from './withWidgetResources';
+import { APP_VARIANTS } from '../shared/constants/appVariants';
+import { targetStrings } from '../targets/strings';
 
 const LOCK_SCREEN_FAMILIES = [
   'accessoryCircular',

@@ -32,7 +32,8 @@ export const withIosWidgetResources: ConfigPlugin = (config) =>
 
     const project = modConfig.modResults;
     const [targetUuid, target] = IOSConfig.Target.findNativeTargetByName(project, EXTENSION_NAME);
-    if (!target.buildPhases.some(({ comment }) => comment === 'Resources')) {
+    const buildPhases: { comment?: string }[] = target.buildPhases;
+    if (!buildPhases.some(({ comment }) => comment === 'Resources')) {
       project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
     }
     for (const filepath of fs.readdirSync(sourceDirectory)) {

@@ -1,8 +1,8 @@
+import { SYMBOL_NAMES, type SymbolName } from './resources';
+import { targetStrings } from './strings';
 import { buildLinkUrl } from '../shared/constants/links';
 import { PALETTES, type Palette } from '../shared/constants/palettes';
 import type { SessionActivity } from '../shared/services/ActivityHost';
-import { SYMBOL_NAMES, type SymbolName } from './resources';
-import { targetStrings } from './strings';
 
 export interface ActivityControl {
   symbolName: 'playpause.fill' | 'forward.end.fill';

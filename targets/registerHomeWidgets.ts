@@ -2,9 +2,9 @@
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import { SESSION_KINDS } from '../shared/constants/sessionKinds';
 import { targetStrings } from './strings';
 import { buildHomeWidgetProps, buildShortcut, type HomeWidgetProps } from './widgetProps';
+import { SESSION_KINDS } from '../shared/constants/sessionKinds';
 
 type HomeWidgetLayout = (props: HomeWidgetProps, environment: WidgetEnvironment) => ReactElement;
 

@@ -1,9 +1,9 @@
 // expo-widgets bundles this file at build time with every non-relative import emptied.
+import { DEFAULT_IMAGE_NAME, SYMBOL_NAMES, type SymbolName } from './resources';
+import { targetStrings } from './strings';
 import { buildLinkUrl } from '../shared/constants/links';
 import { PALETTES, type Palette } from '../shared/constants/palettes';
 import type { SessionKind } from '../shared/constants/sessionKinds';
-import { DEFAULT_IMAGE_NAME, SYMBOL_NAMES, type SymbolName } from './resources';
-import { targetStrings } from './strings';
 
 export interface SessionShortcut {
   kind: SessionKind;

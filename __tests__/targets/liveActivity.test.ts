@@ -17,8 +17,8 @@ import {
   type WidgetNode,
 } from '@/test/widgetRuntime';
 
-jest.mock('expo-constants', () => require('@/test/fakes/fakeExpoConstants'));
-jest.mock('expo-widgets', () => require('@/test/fakes/fakeExpoWidgets'));
+jest.mock('expo-constants', () => jest.requireActual('@/test/fakes/fakeExpoConstants'));
+jest.mock('expo-widgets', () => jest.requireActual('@/test/fakes/fakeExpoWidgets'));
 
 const renderLayout = loadWidgetRuntime('ios');
 

@@ -5,7 +5,7 @@ import { resetWidgetState, widgetState } from '@/test/fakes/fakeExpoWidgets';
 import { launchRuntime } from '@/test/launchRuntime';
 import { listLinks, listNodes, listTexts, loadWidgetRuntime } from '@/test/widgetRuntime';
 
-jest.mock('expo-widgets', () => require('@/test/fakes/fakeExpoWidgets'));
+jest.mock('expo-widgets', () => jest.requireActual('@/test/fakes/fakeExpoWidgets'));
 
 const renderLayout = loadWidgetRuntime('android');
 

@@ -9,7 +9,7 @@ import {
   loadWidgetRuntime,
 } from '@/test/widgetRuntime';
 
-jest.mock('expo-widgets', () => require('@/test/fakes/fakeExpoWidgets'));
+jest.mock('expo-widgets', () => jest.requireActual('@/test/fakes/fakeExpoWidgets'));
 
 const renderLayout = loadWidgetRuntime('ios');
 

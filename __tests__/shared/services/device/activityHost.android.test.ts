@@ -7,7 +7,7 @@ import {
   RUNNING_SLEEP,
 } from '@/test/sampleActivities';
 
-jest.mock('expo-constants', () => require('@/test/fakes/fakeExpoConstants'));
+jest.mock('expo-constants', () => jest.requireActual('@/test/fakes/fakeExpoConstants'));
 jest.mock('expo', () => ({
   requireNativeModule: () => ({ showCountdown: jest.fn(), cancelCountdown: jest.fn() }),
 }));

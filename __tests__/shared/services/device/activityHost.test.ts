@@ -7,8 +7,8 @@ import {
   RUNNING_SLEEP,
 } from '@/test/sampleActivities';
 
-jest.mock('expo-constants', () => require('@/test/fakes/fakeExpoConstants'));
-jest.mock('expo-widgets', () => require('@/test/fakes/fakeExpoWidgets'));
+jest.mock('expo-constants', () => jest.requireActual('@/test/fakes/fakeExpoConstants'));
+jest.mock('expo-widgets', () => jest.requireActual('@/test/fakes/fakeExpoWidgets'));
 
 beforeEach(resetWidgetState);
 

@@ -12,7 +12,7 @@ const FOCUS_URL = 'app://session/focus';
 let mockLatestUrl: string | null = null;
 const mockRemove = jest.fn();
 
-jest.mock('expo-constants', () => require('@/test/fakes/fakeExpoConstants'));
+jest.mock('expo-constants', () => jest.requireActual('@/test/fakes/fakeExpoConstants'));
 jest.mock('expo-linking', () => ({
   addEventListener: jest.fn(() => ({ remove: mockRemove })),
   getLinkingURL: () => mockLatestUrl,

@@ -3,8 +3,8 @@ import { Directory } from 'expo-file-system';
 import { createDeviceWidgetHost } from '@/shared/services/device/widgetHost';
 import { resetWidgetState, widgetsDirectory, widgetState } from '@/test/fakes/fakeExpoWidgets';
 
-jest.mock('expo-constants', () => require('@/test/fakes/fakeExpoConstants'));
-jest.mock('expo-widgets', () => require('@/test/fakes/fakeExpoWidgets'));
+jest.mock('expo-constants', () => jest.requireActual('@/test/fakes/fakeExpoConstants'));
+jest.mock('expo-widgets', () => jest.requireActual('@/test/fakes/fakeExpoWidgets'));
 
 const IMAGE_BYTES = Uint8Array.of(1, 2, 3);
 
