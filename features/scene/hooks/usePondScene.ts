@@ -5,7 +5,7 @@ import { useRequiredContext } from '@/shared/hooks/useRequiredContext';
 
 import type { PondScene } from '../worklets/simulation/types';
 
-export interface PondSceneControls {
+interface PondSceneControls {
   dropPellet(): void;
   /** 0 when the breath is out and 1 when it is in. The koi circle the Breathe ring to match. */
   breathLevel: SharedValue<number>;

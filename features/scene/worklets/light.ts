@@ -15,6 +15,8 @@ export interface Lighting {
   glintOpacity: number;
   moonOpacity: number;
   fireflyOpacity: number;
+  /** Scales the color of fireflies and of the lily's glow, which no matrix darkens. */
+  nightLightBrightness: number;
 }
 
 /** The weights of red, green and blue in one output channel, then its offset. */
@@ -49,6 +51,7 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     glintOpacity: 1,
     moonOpacity: 0,
     fireflyOpacity: 0,
+    nightLightBrightness: 1,
   },
   day: {
     waterMatrix: IDENTITY_MATRIX,
@@ -59,6 +62,7 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     glintOpacity: 0.8,
     moonOpacity: 0,
     fireflyOpacity: 0,
+    nightLightBrightness: 1,
   },
   dusk: {
     waterMatrix: createColorMatrix(
@@ -73,6 +77,7 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     glintOpacity: 0.4,
     moonOpacity: 0,
     fireflyOpacity: 0.5,
+    nightLightBrightness: 1,
   },
   night: {
     waterMatrix: createColorMatrix([0.3, 0, 0, 0], [0.14, 0.3, 0, 0.01], [0.16, 0.1, 0.3, 0.08]),
@@ -83,6 +88,7 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     glintOpacity: 0,
     moonOpacity: 1,
     fireflyOpacity: 1,
+    nightLightBrightness: 1,
   },
   focus: {
     waterMatrix: createColorMatrix([0.46, 0, 0, -0.04], [0, 0.5, 0, 0.02], [0, 0, 0.46, 0.08]),
@@ -93,6 +99,7 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     glintOpacity: 0,
     moonOpacity: 0,
     fireflyOpacity: 0,
+    nightLightBrightness: 1,
   },
   breathe: {
     waterMatrix: createColorMatrix([0.56, 0, 0, -0.05], [0, 0.62, 0, 0.02], [0, 0, 0.58, 0.05]),
@@ -103,6 +110,7 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     glintOpacity: 0,
     moonOpacity: 0,
     fireflyOpacity: 0,
+    nightLightBrightness: 1,
   },
   sleep: {
     waterMatrix: createColorMatrix([0.16, 0, 0, 0], [0.1, 0.14, 0, 0.01], [0.14, 0.06, 0.16, 0.06]),
@@ -112,7 +120,8 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     sunColor: [0, 0, 0],
     glintOpacity: 0,
     moonOpacity: 0.4,
-    fireflyOpacity: 0.7,
+    fireflyOpacity: 1,
+    nightLightBrightness: 0.54,
   },
 };
 
@@ -149,5 +158,6 @@ export function mixLighting(from: Lighting, to: Lighting, fraction: number): Lig
     glintOpacity: lerp(from.glintOpacity, to.glintOpacity, fraction),
     moonOpacity: lerp(from.moonOpacity, to.moonOpacity, fraction),
     fireflyOpacity: lerp(from.fireflyOpacity, to.fireflyOpacity, fraction),
+    nightLightBrightness: lerp(from.nightLightBrightness, to.nightLightBrightness, fraction),
   };
 }

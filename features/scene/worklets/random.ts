@@ -5,7 +5,7 @@ export interface RandomState {
   seed: number;
 }
 
-export interface NumberRange {
+interface NumberRange {
   min: number;
   max: number;
 }

@@ -43,7 +43,7 @@ const GLOW_STYLES = {
   fireflyCore: { scale: 0.13, opacity: 1, tint: [1, 1, 0.75] },
   glint: { scale: 0.15, opacity: 0.9, tint: [1, 1, 0.92] },
   moonHalo: { scale: 4, opacity: 0.3, tint: [0.55, 0.68, 1] },
-  lily: { scale: 1.7, opacity: 0.6, tint: [0.95, 0.95, 0.85] },
+  lily: { scale: 1.7, opacity: 0.5, tint: [1, 1, 0.92] },
 };
 /** Its position is a fraction of the window. */
 const SUN = { x: 0.5, y: 0.2, scale: 8, opacity: 0.7 };
@@ -61,6 +61,10 @@ function addGlow(batch: SpriteBatch, center: Point, style: GlowStyle, brightness
     opacity,
     tint,
   });
+}
+
+function dimGlow({ scale, opacity, tint }: GlowStyle, brightness: number): GlowStyle {
+  return { scale, opacity, tint: tint.map((channel) => channel * brightness) };
 }
 
 function locateSpark(
@@ -116,11 +120,16 @@ export function drawMoon(canvas: SkCanvas, scene: PondScene, renderer: PondRende
 
 /** Fireflies and the glow of the white water lily. */
 export function addNightLights(batch: SpriteBatch, scene: PondScene): void {
-  const { fireflyOpacity, moonOpacity } = scene.lighting;
+  const { fireflyOpacity, moonOpacity, nightLightBrightness } = scene.lighting;
   if (fireflyOpacity === 0) return;
+  const [lily, halo, core] = [
+    GLOW_STYLES.lily,
+    GLOW_STYLES.fireflyHalo,
+    GLOW_STYLES.fireflyCore,
+  ].map((style) => dimGlow(style, nightLightBrightness));
   for (const flower of scene.flowers) {
     if (flower.collectibleId !== 'whiteWaterLily') continue;
-    addGlow(batch, flower, GLOW_STYLES.lily, moonOpacity * getPresence(scene, 'whiteWaterLily'));
+    addGlow(batch, flower, lily, moonOpacity * getPresence(scene, 'whiteWaterLily'));
   }
   const { ring } = scene.layout;
   for (const firefly of FIREFLIES) {
@@ -128,7 +137,7 @@ export function addNightLights(batch: SpriteBatch, scene: PondScene): void {
     const blink = Math.sin(scene.timeSeconds * FIREFLY.blinkRate * firefly.rate + firefly.phase);
     const ringFade = ring ? smoothstep(0.8, 1.1, getDistance(ring, position) / ring.radius) : 1;
     const brightness = smoothstep(-0.6, 0.7, blink) * fireflyOpacity * ringFade;
-    addGlow(batch, position, GLOW_STYLES.fireflyHalo, brightness);
-    addGlow(batch, position, GLOW_STYLES.fireflyCore, brightness);
+    addGlow(batch, position, halo, brightness);
+    addGlow(batch, position, core, brightness);
   }
 }

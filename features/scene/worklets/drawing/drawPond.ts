@@ -58,7 +58,7 @@ function drawAboveWater(canvas: SkCanvas, scene: PondScene, renderer: PondRender
   addDragonflies(batch, scene);
   flushSprites(canvas, batch, paints.creature);
   addNightLights(batch, scene);
-  flushSprites(canvas, batch, paints.glow);
+  flushSprites(canvas, batch, paints.nightLight);
 }
 
 /** Draws one frame in points. The live pond, the stills, the tests and the benchmark all use it. */

@@ -24,6 +24,7 @@ function createPaints(skia: SkiaBindings, atlas: SkImage): PondPaints {
     land: Skia.Paint(),
     creature: Skia.Paint(),
     glow: Skia.Paint(),
+    nightLight: Skia.Paint(),
     koiMesh: Skia.Paint(),
     plainMesh: Skia.Paint(),
   };

@@ -7,7 +7,7 @@ import { SPRITE_FRAMES, type SpriteName } from '../sprites';
 import type { PondRenderer, SpriteMesh } from './types';
 
 /** A grid line is a fraction of the sprite's width or height. */
-export interface MeshGrid {
+interface MeshGrid {
   columns: number[];
   rows: number[];
 }

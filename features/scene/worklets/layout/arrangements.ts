@@ -1,7 +1,7 @@
 'worklet';
 
 /** A position measured from one side of the window. */
-export interface SideAnchor {
+interface SideAnchor {
   /** Scene units from the side edge. */
   inset: number;
   /** The fraction of the side's height that the control panel leaves uncovered. */

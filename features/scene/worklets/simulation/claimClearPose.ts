@@ -7,7 +7,7 @@ import { getRandomBetween, type RandomState } from '../random';
 import { getClearance, pickRandomPoint } from './openWater';
 import { locateOnBody, type BodyPose } from './stageKoi';
 
-export interface BodySize {
+interface BodySize {
   length: number;
   halfWidth: number;
 }

@@ -29,7 +29,7 @@ const CRUISING_TURN_RADIUS = 52;
 const RING_EXIT = { radiusFraction: 0.85, speed: 52 };
 const STARTLED = { speed: 170, turnRadius: 44 };
 /** The turn is tighter than the reach of a koi's suction, so no pellet is orbited. */
-const CHASE = { speed: 120, arrivalSpeed: 36, brakingDistance: 150, turnRadius: 26 };
+const CHASE = { speed: 150, arrivalSpeed: 40, brakingDistance: 190, turnRadius: 26 };
 const CURIOSITY = { speed: 78, arrivalSpeed: 9, brakingDistance: 170, turnRadius: 40 };
 /** Weak, so that koi favor open water and still pass under a leaf now and then. */
 const COVER_AVOIDANCE = { lookAhead: 30, weight: 0.6 };

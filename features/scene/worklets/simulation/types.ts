@@ -129,7 +129,7 @@ export interface Ripple extends Point {
   fade: number;
 }
 
-export interface Finger extends Point {
+interface Finger extends Point {
   restSeconds: number;
 }
 
@@ -143,7 +143,7 @@ export interface Obstacles {
   cover: SceneCircle[];
 }
 
-export interface LightTransition {
+interface LightTransition {
   from: Lighting;
   progress: number;
 }
