@@ -46,7 +46,7 @@ const GLOW_STYLES = {
   lily: { scale: 1.7, opacity: 0.5, tint: [1, 1, 0.92] },
 };
 /** Its position is a fraction of the window. */
-const SUN = { x: 0.5, y: 0.2, scale: 8, opacity: 0.7 };
+const SUN = { x: 0.5, y: 0.17, scale: 7.2, opacity: 0.7 };
 const MOON_GRID = { columns: [0, 1], rows: divideEvenly(0, 1, 12) };
 const MOON = { opacity: 0.76, swellRate: 1.1, swellPerRow: 0.7, swell: 1.4, rippleShift: 12 };
 

@@ -44,7 +44,8 @@ const BANK_OVERSCAN = 1.5;
 
 /** Under Reduce Motion a plant only fades in. */
 function getGrowth(scene: PondScene, presence: number): number {
-  return scene.settings.isMotionReduced ? 1 : lerp(SPROUT_SCALE, 1, smoothstep(0, 1, presence));
+  if (presence === 1 || scene.settings.isMotionReduced) return 1;
+  return lerp(SPROUT_SCALE, 1, smoothstep(0, 1, presence));
 }
 
 function poseFloatingPlant(scene: PondScene, plant: FloatingPlant): SpritePose {
@@ -91,18 +92,26 @@ function getBreeze(timeSeconds: number, x: number): number {
   return lerp(slow, Math.sin(timeSeconds * BREEZE.fastRate - 2 * phase), BREEZE.fastShare);
 }
 
+function poseRootedPlant(scene: PondScene, plant: RootedPlant): SpritePose {
+  const { x, y, rotation, scale } = scene.anchors[plant.anchorName];
+  const opacity = getPresence(scene, plant.collectibleId);
+  const sway = getBreeze(scene.timeSeconds, x + y) * plant.swayAngle;
+  return { x, y, rotation: rotation + sway, scale: scale * getGrowth(scene, opacity), opacity };
+}
+
+export function addRootedPlantShadows(batch: SpriteBatch, scene: PondScene): void {
+  for (const plant of ROOTED_PLANTS) {
+    addShadow(
+      batch,
+      SPRITE_FRAMES[plant.shadowSprite],
+      poseRootedPlant(scene, plant),
+      plant.shadowStyle,
+    );
+  }
+}
+
 export function addRootedPlants(batch: SpriteBatch, scene: PondScene): void {
   for (const plant of ROOTED_PLANTS) {
-    const { x, y, rotation, scale } = scene.anchors[plant.anchorName];
-    const opacity = getPresence(scene, plant.collectibleId);
-    const pose = {
-      x,
-      y,
-      rotation: rotation + getBreeze(scene.timeSeconds, x + y) * plant.swayAngle,
-      scale: scale * getGrowth(scene, opacity),
-      opacity,
-    };
-    addShadow(batch, SPRITE_FRAMES[plant.shadowSprite], pose, plant.shadowStyle);
-    addSprite(batch, SPRITE_FRAMES[plant.sprite], pose);
+    addSprite(batch, SPRITE_FRAMES[plant.sprite], poseRootedPlant(scene, plant));
   }
 }

@@ -11,6 +11,7 @@ import {
   addFloatingPlants,
   addLeafShadows,
   addRootedPlants,
+  addRootedPlantShadows,
 } from './drawPlants';
 import { addDragonflies, addFrog, addTurtle } from './drawResidents';
 import { addFallenLeaves, addPellets, addRippleRings } from './drawSurface';
@@ -25,7 +26,7 @@ function drawUnderwater(canvas: SkCanvas, scene: PondScene, renderer: PondRender
   drawWater(canvas, scene, renderer);
   addLeafShadows(batch, scene);
   addDuckShadows(batch, scene);
-  flushSprites(canvas, batch, paints.land);
+  flushSprites(canvas, batch, paints.plain);
   drawMoon(canvas, scene, renderer);
   drawKoi(canvas, scene, renderer);
 }
@@ -52,13 +53,16 @@ function drawWaterSurface(canvas: SkCanvas, scene: PondScene, renderer: PondRend
 function drawAboveWater(canvas: SkCanvas, scene: PondScene, renderer: PondRenderer): void {
   const { batch, paints } = renderer;
   addBanks(batch, scene);
+  flushSprites(canvas, batch, paints.land);
+  addRootedPlantShadows(batch, scene);
+  flushSprites(canvas, batch, paints.plain);
   addFallenLeaves(batch, scene, true);
   addRootedPlants(batch, scene);
   flushSprites(canvas, batch, paints.land);
   addDragonflies(batch, scene);
   flushSprites(canvas, batch, paints.creature);
   addNightLights(batch, scene);
-  flushSprites(canvas, batch, paints.nightLight);
+  flushSprites(canvas, batch, paints.plain);
 }
 
 /** Draws one frame in points. The live pond, the stills, the tests and the benchmark all use it. */

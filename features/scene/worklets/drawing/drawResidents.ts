@@ -50,7 +50,14 @@ export function addTurtle(batch: SpriteBatch, scene: PondScene): void {
     const root = offsetPoint(pose, heading + flipper.rootAngle, flipper.rootDistance * pose.scale);
     const stroke = Math.sin(strokePhase + flipper.phase) * TURTLE.strokeAngle;
     const rotation = heading + flipper.angle + stroke;
-    addSprite(batch, SPRITE_FRAMES.turtleFlipper, { ...pose, ...root, rotation });
+    addSprite(batch, SPRITE_FRAMES.turtleFlipper, {
+      x: root.x,
+      y: root.y,
+      rotation,
+      scale: pose.scale,
+      opacity,
+      tint,
+    });
   }
   addSprite(batch, SPRITE_FRAMES.turtle, pose);
 }
@@ -79,8 +86,10 @@ export function addDragonflies(batch: SpriteBatch, scene: PondScene): void {
   if (opacity === 0) return;
   scene.dragonflies.forEach(({ x, y, sprite, heading, altitude }, index) => {
     const hoverPhase = scene.timeSeconds * DRAGONFLY.hoverRate + index * Math.PI;
+    const hoverDistance = altitude * DRAGONFLY.hoverDistance;
     const pose = {
-      ...offsetPoint({ x, y }, hoverPhase, altitude * DRAGONFLY.hoverDistance),
+      x: x + Math.cos(hoverPhase) * hoverDistance,
+      y: y + Math.sin(hoverPhase) * hoverDistance,
       rotation: heading,
       scale: lerp(DRAGONFLY.perchedScale, DRAGONFLY.flyingScale, altitude),
       opacity,

@@ -1,10 +1,9 @@
 'worklet';
 
-import type { SkCanvas, SkRect, SkShader } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkMatrix, SkRect, SkShader } from '@shopify/react-native-skia';
 
 import { FULL_TURN } from '../math';
-import { createImageShader } from './renderer';
-import type { PondRenderer } from './types';
+import type { PondRenderer, SkiaBindings } from './types';
 import { listRefractingRipples, MAX_REFRACTING_RIPPLES } from '../simulation/ripples';
 import type { PondScene, Ripple } from '../simulation/types';
 
@@ -24,6 +23,17 @@ function getBedCrop(scene: PondScene, renderer: PondRenderer): SkRect {
     width: width * pixelsPerUnit,
     height: height * pixelsPerUnit,
   };
+}
+
+function createImageShader(skia: SkiaBindings, image: SkImage, matrix: SkMatrix): SkShader {
+  const { FilterMode, MipmapMode, TileMode } = skia;
+  return image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.None,
+    matrix,
+  );
 }
 
 /** The shader's children. They are rebuilt only when the window changes size. */

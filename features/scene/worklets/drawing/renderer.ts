@@ -1,30 +1,19 @@
 'worklet';
 
-import type { SkImage, SkMatrix, SkPaint, SkShader } from '@shopify/react-native-skia';
+import type { SkImage, SkPaint } from '@shopify/react-native-skia';
 
 import type { Lighting } from '../light';
 import { createSpriteBatch } from './spriteBatch';
 import type { PondImages, PondPaints, PondRenderer, SkiaBindings, WaterEffects } from './types';
 
-export function createImageShader(skia: SkiaBindings, image: SkImage, matrix?: SkMatrix): SkShader {
-  const { FilterMode, MipmapMode, TileMode } = skia;
-  return image.makeShaderOptions(
-    TileMode.Clamp,
-    TileMode.Clamp,
-    FilterMode.Linear,
-    MipmapMode.None,
-    matrix,
-  );
-}
-
 function createPaints(skia: SkiaBindings, atlas: SkImage): PondPaints {
-  const { Skia, BlendMode } = skia;
+  const { Skia, BlendMode, FilterMode, MipmapMode, TileMode } = skia;
   const paints = {
     water: Skia.Paint(),
     land: Skia.Paint(),
     creature: Skia.Paint(),
     glow: Skia.Paint(),
-    nightLight: Skia.Paint(),
+    plain: Skia.Paint(),
     koiMesh: Skia.Paint(),
     plainMesh: Skia.Paint(),
   };
@@ -32,7 +21,12 @@ function createPaints(skia: SkiaBindings, atlas: SkImage): PondPaints {
   for (const paint of Object.values(paints)) paint.setAntiAlias(false);
   paints.water.setBlendMode(BlendMode.Src);
   paints.glow.setBlendMode(BlendMode.Screen);
-  const atlasShader = createImageShader(skia, atlas);
+  const atlasShader = atlas.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.Nearest,
+  );
   paints.koiMesh.setShader(atlasShader);
   paints.plainMesh.setShader(atlasShader);
   atlasShader.dispose();

@@ -20,6 +20,9 @@ export const SHADOW_STYLES = {
   canopy: { height: 1.9, opacity: 0.32 },
 };
 
+/** No light grades a shadow, so it has to be darker than the darkest water. */
+const SHADOW_TINT = [0.6, 0.55, 0.75];
+
 export function addShadow(
   batch: SpriteBatch,
   frame: SpriteFrame,
@@ -32,5 +35,6 @@ export function addShadow(
     rotation: pose.rotation,
     scale: pose.scale,
     opacity: pose.opacity * style.opacity,
+    tint: SHADOW_TINT,
   });
 }

@@ -63,8 +63,8 @@ export interface PondPaints {
   creature: SkPaint;
   /** Adds light, and is not darkened at night. */
   glow: SkPaint;
-  /** Covers rather than adds, so that overlapping lights never exceed their own color. */
-  nightLight: SkPaint;
+  /** For shadows and night lights. It covers, so overlapping lights never exceed their own color. */
+  plain: SkPaint;
   koiMesh: SkPaint;
   plainMesh: SkPaint;
 }

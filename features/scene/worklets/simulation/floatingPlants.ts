@@ -92,6 +92,7 @@ export function wobblePlant(plant: FloatingPlant, source: Point, strength: numbe
 
 function rockWithRipples(plant: FloatingPlant, ripples: Ripple[], stepSeconds: number): void {
   for (const ripple of ripples) {
+    if (Math.abs(ripple.y - plant.y) > ripple.radius + plant.radius) continue;
     const frontDistance = Math.abs(getDistance(ripple, plant) - ripple.radius);
     if (frontDistance > plant.radius) continue;
     const amplitude = ripple.strength * ripple.fade;

@@ -83,7 +83,7 @@ function avoidNeighbors(scene: PondScene, school: Koi[], koi: Koi, course: Cours
     if (crowding < SEPARATION.layeringCrowding) continue;
     if (koi.depth > other.depth) koi.cruisingDepth = Math.max(koi.cruisingDepth, PASSING_DEPTH);
   }
-  for (const duck of scene.ducks) giveWay(koi, duck, course, getDuckPresence(scene, duck) / 2);
+  for (const duck of scene.ducks) giveWay(koi, duck, course, getDuckPresence(scene, duck));
 }
 
 export function planCruise(scene: PondScene, school: Koi[], koi: Koi): Course {

@@ -11,21 +11,24 @@ const STONE_RADIUS = 30;
 const RING_MARGIN = 14;
 /** Swimmers ignore leaves smaller than this. */
 const MIN_OBSTACLE_RADIUS = 22;
-/** The foliage of a bough, as a circle this far from its anchor. */
-const FOLIAGE = { reach: 75, radius: 70 };
-const GROWTH_ANGLES = { maple: 0.85 * Math.PI, cherryBlossom: 0, wisteria: Math.PI / 2 };
+/** Each plant's foliage, as a circle that lies `reach` from its anchor in the direction `angle`. */
+const FOLIAGE = {
+  maple: { angle: 0.85 * Math.PI, reach: 75, radius: 70 },
+  cherryBlossom: { angle: 0, reach: 75, radius: 70 },
+  wisteria: { angle: Math.PI / 2, reach: 75, radius: 70 },
+  waterIris: { angle: -Math.PI / 2, reach: 70, radius: 46 },
+  cattails: { angle: -Math.PI / 2, reach: 70, radius: 40 },
+};
+type FoliageName = keyof typeof FOLIAGE;
 /** The height of the status bar and the round buttons, in points. */
 const TOP_CONTROLS_HEIGHT_POINTS = 110;
 const TOP_CONTROLS_HEIGHT_FRACTION = 0.16;
 
-export function getFoliageCircle(
-  layout: PondLayout,
-  bough: keyof typeof GROWTH_ANGLES,
-): SceneCircle {
-  const anchor = layout.anchors[bough];
-  const angle = anchor.rotation + GROWTH_ANGLES[bough];
-  const center = offsetPoint(anchor, angle, FOLIAGE.reach * anchor.scale);
-  return { ...center, radius: FOLIAGE.radius * anchor.scale };
+export function getFoliageCircle(layout: PondLayout, name: FoliageName): SceneCircle {
+  const anchor = layout.anchors[name];
+  const { angle, reach, radius } = FOLIAGE[name];
+  const center = offsetPoint(anchor, anchor.rotation + angle, reach * anchor.scale);
+  return { ...center, radius: radius * anchor.scale };
 }
 
 /** A circle so large that its lower edge is the straight line under the top controls. */
@@ -54,9 +57,9 @@ export function createObstacles(
       const anchor = anchors[plant.anchorName];
       return { ...getRestPosition(plant, anchor), radius: (plant.diameter / 2) * anchor.scale };
     });
-  const foliageCircles = (['maple', 'cherryBlossom', 'wisteria'] as const)
-    .filter((bough) => bough === 'maple' || isPresent(bough))
-    .map((bough) => getFoliageCircle(layout, bough));
+  const foliageCircles = (Object.keys(FOLIAGE) as FoliageName[])
+    .filter((name) => name === 'maple' || isPresent(name))
+    .map((name) => getFoliageCircle(layout, name));
 
   const underwater = ringCircles.concat(stone);
   const largePlantCircles = plantCircles.filter((circle) => circle.radius >= MIN_OBSTACLE_RADIUS);
