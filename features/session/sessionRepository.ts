@@ -98,7 +98,7 @@ export function replaceSessions(database: Database, sessions: Session[]): void {
   for (let start = 0; start < sessions.length; start += INSERT_BATCH_SIZE) {
     const rows = sessions.slice(start, start + INSERT_BATCH_SIZE).map(serializeSession);
     database.runStatement(
-      `INSERT INTO sessions (${COLUMN_LIST}) SELECT ${valueList} FROM json_each(?)`,
+      `INSERT INTO sessions (${COLUMN_LIST}) SELECT ${valueList} FROM jsonb_each(?)`,
       [JSON.stringify(rows)],
     );
   }
