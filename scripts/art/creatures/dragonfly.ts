@@ -1,26 +1,22 @@
 import {
+  createEllipse,
+  createLimbOutline,
   createRange,
+  createSpline,
   createTaperedOutline,
+  defineAnchoredSprite,
   fillShape,
   type HexColor,
   lerpPoint,
   type PaintContext,
+  parseCurve,
   type Point,
   samplePolyline,
   type SpriteDefinition,
   strokeLine,
   withClip,
-  createSpline,
 } from '../toolkit';
-import {
-  createEllipse,
-  createLimbOutline,
-  defineAnchoredSprite,
-  paintBodyPart,
-  paintBothSides,
-  paintGlaze,
-  parseCurve,
-} from './anatomy';
+import { paintBodyPart, paintBothSides, paintGlaze } from './anatomy';
 
 interface DragonflyColors {
   light: HexColor;
@@ -42,7 +38,7 @@ const WINGS = [
   },
   { leading: '2,1 4.2,8 6,16 6.2,22 4.6,23.4', trailing: '0.4,1 -0.2,7 0.4,14 2.2,21 4.6,23.4' },
 ];
-const VEIN = { color: '#3C5866', width: 0.12, opacity: 0.5, longCount: 5, crossCount: 17 };
+const VEIN = { color: '#3C5866', width: 0.12, opacity: 0.5, longitudinalCount: 5, crossCount: 17 };
 const MEMBRANE_COLORS = ['#FFE2A8D9', '#F2FBFFB3', '#DCD8FFA6', '#D8FFF4BF'];
 
 function paintBody(context: PaintContext, { light, body, dark }: DragonflyColors): void {
@@ -80,28 +76,37 @@ function paintBody(context: PaintContext, { light, body, dark }: DragonflyColors
 function paintWing({ canvas, random }: PaintContext, wing: (typeof WINGS)[number]): void {
   const [leading, trailing] = [wing.leading, wing.trailing].map(parseCurve);
   const outline = [...leading, ...[...trailing].reverse()];
-  const locate = (along: number, across: number): Point =>
-    lerpPoint(samplePolyline(leading, along).point, samplePolyline(trailing, along).point, across);
+  const getWingPoint = (lengthFraction: number, widthFraction: number): Point =>
+    lerpPoint(
+      samplePolyline(leading, lengthFraction).point,
+      samplePolyline(trailing, lengthFraction).point,
+      widthFraction,
+    );
   fillShape(canvas, outline, {
     from: leading[0],
     to: leading[leading.length - 1],
     colors: MEMBRANE_COLORS,
   });
-  const lanes = createRange(VEIN.longCount);
-  lanes.forEach((across, index) => {
+  const veinFractions = createRange(VEIN.longitudinalCount);
+  veinFractions.forEach((widthFraction, index) => {
     strokeLine(
       canvas,
-      createSpline(createRange(9).map((along) => locate(along, across))),
+      createSpline(
+        createRange(9).map((lengthFraction) => getWingPoint(lengthFraction, widthFraction)),
+      ),
       VEIN.width,
       VEIN.color,
       VEIN,
     );
     if (index === 0) return;
     for (const position of createRange(VEIN.crossCount, 0.08, 0.8)) {
-      const along = position + random.jitter(0.02);
+      const lengthFraction = position + random.jitter(0.02);
       strokeLine(
         canvas,
-        [locate(along, lanes[index - 1]), locate(along, across)],
+        [
+          getWingPoint(lengthFraction, veinFractions[index - 1]),
+          getWingPoint(lengthFraction, widthFraction),
+        ],
         VEIN.width,
         VEIN.color,
         { opacity: VEIN.opacity / 2 },
@@ -110,7 +115,7 @@ function paintWing({ canvas, random }: PaintContext, wing: (typeof WINGS)[number
   });
   strokeLine(canvas, outline, 0.25, '#FFFFFF', { opacity: 0.6 });
   fillShape(canvas, createTaperedOutline(leading, [0.45, 0.3, 0.1]), VEIN.color, { opacity: 0.8 });
-  strokeLine(canvas, [locate(0.58, 0.1), locate(0.67, 0.11)], 0.8, '#6A3A24');
+  strokeLine(canvas, [getWingPoint(0.58, 0.1), getWingPoint(0.67, 0.11)], 0.8, '#6A3A24');
 }
 
 function defineDragonfly(name: string, colors: DragonflyColors): SpriteDefinition {

@@ -1,31 +1,25 @@
 import {
-  type Fill,
-  withAlpha,
-  withClip,
+  createEllipse,
   createTaperedOutline,
+  defineAnchoredSprite,
+  type Fill,
   fillShape,
   type HexColor,
+  mirrorAcrossXAxis,
   type PaintContext,
   paintSprite,
-  type Point,
-  type SpriteDefinition,
-  strokeLine,
-  type Transform,
-  withTransform,
-} from '../toolkit';
-import {
-  type BodyPartStyle,
-  createEllipse,
-  defineAnchoredSprite,
-  mirrorPoints,
-  paintBodyPart,
-  paintBothSides,
-  paintEye,
-  paintGlaze,
   parseCurve,
   parseOutline,
   parseSymmetricOutline,
-} from './anatomy';
+  type Point,
+  replaceAlpha,
+  type SpriteDefinition,
+  strokeLine,
+  type Transform,
+  withClip,
+  withTransform,
+} from '../toolkit';
+import { type BodyPartStyle, paintBodyPart, paintBothSides, paintEye, paintGlaze } from './anatomy';
 import { type FeatherRow, paintFeatherRow, type Plumage, POINTED_FEATHER } from './feathers';
 
 export const DUCK_BODY_FRAME = { width: 72, height: 44, shadow: { blur: 3 } };
@@ -137,19 +131,19 @@ export function paintBill(
 
 function paintDuckHead(context: PaintContext): void {
   const { canvas } = context;
-  const fadeIn = (color: HexColor): Fill => ({
+  const createNeckGradient = (color: HexColor): Fill => ({
     from: [-4, 0],
     to: [4, 0],
-    colors: [withAlpha(color, 0), color],
+    colors: [replaceAlpha(color, 0), color],
   });
   const neckSide = parseCurve('-5,6.4 0,4.8 6,3.9 13,4.2');
-  const neck = [...neckSide, ...mirrorPoints(neckSide).reverse()];
-  fillShape(canvas, neck, fadeIn('#FFFCF2'));
+  const neck = [...neckSide, ...mirrorAcrossXAxis(neckSide).reverse()];
+  fillShape(canvas, neck, createNeckGradient('#FFFCF2'));
   paintBothSides(canvas, () => {
     withClip(canvas, neck, () =>
-      strokeLine(canvas, neckSide, 2, fadeIn(SHADE_COLOR), { blur: 1, opacity: 0.6 }),
+      strokeLine(canvas, neckSide, 2, createNeckGradient(SHADE_COLOR), { blur: 1, opacity: 0.6 }),
     );
-    strokeLine(canvas, neckSide, 0.25, fadeIn(SHADE_COLOR), { opacity: 0.7 });
+    strokeLine(canvas, neckSide, 0.25, createNeckGradient(SHADE_COLOR), { opacity: 0.7 });
   });
   paintBodyPart(context, parseSymmetricOutline('25.4,0 24.2,3.1 20.8,5.7 15.6,6.7 11,4.8 9,0'), {
     ...WHITE_DOWN,

@@ -2,20 +2,14 @@ import {
   createArc,
   createRange,
   createTaperedOutline,
+  defineAnchoredSprite,
   fillShape,
   type PaintContext,
-  samplePolyline,
-} from '../toolkit';
-import {
-  type BodyPartStyle,
-  defineAnchoredSprite,
-  paintBodyPart,
-  paintBothSides,
-  paintEye,
-  paintGlaze,
   parseOutline,
   parseSymmetricOutline,
-} from './anatomy';
+  samplePolyline,
+} from '../toolkit';
+import { type BodyPartStyle, paintBodyPart, paintBothSides, paintEye, paintGlaze } from './anatomy';
 import { paintBill } from './duck';
 
 const DOWN: BodyPartStyle = {

@@ -1,14 +1,14 @@
 import {
   createBlob,
   createRange,
+  defineAnchoredSprite,
   fillCircle,
-  FULL_TURN,
-  movePoint,
   type PaintContext,
+  replaceAlpha,
+  sampleCircle,
   strokeLine,
-  withAlpha,
 } from '../toolkit';
-import { defineAnchoredSprite, paintBodyPart, paintGlaze } from './anatomy';
+import { paintBodyPart, paintGlaze } from './anatomy';
 
 const GLOW = { radius: 32, stopCount: 16, falloff: 3.4 };
 const RING = {
@@ -35,17 +35,15 @@ function paintPellet(context: PaintContext): void {
   paintGlaze(context.canvas, [-1.3, -1.4], [1, 0.8], '#FFF6DC');
 }
 
-function paintFalloff({ canvas }: PaintContext): void {
+function paintGlow({ canvas }: PaintContext): void {
   const colors = createRange(GLOW.stopCount).map((fraction) =>
-    withAlpha('#FFFFFF', Math.exp(-GLOW.falloff * fraction ** 2) * (1 - fraction ** 2)),
+    replaceAlpha('#FFFFFF', Math.exp(-GLOW.falloff * fraction ** 2) * (1 - fraction ** 2)),
   );
   fillCircle(canvas, [0, 0], GLOW.radius, { center: [0, 0], radius: GLOW.radius, colors });
 }
 
 function paintRippleRing({ canvas }: PaintContext): void {
-  const ring = createRange(RING.pointCount, 0, FULL_TURN).map((angle) =>
-    movePoint([0, 0], angle, RING.radius),
-  );
+  const ring = sampleCircle([0, 0], RING.radius, RING.pointCount);
   strokeLine(canvas, ring, RING.haloWidth, '#FFFFFF', {
     blur: RING.haloBlur,
     opacity: RING.haloOpacity,
@@ -55,7 +53,7 @@ function paintRippleRing({ canvas }: PaintContext): void {
 
 export const EFFECT_SPRITES = [
   { name: 'pellet', width: 10, height: 10, paint: paintPellet },
-  { name: 'glow', width: 64, height: 64, pixelsPerPoint: 1, grain: 0, paint: paintFalloff },
+  { name: 'glow', width: 64, height: 64, pixelsPerPoint: 1, grain: 0, paint: paintGlow },
   {
     name: 'rippleRing',
     width: 128,

@@ -5,12 +5,13 @@ import {
   type HexColor,
   lerp,
   type PaintContext,
+  parseCurve,
   type Polyline,
   samplePolyline,
   strokeLine,
   toRadians,
 } from '../toolkit';
-import { paintBodyPart, parseCurve } from './anatomy';
+import { paintBodyPart } from './anatomy';
 
 /** Full widths from root to tip, as fractions of the feather's width. */
 export const POINTED_FEATHER = [0.5, 0.9, 1, 0.9, 0.6, 0];

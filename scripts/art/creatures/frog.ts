@@ -1,11 +1,17 @@
 import {
   createArc,
   createBlob,
+  createEllipse,
+  createLimbOutline,
   createRange,
   createTaperedOutline,
+  defineAnchoredSprite,
   fillCircle,
   fillShape,
   type PaintContext,
+  parseCurve,
+  parsePoints,
+  parseSymmetricOutline,
   type Polyline,
   samplePolyline,
   strokeLine,
@@ -14,16 +20,11 @@ import {
 } from '../toolkit';
 import {
   type BodyPartStyle,
-  createEllipse,
-  createLimbOutline,
-  defineAnchoredSprite,
   paintBodyPart,
   paintBothSides,
   paintEye,
   paintGlaze,
-  parseCurve,
-  parsePoints,
-  parseSymmetricOutline,
+  paintStripe,
 } from './anatomy';
 
 interface Foot {
@@ -37,7 +38,6 @@ interface Foot {
 interface FrogPose {
   hand: Foot;
   foot: Foot;
-
   thigh: string;
   shin: string;
 }
@@ -169,19 +169,11 @@ function paintTrunk(context: PaintContext): void {
       { opacity: 0.5, blur: 0.15 },
     );
   }
-  fillShape(
-    canvas,
-    createTaperedOutline(parseCurve('16,0 2,0 -13,0'), [0, 0.9, 0.9, 0]),
-    '#EEF8B0',
-    { opacity: 0.6, blur: 0.2 },
-  );
+  paintStripe(canvas, '16,0 2,0 -13,0', [0, 0.9, 0.9, 0], '#EEF8B0', { opacity: 0.6, blur: 0.2 });
   paintBothSides(canvas, () => {
-    fillShape(
-      canvas,
-      createTaperedOutline(parseCurve('8,5.4 2,5.4 -5,5.4 -12,2.6'), [0.4, 1.1, 0.9, 0]),
-      '#F6F0A8',
-      { opacity: 0.85 },
-    );
+    paintStripe(canvas, '8,5.4 2,5.4 -5,5.4 -12,2.6', [0.4, 1.1, 0.9, 0], '#F6F0A8', {
+      opacity: 0.85,
+    });
     fillCircle(canvas, [16.6, 1.5], 0.35, DARK_GREEN);
     paintBodyPart(context, createEllipse([11, 5.9], [3.7, 3.3], -0.5), {
       ...SKIN,

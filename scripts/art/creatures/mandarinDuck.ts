@@ -3,24 +3,18 @@ import type { Canvas } from 'canvaskit-wasm';
 import {
   createRange,
   createTaperedOutline,
+  defineAnchoredSprite,
   fillShape,
   lerpPoint,
   type PaintContext,
+  parseCurve,
+  parseSymmetricOutline,
   samplePolyline,
   strokeLine,
   withClip,
   withTransform,
-  type HexColor,
 } from '../toolkit';
-import {
-  defineAnchoredSprite,
-  paintBodyPart,
-  paintBothSides,
-  paintEye,
-  paintGlaze,
-  parseCurve,
-  parseSymmetricOutline,
-} from './anatomy';
+import { paintBodyPart, paintBothSides, paintEye, paintGlaze, paintStripe } from './anatomy';
 import {
   DUCK_BODY_FRAME,
   DUCK_BODY_OUTLINE,
@@ -31,7 +25,7 @@ import {
 } from './duck';
 import { type FeatherRow, paintFeatherRow, type Plumage, POINTED_FEATHER } from './feathers';
 
-const INK = '#1E1A28';
+const DARK_COLOR = '#1E1A28';
 const IVORY = '#FFFBF0';
 const SHADOW_COLOR = '#1E142866';
 const DARK_PLUMAGE: Plumage = {
@@ -86,22 +80,13 @@ const MANTLE_ROW_POSITIONS = [-4, 3, 10];
 /** Moves the head forward of the neck's base, so that it clears the breast. */
 const HEAD_TRANSFORM = { position: [3, 0] as const, scale: 1.04 };
 
-function paintStripe(
-  canvas: Canvas,
-  notation: string,
-  widths: readonly number[],
-  color: HexColor,
-): void {
-  fillShape(canvas, createTaperedOutline(parseCurve(notation), widths), color);
-}
-
 function paintFlank(canvas: Canvas): void {
   for (const x of createRange(26, -20, 8)) {
     strokeLine(canvas, parseCurve(`${x + 1},9 ${x},14 ${x + 1},18`), 0.2, '#8A5A2A', {
       opacity: 0.4,
     });
   }
-  paintStripe(canvas, '11,5 12.5,11 11,18', [3, 6.5, 7], INK);
+  paintStripe(canvas, '11,5 12.5,11 11,18', [3, 6.5, 7], DARK_COLOR);
   paintStripe(canvas, '11.8,6 14,11 13,18', [0.4, 1.4, 1.5], IVORY);
   paintStripe(canvas, '10,6 11,11 9.6,18', [0.4, 1.4, 1.5], IVORY);
 }
@@ -188,7 +173,7 @@ function paintMandarinHead(context: PaintContext): void {
   });
   paintBodyPart(context, parseSymmetricOutline('18.6,0 16,1.9 11,3 5,3.1 -2,2 -8,0'), {
     fill: { from: [19, 0], to: [-7, 0], colors: CREST_COLORS },
-    edgeColor: INK,
+    edgeColor: DARK_COLOR,
     edgeWidth: 0.7,
   });
   for (const y of createRange(5, -1.8, 1.8)) {

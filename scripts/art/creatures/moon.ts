@@ -1,23 +1,24 @@
 import type { Canvas } from 'canvaskit-wasm';
 
 import {
-  computeImage,
   createNoise,
   createRandom,
   createRange,
+  createSpline,
   createTaperedOutline,
-  drawImage,
+  defineAnchoredSprite,
   fillCircle,
   fillShape,
   getCanvasKit,
   lerp,
   movePoint,
   type PaintContext,
+  paintPixels,
+  parseTuples,
   renderImage,
   smoothstep,
   withTransform,
 } from '../toolkit';
-import { defineAnchoredSprite, parseCurve, parseTuples } from './anatomy';
 
 export const MOON_RADIUS = 37;
 const FRAME_SIZE = 90;
@@ -27,8 +28,13 @@ const MARIA = parseTuples(
   '-12,-16,9 -25,-3,9 -20,7,6 -9,16,6 -20,18,4 -3,-5,4 7,-15,7 14,-4,7.5 27,-11,4 24,7,5 14,11,3.5 -3,-29,3',
 );
 const MARE = { color: [0.66, 0.69, 0.76], opacity: 0.5, warp: 4.5, featureSize: 11, mottleSize: 5 };
+/** Coverage rises from 0 to 1 between these signed distances from the edge of a mare. */
+const MARE_EDGE_DISTANCES = [2.5, -1] as const;
+const MARE_DENSITY = { mean: 0.85, variation: 0.3 };
+const HIGHLAND_DENSITY = { mean: 0.1, variation: 0.14 };
 const CRATER_COUNT = 30;
-const WOBBLE = { topAmplitude: 0.1, bottomAmplitude: 3, frequency: 0.62 };
+const DISPLACEMENT = { topAmplitude: 0.1, bottomAmplitude: 3, frequency: 0.62 };
+const RIPPLE_AMPLITUDE = 0.8;
 /** Ripple lines as `fromX,toX,y,width`. */
 const RIPPLE_LINES = parseTuples(
   '12,52,-8,1.1 -54,-4,4,1.5 -8,54,13.5,1.9 -52,16,21.5,2.2 -16,46,28,2.2 -40,22,33.2,1.9',
@@ -38,25 +44,29 @@ function paintMaria(canvas: Canvas): void {
   const noise = createNoise(createRandom('maria'));
   const diameter = 2 * MOON_RADIUS;
   const size = diameter * PIXELS_PER_POINT;
-  const image = computeImage(size, size, (column, row) => {
-    const [x, y] = [column, row].map((pixel) => pixel / PIXELS_PER_POINT - MOON_RADIUS);
-    const distance = Math.min(
-      ...MARIA.map(([centerX, centerY, radius]) => Math.hypot(x - centerX, y - centerY) - radius),
-    );
-    const coverage = smoothstep(
-      2.5,
-      -1,
-      distance + MARE.warp * noise(x / MARE.featureSize, y / MARE.featureSize),
-    );
-    const mottle = noise(y / MARE.mottleSize, x / MARE.mottleSize);
-    const insideLimb = smoothstep(MOON_RADIUS, MOON_RADIUS - 2, Math.hypot(x, y));
-    return [
-      ...MARE.color,
-      MARE.opacity * insideLimb * lerp(0.1 + 0.14 * mottle, 0.85 + 0.3 * mottle, coverage),
-    ];
-  });
-  drawImage(canvas, image, [-MOON_RADIUS, -MOON_RADIUS, diameter, diameter]);
-  image.delete();
+  paintPixels(
+    canvas,
+    [-MOON_RADIUS, -MOON_RADIUS, diameter, diameter],
+    [size, size],
+    (column, row) => {
+      const [x, y] = [column, row].map((pixel) => pixel / PIXELS_PER_POINT - MOON_RADIUS);
+      const distance = Math.min(
+        ...MARIA.map(([centerX, centerY, radius]) => Math.hypot(x - centerX, y - centerY) - radius),
+      );
+      const coverage = smoothstep(
+        ...MARE_EDGE_DISTANCES,
+        distance + MARE.warp * noise(x / MARE.featureSize, y / MARE.featureSize),
+      );
+      const mottle = noise(y / MARE.mottleSize, x / MARE.mottleSize);
+      const insideLimb = smoothstep(MOON_RADIUS, MOON_RADIUS - 2, Math.hypot(x, y));
+      const density = lerp(
+        HIGHLAND_DENSITY.mean + HIGHLAND_DENSITY.variation * mottle,
+        MARE_DENSITY.mean + MARE_DENSITY.variation * mottle,
+        coverage,
+      );
+      return [...MARE.color, MARE.opacity * insideLimb * density];
+    },
+  );
 }
 
 /** Paints the full moon around the origin. */
@@ -91,8 +101,8 @@ function paintReflection({ canvas }: PaintContext): void {
   createRange(size).forEach((fraction, row) => {
     const y = row / PIXELS_PER_POINT - FRAME_SIZE / 2;
     const shift =
-      lerp(WOBBLE.topAmplitude, WOBBLE.bottomAmplitude, fraction ** 3) *
-      Math.sin(y * WOBBLE.frequency * (1 + fraction / 3));
+      lerp(DISPLACEMENT.topAmplitude, DISPLACEMENT.bottomAmplitude, fraction ** 3) *
+      Math.sin(y * DISPLACEMENT.frequency * (1 + fraction / 3));
     const target = XYWHRect(shift - FRAME_SIZE / 2, y, FRAME_SIZE, 1 / PIXELS_PER_POINT);
     canvas.drawImageRectOptions(
       disk,
@@ -105,10 +115,8 @@ function paintReflection({ canvas }: PaintContext): void {
   });
   disk.delete();
   for (const [fromX, toX, y, width] of RIPPLE_LINES) {
-    const line = parseCurve(
-      createRange(4, fromX, toX)
-        .map((x, index) => `${x},${y + (index % 2) * 0.8}`)
-        .join(' '),
+    const line = createSpline(
+      createRange(4, fromX, toX).map((x, index) => [x, y + (index % 2) * RIPPLE_AMPLITUDE]),
     );
     fillShape(canvas, createTaperedOutline(line, [0, width, width, 0]), '#000000', {
       blendMode: 'DstOut',

@@ -1,14 +1,14 @@
-import { parseOutline } from './anatomy';
 import { FROG_SITTING } from './frog';
 import { paintRipples } from './ripples';
-import { leafMedium, leafSmall } from '../plants/lotusLeaves';
-import { pinkLotus } from '../plants/waterFlowers';
+import { LEAF_MEDIUM, LEAF_SMALL } from '../plants/lotusLeaves';
+import { PINK_LOTUS } from '../plants/waterFlowers';
 import {
   type DropShadow,
   fillWatercolor,
   type ImageJob,
   type PaintContext,
   paintSprite,
+  parseOutline,
   type Point,
   toRadians,
   withLayer,
@@ -34,10 +34,10 @@ function paintRestingFrog(context: PaintContext): void {
     paintRipples(context, { center: CENTER, radii: [53, 62, 74], width: 1.2, opacity: 0.6 }),
   );
   withLayer(canvas, { shadow: LEAF_SHADOW }, () => {
-    paintSprite(context, leafSmall, { position: [162, 82], rotation: toRadians(-70), scale: 0.9 });
-    paintSprite(context, leafSmall, { position: [33, 52], rotation: toRadians(150), scale: 0.6 });
-    paintSprite(context, leafMedium, { position: CENTER, rotation: toRadians(20), scale: 1.12 });
-    paintSprite(context, pinkLotus, { position: [156, 56], scale: 0.56 });
+    paintSprite(context, LEAF_SMALL, { position: [162, 82], rotation: toRadians(-70), scale: 0.9 });
+    paintSprite(context, LEAF_SMALL, { position: [33, 52], rotation: toRadians(150), scale: 0.6 });
+    paintSprite(context, LEAF_MEDIUM, { position: CENTER, rotation: toRadians(20), scale: 1.12 });
+    paintSprite(context, PINK_LOTUS, { position: [156, 56], scale: 0.56 });
   });
   withLayer(canvas, { shadow: FROG_SHADOW }, () =>
     paintSprite(context, FROG_SITTING, {
@@ -48,7 +48,7 @@ function paintRestingFrog(context: PaintContext): void {
   );
 }
 
-/** The picture of the empty and error states. */
+/** The illustration of the empty and error states. */
 export const RESTING_FROG: ImageJob = {
   outputPath: 'assets/art/resting-frog.webp',
   width: 200,

@@ -2,33 +2,37 @@ import {
   createArc,
   createRange,
   createTaperedOutline,
+  defineAnchoredSprite,
   fillCircle,
   fillShape,
   lerpPoint,
+  mirrorAcrossXAxis,
   type PaintContext,
+  parseCurve,
+  parsePoints,
+  parseSymmetricOutline,
   type Point,
   type Polyline,
   samplePolyline,
   strokeLine,
-  withClip,
   transformPoints,
+  withClip,
 } from '../toolkit';
 import {
   type BodyPartStyle,
-  defineAnchoredSprite,
-  mirrorPoints,
   paintBodyPart,
   paintBothSides,
   paintEye,
   paintGlaze,
-  parseCurve,
-  parsePoints,
-  parseSymmetricOutline,
+  paintStripe,
 } from './anatomy';
 
+const SKIN_EDGE_COLOR = '#2F4724';
+const SHELL_EDGE_COLOR = '#2C3618';
+const GROOVE_COLOR = '#33391A';
 const SKIN: BodyPartStyle = {
   fill: '#93AE56',
-  edgeColor: '#2F4724',
+  edgeColor: SKIN_EDGE_COLOR,
   edgeWidth: 2,
   edgeOpacity: 0.6,
   texture: 0.6,
@@ -68,7 +72,7 @@ function paintScute(context: PaintContext, corners: Polyline): void {
   const border = [...corners, corners[0]];
   paintBodyPart(context, corners, {
     fill: { center, radius: 6.5, colors: SCUTE_COLORS },
-    edgeColor: '#2C3618',
+    edgeColor: SHELL_EDGE_COLOR,
     edgeWidth: 1.4,
     texture: 0.7,
     textureSize: 4,
@@ -78,7 +82,7 @@ function paintScute(context: PaintContext, corners: Polyline): void {
       context.canvas,
       border.map((point) => lerpPoint(point, center, fraction)),
       0.2,
-      '#33391A',
+      GROOVE_COLOR,
       { opacity: 0.3 },
     );
   }
@@ -89,7 +93,7 @@ function paintShell(context: PaintContext): void {
   const { canvas } = context;
   paintBodyPart(context, SHELL_OUTLINE, {
     fill: '#9C9A44',
-    edgeColor: '#2C3618',
+    edgeColor: SHELL_EDGE_COLOR,
     edgeWidth: 1.4,
     texture: 0.8,
     textureSize: 4,
@@ -105,12 +109,12 @@ function paintShell(context: PaintContext): void {
       blur: 0.5,
       blendMode: 'SrcATop',
     });
-    strokeLine(canvas, seam, 0.4, '#33391A', { opacity: 0.6 });
+    strokeLine(canvas, seam, 0.4, GROOVE_COLOR, { opacity: 0.6 });
   }
   fillShape(canvas, DOME_OUTLINE, '#4A5428');
   withClip(canvas, DOME_OUTLINE, () => {
-    [...COSTAL_SCUTES, ...COSTAL_SCUTES.map(mirrorPoints), ...VERTEBRAL_SCUTES].forEach((scute) =>
-      paintScute(context, scute),
+    [...COSTAL_SCUTES, ...COSTAL_SCUTES.map(mirrorAcrossXAxis), ...VERTEBRAL_SCUTES].forEach(
+      (scute) => paintScute(context, scute),
     );
     strokeLine(canvas, DOME_OUTLINE, 4, '#1E2C14', { opacity: 0.5, blur: 2.2 });
   });
@@ -131,24 +135,15 @@ function paintTurtle(context: PaintContext): void {
   );
   paintGlaze(canvas, [29, 0], [3.6, 2], '#C4D47A99');
   paintBothSides(canvas, () => {
-    fillShape(
-      canvas,
-      createTaperedOutline(parseCurve('33,0.5 28,1.4 20,1.3'), [0, 0.5, 0.6]),
-      STRIPE_COLOR,
-      { opacity: 0.8 },
-    );
-    fillShape(
-      canvas,
-      createTaperedOutline(parseCurve('28,3.9 24.5,3.7 20,3.4'), [0.5, 1.4, 0.5]),
-      '#F2B648',
-    );
+    paintStripe(canvas, '33,0.5 28,1.4 20,1.3', [0, 0.5, 0.6], STRIPE_COLOR, { opacity: 0.8 });
+    paintStripe(canvas, '28,3.9 24.5,3.7 20,3.4', [0.5, 1.4, 0.5], '#F2B648');
     paintEye(canvas, {
       center: [30.2, 3.6],
       radius: [1.25, 1],
       rotation: -0.6,
       irisColor: STRIPE_COLOR,
     });
-    fillCircle(canvas, [33.6, 0.6], 0.22, '#2F4724');
+    fillCircle(canvas, [33.6, 0.6], 0.22, SKIN_EDGE_COLOR);
   });
   paintShell(context);
 }
@@ -166,14 +161,11 @@ function paintFlipper(context: PaintContext): void {
   );
   paintBodyPart(context, outline, SKIN);
   withClip(canvas, outline, () => {
-    toes.forEach((toe) => strokeLine(canvas, toe.slice(7), 0.35, '#2F4724', { opacity: 0.4 }));
+    toes.forEach((toe) =>
+      strokeLine(canvas, toe.slice(7), 0.35, SKIN_EDGE_COLOR, { opacity: 0.4 }),
+    );
     paintBothSides(canvas, () =>
-      fillShape(
-        canvas,
-        createTaperedOutline(parseCurve('0,1.4 7,1 13,1.4'), [0.6, 0.6, 0]),
-        STRIPE_COLOR,
-        { opacity: 0.7 },
-      ),
+      paintStripe(canvas, '0,1.4 7,1 13,1.4', [0.6, 0.6, 0], STRIPE_COLOR, { opacity: 0.7 }),
     );
   });
 }

@@ -69,7 +69,7 @@ const FAR_SHORE_COLOR = '#A9CBA2';
 const BANK_THICKNESS = 2.4;
 const SHORE_ROUGHNESS = 3.5;
 const FRINGE_CLUMP_COUNT = 150;
-const SEDGE_CHANCE = 0.1;
+const SEDGE_PROBABILITY = 0.1;
 const GRASS_BLADE_COUNT = 9000;
 
 const STEPPING_STONES: Point[] = [
@@ -137,7 +137,7 @@ function paintFringe(context: PaintContext, shore: Point[]): void {
       leafSize: 0.9,
       density: 2.4,
     });
-    if (random.chance(SEDGE_CHANCE)) paintSedge(context, [point[0], point[1] + 1]);
+    if (random.chance(SEDGE_PROBABILITY)) paintSedge(context, [point[0], point[1] + 1]);
   }
 }
 

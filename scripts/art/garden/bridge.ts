@@ -5,6 +5,7 @@ import {
   fillShape,
   fillWatercolor,
   type HexColor,
+  lerp,
   type PaintContext,
   type Point,
   strokeLine,
@@ -18,7 +19,16 @@ const CENTER_X = 456;
 const HALF_SPAN = 86;
 const FOOT_Y = 219;
 const RISE = 29;
+/** The arch blends a parabola with a quartic, which flattens its crown. */
+const QUARTIC_WEIGHT = 0.2;
 const RAILING_HEIGHT = 17;
+/** The middle rail, the handrail and the girder. `elevation` is that of the top edge. */
+const BEAMS = [
+  { elevation: 10, thickness: 1.8 },
+  { elevation: RAILING_HEIGHT, thickness: 2.6 },
+  { elevation: 1.5, thickness: 7 },
+];
+const BALUSTER_POSITIONS = createRange(13, -0.96, 0.96);
 const POST_POSITIONS = createRange(7, -0.96, 0.96);
 const PIER_POSITIONS = [-0.56, 0.56];
 const PLANK_COUNT = 40;
@@ -45,7 +55,7 @@ const FINIAL_OUTLINE: Point[] = [
 
 /** `position` runs from -1 at the left foot to 1 at the right foot. */
 function getArchPoint(position: number, elevation: number): Point {
-  const curve = 0.8 * position ** 2 + 0.2 * position ** 4;
+  const curve = lerp(position ** 2, position ** 4, QUARTIC_WEIGHT);
   return [CENTER_X + position * HALF_SPAN, FOOT_Y - RISE * (1 - curve) - elevation];
 }
 
@@ -114,12 +124,10 @@ function paintSide(context: PaintContext, lacquer: HexColor[]): void {
       UNDERSIDE_COLOR,
     ]);
   }
-  for (const position of createRange(13, -0.96, 0.96)) {
+  for (const position of BALUSTER_POSITIONS) {
     paintPost(context, getArchPoint(position, 9), getArchPoint(position, 0)[1], 1.4, lacquer);
   }
-  paintBeam(context, 10, 1.8, lacquer);
-  paintBeam(context, RAILING_HEIGHT, 2.6, lacquer);
-  paintBeam(context, 1.5, 7, lacquer);
+  BEAMS.forEach(({ elevation, thickness }) => paintBeam(context, elevation, thickness, lacquer));
   for (const position of POST_POSITIONS) {
     const isEndPost = Math.abs(position) > 0.9;
     const top = getArchPoint(position, RAILING_HEIGHT + (isEndPost ? 5 : 2));

@@ -1,11 +1,10 @@
 import type { Limb } from '../plants/branch';
-import { paintMapleBough, paintMapleLeaf } from '../plants/maple';
-import type { HexColor, Point, SpriteDefinition } from '../toolkit';
+import { defineMapleLeaf, paintMapleBough } from '../plants/maple';
+import type { Point, SpriteDefinition } from '../toolkit';
 
 const PIXELS_PER_POINT = 2.2;
-/** Each bough runs on past its corner by this much, so that swaying never shows a cut edge. */
+/** Each bough extends past its corner by this much, so that swaying never shows a cut edge. */
 const OVERRUN = 12;
-const FALLING_LEAF_SIZE = 18;
 
 /** Relative to the top-left corner of the window. */
 const LEFT_LIMBS: Limb[] = [
@@ -154,19 +153,9 @@ function defineBough(
   };
 }
 
-function defineFallingLeaf(name: string, color: HexColor): SpriteDefinition {
-  return {
-    name,
-    width: FALLING_LEAF_SIZE,
-    height: FALLING_LEAF_SIZE,
-    paint: (context) =>
-      paintMapleLeaf(context, { position: [7, 9], rotation: 0, size: 9.4, color }),
-  };
-}
-
 export const LEFT_BOUGH = defineBough('leftBough', [300, 174], OVERRUN, LEFT_LIMBS);
 export const RIGHT_BOUGH = defineBough('rightBough', [210, 142], 210 - OVERRUN, RIGHT_LIMBS);
 export const FALLING_LEAVES = [
-  defineFallingLeaf('redLeaf', '#D23A28'),
-  defineFallingLeaf('orangeLeaf', '#F28A32'),
+  defineMapleLeaf('redLeaf', '#D23A28'),
+  defineMapleLeaf('orangeLeaf', '#F28A32'),
 ];

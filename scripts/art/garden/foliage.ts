@@ -12,7 +12,7 @@ import {
 } from '../toolkit';
 
 /** A rounded mass of leaves. `colors` run from shade to sunlight. */
-export interface Clump {
+interface Clump {
   center: Point;
   radius: Point;
   colors: readonly HexColor[];
@@ -30,11 +30,12 @@ const LEAF_OUTLINE: Point[] = [
   [-0.5, 0.52],
 ];
 const DEFAULT_DENSITY = 2.6;
+const SUNLIGHT = { center: 0.5, slopeX: -0.16, slopeY: -0.42 };
 const LIGHT_JITTER = 0.15;
 
 /** Returns 0 in shade to 1 in sunlight for a point of the unit disc, lit from the upper left. */
 export function getSunlight([x, y]: Point): number {
-  return 0.5 - 0.16 * x - 0.42 * y;
+  return SUNLIGHT.center + SUNLIGHT.slopeX * x + SUNLIGHT.slopeY * y;
 }
 
 export function paintClump({ canvas, random }: PaintContext, clump: Clump): void {
@@ -67,6 +68,7 @@ export interface Mound {
   blossomColors?: readonly HexColor[];
 }
 
+/** The elevation of each row of clumps, as a fraction of the mound's height. */
 const MOUND_ROWS = [0.8, 0.6, 0.4, 0.2];
 const CLUMP_HEIGHT_RATIO = 0.23;
 const CLUMP_ASPECT_RATIO = 1.45;
@@ -93,12 +95,9 @@ export function paintMound(context: PaintContext, mound: Mound): void {
   fillShape(canvas, core, colors[0]);
 
   for (const elevation of MOUND_ROWS) {
-    const reach = Math.max(0, (width / 2) * Math.sqrt(1 - elevation ** 2) - radiusX * 0.8);
-    for (const offsetX of createRange(
-      Math.ceil((CLUMPS_PER_DIAMETER * reach) / radiusX) + 1,
-      reach,
-      -reach,
-    )) {
+    const maxOffsetX = Math.max(0, (width / 2) * Math.sqrt(1 - elevation ** 2) - radiusX * 0.8);
+    const clumpCount = Math.ceil((CLUMPS_PER_DIAMETER * maxOffsetX) / radiusX) + 1;
+    for (const offsetX of createRange(clumpCount, maxOffsetX, -maxOffsetX)) {
       const side = (2 * offsetX) / width;
       const droop = SHOULDER_DROOP * side ** 2 * elevation;
       const center: Point = [

@@ -1,16 +1,16 @@
 import { EFFECT_SPRITES } from '../creatures/effects';
-import { cattails, waterIris } from '../plants/reeds';
+import { CATTAILS, WATER_IRIS } from '../plants/reeds';
 import { type SpriteDefinition, writeAtlas } from '../toolkit';
 import { FALLING_LEAVES, LEFT_BOUGH, RIGHT_BOUGH } from './canopy';
 import { LANDSCAPE } from './landscape';
 import { MOUNTAINS } from './mountains';
-import { CLOUD, GLINT, MOON, SUN } from './sky';
+import { CLOUD, GLINT, SKY_MOON, SUN } from './sky';
 
 const WEBP_QUALITY = 90;
 
 /** The garden draws these pond sprites smaller than the pond does, and without shadows. */
 const REUSED_SPRITES: SpriteDefinition[] = [
-  ...[cattails, waterIris].map((sprite) => ({
+  ...[CATTAILS, WATER_IRIS].map((sprite) => ({
     ...sprite,
     pixelsPerPoint: 1.85,
     shadow: undefined,
@@ -22,7 +22,7 @@ const REUSED_SPRITES: SpriteDefinition[] = [
 ];
 
 export async function generateGarden(): Promise<void> {
-  const sprites = [LANDSCAPE, MOUNTAINS, LEFT_BOUGH, RIGHT_BOUGH, CLOUD, MOON, SUN, GLINT];
+  const sprites = [LANDSCAPE, MOUNTAINS, LEFT_BOUGH, RIGHT_BOUGH, CLOUD, SKY_MOON, SUN, GLINT];
   writeAtlas('assets/art/garden', [...sprites, ...FALLING_LEAVES, ...REUSED_SPRITES], WEBP_QUALITY);
   // The drawing code imports garden.json, so it is loaded only after that file has been written.
   const { writeGardenBanner } = await import('./banner');

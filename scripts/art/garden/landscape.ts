@@ -18,8 +18,8 @@ import { paintRock } from './rocks';
 import { paintTreeLine } from './trees';
 import { paintLilyPads, paintWater } from './water';
 
-/** Something that stands in the garden. Its reflection is mirrored about `groundY`. */
-interface Fixture {
+/** A plant, rock or structure. Its reflection is mirrored about `groundY`. */
+interface LandscapeElement {
   name: string;
   groundY: number;
   paint(context: PaintContext): void;
@@ -29,34 +29,34 @@ interface Fixture {
 const TOP_Y = 52;
 const PIXELS_PER_POINT = 2.26;
 
-const TREE_LINE: Fixture = { name: 'treeLine', groundY: HORIZON_Y, paint: paintTreeLine };
+const TREE_LINE: LandscapeElement = { name: 'treeLine', groundY: HORIZON_Y, paint: paintTreeLine };
 
 /** Ordered from far to near. */
-const FIXTURES: Fixture[] = [
+const ELEMENTS: LandscapeElement[] = [
   { name: 'bridge', groundY: BRIDGE_WATERLINE_Y, paint: paintBridge },
   { name: 'pine', groundY: 228, paint: paintPine },
   { name: 'lantern', groundY: LANTERN_WATERLINE_Y, paint: paintLantern },
-  ...SHRUBS.map((shrub): Fixture => ({
+  ...SHRUBS.map((shrub): LandscapeElement => ({
     name: `shrub${shrub.base}`,
     groundY: shrub.base[1],
     paint: (context) => paintMound(context, shrub),
   })),
-  ...ROCKS.map((rock): Fixture => ({
+  ...ROCKS.map((rock): LandscapeElement => ({
     name: `rock${rock}`,
     groundY: rock[1],
     paint: (context) => paintRock(context, rock),
   })),
 ].sort((a, b) => a.groundY - b.groundY);
 
-/** Seeds by name, so that a fixture and its reflection are the same picture. */
-function paintFixture(canvas: Canvas, fixture: Fixture): void {
-  fixture.paint({ canvas, random: createRandom(fixture.name) });
+/** Seeds by name, so that an element and its reflection are identical. */
+function paintElement(canvas: Canvas, element: LandscapeElement): void {
+  element.paint({ canvas, random: createRandom(element.name) });
 }
 
 function paintReflections(canvas: Canvas): void {
-  for (const fixture of [TREE_LINE, ...FIXTURES]) {
-    withTransform(canvas, { position: [0, 2 * fixture.groundY], scale: [1, -1] }, () =>
-      paintFixture(canvas, fixture),
+  for (const element of [TREE_LINE, ...ELEMENTS]) {
+    withTransform(canvas, { position: [0, 2 * element.groundY], scale: [1, -1] }, () =>
+      paintElement(canvas, element),
     );
   }
 }
@@ -70,11 +70,11 @@ export const LANDSCAPE: SpriteDefinition = {
   paint(context) {
     const { canvas } = context;
     canvas.translate(0, -TOP_Y);
-    paintFixture(canvas, TREE_LINE);
+    paintElement(canvas, TREE_LINE);
     paintWater(context, paintReflections);
     paintLilyPads(context);
     paintBanks(context);
     SHRUBS.forEach((shrub) => paintGroundShadow(context, shrub.base, shrub.width));
-    FIXTURES.forEach((fixture) => paintFixture(canvas, fixture));
+    ELEMENTS.forEach((element) => paintElement(canvas, element));
   },
 };

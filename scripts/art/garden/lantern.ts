@@ -2,19 +2,22 @@ import { LANTERN_FLAME_Y, LANTERN_X } from '@/features/scene/worklets/garden/gar
 
 import {
   createSpline,
+  createSymmetricOutline,
   createTaperedOutline,
   fillShape,
   fillWatercolor,
   type HexColor,
+  mirrorAcrossYAxis,
   type PaintContext,
+  parseCurve,
+  parsePoints,
   type Point,
   type Polyline,
   strokeLine,
-  transformPoints,
   withClip,
   withTransform,
 } from '../toolkit';
-import { paintMoss, speckleStone } from './rocks';
+import { paintMossClump, paintSpeckles } from './rocks';
 
 const GRANITE = ['#E9E4D4', '#C3C0B2', '#858B88'];
 const SHADED_GRANITE = ['#A5A79C', '#858A84', '#5C6666'];
@@ -69,13 +72,12 @@ const SIDE_WINDOW: Point[] = [
   [7.6, 5],
 ];
 
-function mirrorPoints(points: Polyline): Point[] {
-  return transformPoints(points, { scale: [-1, 1] });
-}
-
-function createSymmetricOutline(rightHalf: Polyline): Point[] {
-  return [...rightHalf, ...mirrorPoints(rightHalf).reverse()];
-}
+const WINDOW_BARS = ['0,-5 0,5', '-4.6,0 4.6,0'].map(parsePoints);
+const EAVE_SHADOW = parsePoints('-12,-8 12,-8');
+const ROOF_LOWER_EDGE = parseCurve('29,-13.4 22,-11 10,-10.6');
+const ROOF_HIP = parseCurve('2,-21 6,-15.5 12,-10.8');
+const REAR_LEG = parseCurve('1,14 1.5,22 2,31');
+const LEG_WIDTHS = [7, 5.2, 4, 5];
 
 function paintGranite(context: PaintContext, outline: Polyline, colors: HexColor[]): void {
   const halfWidth = Math.max(...outline.map(([x]) => Math.abs(x)));
@@ -86,90 +88,43 @@ function paintGranite(context: PaintContext, outline: Polyline, colors: HexColor
     textureSize: 7,
     texture: 0.7,
   });
-  withClip(context.canvas, outline, () => speckleStone(context, [0, 0], 34));
+  withClip(context.canvas, outline, () => paintSpeckles(context, [0, 0], 34));
 }
 
 function paintFirebox(context: PaintContext): void {
   const { canvas } = context;
   const outline = createSymmetricOutline(FIREBOX);
   paintGranite(context, outline, GRANITE);
-  for (const pane of [createSymmetricOutline(WINDOW), SIDE_WINDOW, mirrorPoints(SIDE_WINDOW)]) {
+  for (const pane of [
+    createSymmetricOutline(WINDOW),
+    SIDE_WINDOW,
+    mirrorAcrossYAxis(SIDE_WINDOW),
+  ]) {
     fillShape(canvas, pane, { center: [0, 1], radius: 10, colors: PAPER_COLORS });
     strokeLine(canvas, [...pane, pane[0]], 0.6, EDGE_COLOR, { opacity: 0.8 });
   }
-  strokeLine(
-    canvas,
-    [
-      [0, -5],
-      [0, 5],
-    ],
-    0.5,
-    EDGE_COLOR,
-    { opacity: 0.7 },
-  );
-  strokeLine(
-    canvas,
-    [
-      [-4.6, 0],
-      [4.6, 0],
-    ],
-    0.5,
-    EDGE_COLOR,
-    { opacity: 0.7 },
-  );
+  WINDOW_BARS.forEach((bar) => strokeLine(canvas, bar, 0.5, EDGE_COLOR, { opacity: 0.7 }));
   withClip(canvas, outline, () =>
-    strokeLine(
-      canvas,
-      [
-        [-12, -8],
-        [12, -8],
-      ],
-      4,
-      EDGE_COLOR,
-      { blur: 1.2, opacity: 0.6 },
-    ),
+    strokeLine(canvas, EAVE_SHADOW, 4, EDGE_COLOR, { blur: 1.2, opacity: 0.6 }),
   );
 }
 
 function paintRoof(context: PaintContext): void {
   paintGranite(context, createSymmetricOutline(createSpline(EAVE)), SHADED_GRANITE);
-  const outline = createSymmetricOutline([
-    ...createSpline(ROOF),
-    ...createSpline([
-      [29, -13.4],
-      [22, -11],
-      [10, -10.6],
-    ]),
-  ]);
+  const outline = createSymmetricOutline([...createSpline(ROOF), ...ROOF_LOWER_EDGE]);
   paintGranite(context, outline, GRANITE);
-  const hip = createSpline([
-    [2, -21],
-    [6, -15.5],
-    [12, -10.8],
-  ]);
-  for (const line of [hip, mirrorPoints(hip)])
+  for (const line of [ROOF_HIP, mirrorAcrossYAxis(ROOF_HIP)]) {
     strokeLine(context.canvas, line, 0.5, EDGE_COLOR, { opacity: 0.4 });
-  withClip(context.canvas, outline, () => paintMoss(context, [-9, -18], [11, 4]));
+  }
+  withClip(context.canvas, outline, () => paintMossClump(context, [-9, -18], [11, 4]));
 }
 
 /** A snow-viewing lantern: a broad roof over a firebox, on arched legs. */
 export function paintLantern(context: PaintContext): void {
   withTransform(context.canvas, { position: [LANTERN_X, LANTERN_FLAME_Y] }, () => {
-    const legWidths = [7, 5.2, 4, 5];
-    paintGranite(
-      context,
-      createTaperedOutline(
-        createSpline([
-          [1, 14],
-          [1.5, 22],
-          [2, 31],
-        ]),
-        legWidths,
-      ),
-      SHADED_GRANITE,
-    );
-    for (const leg of [LEG, mirrorPoints(LEG)]) {
-      paintGranite(context, createTaperedOutline(createSpline(leg), legWidths), GRANITE);
+    paintGranite(context, createTaperedOutline(REAR_LEG, LEG_WIDTHS), SHADED_GRANITE);
+    for (const leg of [LEG, mirrorAcrossYAxis(LEG)]) {
+      paintGranite(context, createTaperedOutline(createSpline(leg), LEG_WIDTHS), GRANITE);
     }
     paintFirebox(context);
     paintGranite(context, createSymmetricOutline(PLATFORM), GRANITE);

@@ -2,16 +2,15 @@ import { LANDSCAPE_HEIGHT, LANDSCAPE_WIDTH } from '@/features/scene/worklets/gar
 
 import {
   clamp,
-  computeImage,
   createNoise,
   createRange,
-  drawImage,
   type PaintContext,
+  paintPixels,
   smoothstep,
   type SpriteDefinition,
 } from '../toolkit';
 import { paintPagoda } from './pagoda';
-import { createCrest, createSlopeShading, type Ridge } from './ridge';
+import { createCrestFunction, createSlopeShading, type Ridge } from './ridge';
 import { paintCedar } from './trees';
 
 /** The part of the landscape that the sprite covers. */
@@ -19,7 +18,9 @@ const TOP_Y = 14;
 const HEIGHT = 184;
 const PIXELS_PER_POINT = 1.42;
 const EDGE_MARGIN = 3;
-const CEDAR_GROVE_WIDTH = 70;
+/** Cedar density rises from 0 to 1 over `noiseRange`, sampled along the row `noiseY`. */
+const GROVE = { width: 70, noiseY: 30.5, noiseRange: [-0.25, 0.35] } as const;
+const RIDGE_COUNT_BEHIND_PAGODA = 2;
 
 /** Ordered from far to near. */
 const RIDGES: Ridge[] = [
@@ -60,24 +61,28 @@ const RIDGES: Ridge[] = [
 function paintRidge(context: PaintContext, ridge: Ridge): void {
   const { canvas, random } = context;
   const noise = createNoise(random, 5);
-  const getCrestY = createCrest(ridge, noise);
+  const getCrestY = createCrestFunction(ridge, noise);
   const shadeSlope = createSlopeShading(ridge, noise);
   const columnCount = Math.round(LANDSCAPE_WIDTH * PIXELS_PER_POINT);
   const crestYs = createRange(columnCount, 0, LANDSCAPE_WIDTH).map(getCrestY);
 
-  const image = computeImage(columnCount, Math.ceil(HEIGHT * PIXELS_PER_POINT), (column, row) => {
-    const y = TOP_Y + row / PIXELS_PER_POINT;
-    const depth = y - crestYs[column];
-    // The transparent pixels next to the crest keep its color, or filtering would darken the edge.
-    if (depth < -EDGE_MARGIN) return [0, 0, 0, 0];
-    const coverage = clamp(depth * PIXELS_PER_POINT + 0.5);
-    return [...shadeSlope(column / PIXELS_PER_POINT, y, depth), coverage];
-  });
-  drawImage(canvas, image, [0, TOP_Y, LANDSCAPE_WIDTH, HEIGHT]);
-  image.delete();
+  const rowCount = Math.ceil(HEIGHT * PIXELS_PER_POINT);
+  paintPixels(
+    canvas,
+    [0, TOP_Y, LANDSCAPE_WIDTH, HEIGHT],
+    [columnCount, rowCount],
+    (column, row) => {
+      const y = TOP_Y + row / PIXELS_PER_POINT;
+      const depth = y - crestYs[column];
+      // Transparent pixels near the crest keep its color, or filtering would darken the edge.
+      if (depth < -EDGE_MARGIN) return [0, 0, 0, 0];
+      const coverage = clamp(depth * PIXELS_PER_POINT + 0.5);
+      return [...shadeSlope(column / PIXELS_PER_POINT, y, depth), coverage];
+    },
+  );
 
   for (const x of createRange(ridge.cedarCount, 0, LANDSCAPE_WIDTH)) {
-    const density = smoothstep(-0.25, 0.35, noise(x / CEDAR_GROVE_WIDTH, 30.5));
+    const density = smoothstep(...GROVE.noiseRange, noise(x / GROVE.width, GROVE.noiseY));
     if (!random.chance(density)) continue;
     const height = random.between(5, 9 + 5 * density);
     paintCedar(context, [x, getCrestY(x) + random.between(2, 8)], height, ridge.color);
@@ -93,8 +98,8 @@ export const MOUNTAINS: SpriteDefinition = {
   pixelsPerPoint: PIXELS_PER_POINT,
   paint(context) {
     context.canvas.translate(0, -TOP_Y);
-    RIDGES.slice(0, 2).forEach((ridge) => paintRidge(context, ridge));
+    RIDGES.slice(0, RIDGE_COUNT_BEHIND_PAGODA).forEach((ridge) => paintRidge(context, ridge));
     paintPagoda(context);
-    RIDGES.slice(2).forEach((ridge) => paintRidge(context, ridge));
+    RIDGES.slice(RIDGE_COUNT_BEHIND_PAGODA).forEach((ridge) => paintRidge(context, ridge));
   },
 };

@@ -16,14 +16,14 @@ import {
   withClip,
 } from '../toolkit';
 import { getSunlight } from './foliage';
-import { paintMoss } from './rocks';
+import { paintMossClump } from './rocks';
 
 interface Limb {
   points: Point[];
   widths: number[];
 }
 
-/** A cloud of needles whose flat underside is centered on `base`. */
+/** A dome of needles whose flat underside is centered on `base`. */
 interface NeedlePad {
   base: Point;
   width: number;
@@ -124,7 +124,7 @@ function paintLimb(context: PaintContext, limb: Limb): void {
   const { canvas, random } = context;
   const spine = createSpline(limb.points);
   const outline = createTaperedOutline(spine, limb.widths);
-  const [girth] = limb.widths;
+  const [baseWidth] = limb.widths;
   fillWatercolor(context, outline, {
     fill: BARK_COLOR,
     edgeColor: BARK_SHADE_COLOR,
@@ -134,13 +134,13 @@ function paintLimb(context: PaintContext, limb: Limb): void {
   });
   withClip(canvas, outline, () => {
     const highlight = transformPoints(outline.slice(0, spine.length), { position: [0.6, 0] });
-    strokeLine(canvas, highlight, girth * 0.2, BARK_LIGHT_COLOR, {
-      blur: girth * 0.08,
+    strokeLine(canvas, highlight, baseWidth * 0.2, BARK_LIGHT_COLOR, {
+      blur: baseWidth * 0.08,
       opacity: 0.7,
     });
-    for (const fraction of createRange(Math.round(girth * 9))) {
+    for (const fraction of createRange(Math.round(baseWidth * 9))) {
       const { point, angle } = samplePolyline(spine, fraction);
-      const start = movePoint(point, angle + Math.PI / 2, random.jitter(girth * 0.4));
+      const start = movePoint(point, angle + Math.PI / 2, random.jitter(baseWidth * 0.4));
       const furrow = createArc(
         start,
         angle + random.jitter(0.25),
@@ -154,7 +154,7 @@ function paintLimb(context: PaintContext, limb: Limb): void {
   });
 }
 
-function paintTuft(
+function paintNeedleTuft(
   { canvas, random }: PaintContext,
   root: Point,
   lean: number,
@@ -197,13 +197,13 @@ function paintNeedlePad(context: PaintContext, { base, width, height }: NeedlePa
     return { root, x, sunlight: getSunlight([x, 1 - 2 * elevation]) - 0.06 + random.jitter(0.14) };
   });
   for (const { root, x, sunlight } of tufts.sort((a, b) => a.sunlight - b.sunlight)) {
-    paintTuft(context, root, x * 0.7, sunlight);
+    paintNeedleTuft(context, root, x * 0.7, sunlight);
   }
 }
 
 /** A cloud-pruned black pine that leans toward the bridge. */
 export function paintPine(context: PaintContext): void {
   LIMBS.forEach((limb) => paintLimb(context, limb));
-  paintMoss(context, [659, 229], [15, 3]);
+  paintMossClump(context, [659, 229], [15, 3]);
   NEEDLE_PADS.forEach((pad) => paintNeedlePad(context, pad));
 }

@@ -62,7 +62,7 @@ export const SHRUBS: Mound[] = [
   },
 ];
 
-/** Set in uneven groups, each a tall stone with low companions, with open shore between them. */
+/** Uneven groups of one tall stone and several low ones, with open shore between the groups. */
 export const ROCKS: Rock[] = [
   [86, 259, 34, 34],
   [110, 262, 36, 15],

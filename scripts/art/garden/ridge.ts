@@ -3,6 +3,7 @@ import { LANDSCAPE_WIDTH } from '@/features/scene/worklets/garden/gardenLayout';
 import {
   type HexColor,
   lerp,
+  lerpChannels,
   type NoiseField,
   parseColor,
   sampleProfile,
@@ -30,13 +31,15 @@ const SLOPE_SPAN = 60;
 /** `width` and `height` size the noise features. `noiseOffset` selects an unrelated region. */
 const GULLY = { width: 26, height: 64, noiseOffset: 9, lean: 1.6, sunwardBias: 0.35 };
 const SNOW = { width: 9, height: 50, noiseOffset: 4, lean: 2, lineY: 43, raggedness: 24 };
+/** The inputs between which sunlight rises from 0 to 1. */
+const SUNLIGHT_RANGE = { exposure: [-0.06, 0.1], depth: [-1, 5] } as const;
 const MIST = { width: 130, height: 22, noiseOffset: 20, unevenness: 0.7 };
 
 function getSmoothCrestY(ridge: Ridge, x: number): number {
   return sampleProfile(ridge.crest, x / LANDSCAPE_WIDTH);
 }
 
-export function createCrest(ridge: Ridge, noise: NoiseField): (x: number) => number {
+export function createCrestFunction(ridge: Ridge, noise: NoiseField): (x: number) => number {
   return (x) => getSmoothCrestY(ridge, x) + ridge.roughness * noise(x / CRAG_WIDTH, 0.5);
 }
 
@@ -60,17 +63,16 @@ export function createSlopeShading(
       noise((x - slope * depth * lean) / width, y / height + noiseOffset);
 
     const exposure = sampleStreaks(GULLY) - slope * GULLY.sunwardBias;
-    const sunlight = smoothstep(-0.06, 0.1, exposure) * smoothstep(-1, 5, depth);
+    const sunlight =
+      smoothstep(...SUNLIGHT_RANGE.exposure, exposure) * smoothstep(...SUNLIGHT_RANGE.depth, depth);
     const snowLineY = SNOW.lineY + SNOW.raggedness * sampleStreaks(SNOW);
     const peakWeight = smoothstep(SNOW.lineY + 2, SNOW.lineY - 6, y - 1.5 * depth);
     const snowCover = smoothstep(1, -1, y - snowLineY) * peakWeight;
-    const drift = noise(x / MIST.width + MIST.noiseOffset, y / MIST.height);
-    const haze = smoothstep(0, ridge.mistDepth, depth * (1 + MIST.unevenness * drift));
-    const paleness = lerp(sunlight * ridge.relief, 1, haze);
-    return [0, 1, 2].map((channel) => {
-      const rock = lerp(rockColor[channel], MIST_COLOR[channel], paleness);
-      const snow = lerp(SHADED_SNOW_COLOR[channel], SUNLIT_SNOW_COLOR[channel], sunlight);
-      return lerp(rock, snow, snowCover);
-    });
+    const mistNoise = noise(x / MIST.width + MIST.noiseOffset, y / MIST.height);
+    const haze = smoothstep(0, ridge.mistDepth, depth * (1 + MIST.unevenness * mistNoise));
+    const mistRatio = lerp(sunlight * ridge.relief, 1, haze);
+    const rock = lerpChannels(rockColor, MIST_COLOR, mistRatio);
+    const snow = lerpChannels(SHADED_SNOW_COLOR, SUNLIT_SNOW_COLOR, sunlight);
+    return lerpChannels(rock, snow, snowCover).slice(0, 3);
   };
 }

@@ -28,17 +28,22 @@ const SUNLIT_COLOR = '#FFFAE6';
 const MOSS_COLORS = ['#40703C', '#74A046', '#B9CE68'];
 const CORNER_COUNT = 7;
 const CORNER_ROUNDING = 0.2;
-const MOSS_CHANCE = 0.6;
+const MOSS_PROBABILITY = 0.6;
+const SPECKLE = { density: 0.35, darkProbability: 0.6 };
 
-export function speckleStone({ canvas, random }: PaintContext, [x, y]: Point, reach: number): void {
-  for (let index = 0; index < reach * reach * 0.35; index++) {
-    const center: Point = [x + random.jitter(reach), y + random.jitter(reach)];
-    const color = random.chance(0.6) ? SHADE_COLOR : SUNLIT_COLOR;
+export function paintSpeckles(
+  { canvas, random }: PaintContext,
+  [x, y]: Point,
+  halfSize: number,
+): void {
+  for (let index = 0; index < halfSize * halfSize * SPECKLE.density; index++) {
+    const center: Point = [x + random.jitter(halfSize), y + random.jitter(halfSize)];
+    const color = random.chance(SPECKLE.darkProbability) ? SHADE_COLOR : SUNLIT_COLOR;
     fillCircle(canvas, center, random.between(0.15, 0.45), color, { opacity: 0.3 });
   }
 }
 
-export function paintMoss(context: PaintContext, center: Point, radius: Point): void {
+export function paintMossClump(context: PaintContext, center: Point, radius: Point): void {
   paintClump(context, { center, radius, colors: MOSS_COLORS, leafSize: 0.7, density: 1 });
   paintClump(context, {
     center,
@@ -105,12 +110,13 @@ export function paintRock(context: PaintContext, [x, y, width, height]: Rock): v
       [leftShoulder[0] - width * 0.08, y],
     ];
     strokeLine(canvas, crack, 0.5, SHADE_COLOR, { opacity: 0.3 });
-    speckleStone(context, [x, y - height / 2], Math.max(width, height) / 2);
+    paintSpeckles(context, [x, y - height / 2], Math.max(width, height) / 2);
     strokeLine(canvas, [corners[0], foot, corners[CORNER_COUNT - 1]], 3.5, SHADE_COLOR, {
       opacity: 0.55,
       blur: 1,
     });
-    if (random.chance(MOSS_CHANCE))
-      paintMoss(context, random.pick(corners.slice(2, 5)), [width * 0.36, height * 0.3]);
+    if (random.chance(MOSS_PROBABILITY)) {
+      paintMossClump(context, random.pick(corners.slice(2, 5)), [width * 0.36, height * 0.3]);
+    }
   });
 }

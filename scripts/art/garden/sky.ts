@@ -1,13 +1,12 @@
 import { MOON_RADIUS, paintMoonDisk } from '../creatures/moon';
 import {
-  computeImage,
   createArc,
   createNoise,
   createTaperedOutline,
-  drawImage,
   fillCircle,
   fillShape,
-  lerp,
+  lerpChannels,
+  paintPixels,
   smoothstep,
   type SpriteDefinition,
 } from '../toolkit';
@@ -15,6 +14,11 @@ import {
 const CLOUD_WIDTH = 300;
 const CLOUD_HEIGHT = 56;
 const CLOUD_PIXELS_PER_POINT = 1.4;
+const CLOUD_NOISE = { amplitude: 0.6, frequencyX: 2.2, frequencyY: 2.6, skew: 0.3 };
+/** The inputs between which the opacity rises from 0 to 1. */
+const CLOUD_OPACITY_RANGE = { density: [0.25, 0.85], envelope: [0, 0.25] } as const;
+/** Red, green and blue. */
+const CLOUD_COLORS = { top: [1, 1, 0.98], bottom: [1, 0.98, 0.92] };
 
 export const CLOUD: SpriteDefinition = {
   name: 'cloud',
@@ -26,21 +30,27 @@ export const CLOUD: SpriteDefinition = {
     const noise = createNoise(random, 5);
     const columnCount = Math.ceil(CLOUD_WIDTH * CLOUD_PIXELS_PER_POINT);
     const rowCount = Math.ceil(CLOUD_HEIGHT * CLOUD_PIXELS_PER_POINT);
-    const image = computeImage(columnCount, rowCount, (column, row) => {
-      const [x, y] = [(2 * column) / columnCount - 1, (2 * row) / rowCount - 1];
-      const envelope = 1 - Math.hypot(x, y);
-      const density = envelope + 0.6 * noise(x * 2.2 + y * 0.3, y * 2.6);
-      const opacity = smoothstep(0.25, 0.85, density) * smoothstep(0, 0.25, envelope);
-      return [1, lerp(1, 0.98, row / rowCount), lerp(0.98, 0.92, row / rowCount), opacity];
-    });
-    drawImage(canvas, image, [0, 0, CLOUD_WIDTH, CLOUD_HEIGHT]);
-    image.delete();
+    paintPixels(
+      canvas,
+      [0, 0, CLOUD_WIDTH, CLOUD_HEIGHT],
+      [columnCount, rowCount],
+      (column, row) => {
+        const [x, y] = [(2 * column) / columnCount - 1, (2 * row) / rowCount - 1];
+        const envelope = 1 - Math.hypot(x, y);
+        const { amplitude, frequencyX, frequencyY, skew } = CLOUD_NOISE;
+        const density = envelope + amplitude * noise(x * frequencyX + y * skew, y * frequencyY);
+        const opacity =
+          smoothstep(...CLOUD_OPACITY_RANGE.density, density) *
+          smoothstep(...CLOUD_OPACITY_RANGE.envelope, envelope);
+        return [...lerpChannels(CLOUD_COLORS.top, CLOUD_COLORS.bottom, row / rowCount), opacity];
+      },
+    );
   },
 };
 
 const MOON_SIZE = 2 * MOON_RADIUS + 2;
 
-export const MOON: SpriteDefinition = {
+export const SKY_MOON: SpriteDefinition = {
   name: 'moon',
   width: MOON_SIZE,
   height: MOON_SIZE,

@@ -5,11 +5,12 @@ import {
   fillCanvas,
   fillShape,
   type HexColor,
+  lerp,
   mixColors,
   type PaintContext,
   type Point,
+  replaceAlpha,
   smoothstep,
-  withAlpha,
   withLayer,
 } from '../toolkit';
 import { paintMound } from './foliage';
@@ -31,10 +32,12 @@ const CROWNS = [
   RUST_CROWN,
 ];
 
+/** Multiplies a row's height, between two distances from the center of the landscape. */
+const TREE_HEIGHT = { scales: [0.42, 1.22], distances: [30, 380] } as const;
 /** Ordered from far to near. */
 const TREE_ROWS = [
-  { count: 34, height: 46, haze: 0.36, cedarChance: 0.55 },
-  { count: 27, height: 32, haze: 0.16, cedarChance: 0.12 },
+  { count: 34, height: 46, haze: 0.36, cedarProbability: 0.55 },
+  { count: 27, height: 32, haze: 0.16, cedarProbability: 0.12 },
 ];
 
 /** A silhouette with ragged tiers. */
@@ -47,28 +50,31 @@ export function paintCedar(
   const tierCount = Math.round(3 + height / 4);
   const createSide = (direction: number): Point[] =>
     createRange(tierCount, 0.14, 1).flatMap((fraction): Point[] => {
-      const reach =
+      const offsetX =
         direction * height * CEDAR_WIDTH_RATIO * fraction ** 0.8 * random.between(0.75, 1.2);
       const tierY = y - height * (1 - fraction) + random.jitter(height * 0.02);
       return [
-        [x + reach, tierY],
-        [x + reach * 0.5, tierY - height * 0.015],
+        [x + offsetX, tierY],
+        [x + offsetX * 0.5, tierY - height * 0.015],
       ];
     });
   fillShape(canvas, [[x, y - height], ...createSide(1), ...createSide(-1).reverse()], color);
 }
 
-/** The wood on the far shore. It is lowest behind the bridge, which opens the view. */
+/** The trees on the far shore. They are lowest behind the bridge, so that the mountains show. */
 export function paintTreeLine(context: PaintContext): void {
   const { canvas, random } = context;
   for (const row of TREE_ROWS) {
     const addHaze = (color: HexColor): HexColor => mixColors(color, HAZE_COLOR, row.haze);
     withLayer(canvas, {}, () => {
       createRange(row.count, 0, LANDSCAPE_WIDTH).forEach((x, index) => {
-        const prominence = 0.42 + 0.8 * smoothstep(30, 380, Math.abs(x - LANDSCAPE_WIDTH / 2));
-        const height = row.height * prominence * random.between(0.75, 1.25);
+        const heightScale = lerp(
+          ...TREE_HEIGHT.scales,
+          smoothstep(...TREE_HEIGHT.distances, Math.abs(x - LANDSCAPE_WIDTH / 2)),
+        );
+        const height = row.height * heightScale * random.between(0.75, 1.25);
         const base: Point = [x + random.jitter(9), HORIZON_Y + 2];
-        if (random.chance(row.cedarChance)) {
+        if (random.chance(row.cedarProbability)) {
           paintCedar(context, base, height * 1.35, addHaze(CEDAR_COLOR));
           paintCedar(context, [base[0] + height * 0.3, base[1]], height, addHaze(CEDAR_COLOR));
           return;
@@ -76,7 +82,7 @@ export function paintTreeLine(context: PaintContext): void {
         const colors = CROWNS[(index * 3 + 2) % CROWNS.length].map(addHaze);
         paintMound(context, { base, width: 24 + height * 0.9, height, colors, leafSize: 1.25 });
       });
-      const mist = [withAlpha(HAZE_COLOR, 0), withAlpha(HAZE_COLOR, row.haze * 1.5)];
+      const mist = [replaceAlpha(HAZE_COLOR, 0), replaceAlpha(HAZE_COLOR, row.haze * 1.5)];
       fillCanvas(
         canvas,
         { from: [0, HORIZON_Y - row.height * 0.7], to: [0, HORIZON_Y], colors: mist },

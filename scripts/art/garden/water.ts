@@ -8,20 +8,19 @@ import {
 
 import {
   clamp,
-  computeImage,
   createArc,
   createNoise,
   createRange,
   createTaperedOutline,
-  drawImage,
   fillShape,
   fillWatercolor,
   FULL_TURN,
   lerp,
-  movePoint,
   type PaintContext,
+  paintPixels,
   readPixels,
   renderImage,
+  sampleCircle,
   smoothstep,
   transformPoints,
 } from '../toolkit';
@@ -39,7 +38,15 @@ const WAVE = {
   nearShiftPixels: 11,
 };
 /** The backs of waves, which reflect the sky instead. */
-const GAP = { lengthPixels: 110, noiseOffset: 31, strength: 0.55 };
+const GAP = {
+  lengthPixels: 110,
+  noiseOffset: 31,
+  noiseRange: [0.15, 0.5],
+  frequencyRatio: 1.2,
+  strength: 0.55,
+} as const;
+/** The proximities (0 at the horizon, 1 at the bottom) between which opacity rises from 0 to 1. */
+const REFLECTION_FADE_RANGE = [1.08, 0.5] as const;
 const REFLECTION_OPACITY = 0.85;
 const REFLECTION_PIXELS_PER_POINT = 2;
 /** Multiplies red, green and blue. */
@@ -47,6 +54,7 @@ const REFLECTION_TINT = [0.9, 0.92, 0.9];
 
 const LILY_COLORS = ['#4C9455', '#6FAE5A', '#9AC468'];
 const LILY_EDGE_COLOR = '#245C48';
+const LILY_NOTCH_HALF_ANGLE = 0.25;
 const LILY_FORESHORTENING = 0.27;
 const LILY_PADS: [x: number, y: number, radius: number][] = [
   [196, 272, 8],
@@ -66,8 +74,12 @@ export function paintLilyPads(context: PaintContext): void {
   const { canvas, random } = context;
   for (const [x, y, radius] of LILY_PADS) {
     const notchAngle = random.between(0, FULL_TURN);
-    const rim = createRange(28, notchAngle + 0.25, notchAngle + FULL_TURN - 0.25).map((angle) =>
-      movePoint([0, 0], angle, 1),
+    const rim = sampleCircle(
+      [0, 0],
+      1,
+      28,
+      notchAngle + LILY_NOTCH_HALF_ANGLE,
+      notchAngle + FULL_TURN - LILY_NOTCH_HALF_ANGLE,
     );
     const outline = transformPoints([[0, 0], ...rim], {
       position: [x, y],
@@ -100,26 +112,27 @@ function paintReflection(
   });
   const pixels = readPixels(mirrored);
   const noise = createNoise(random, 2);
-  const reflection = computeImage(columnCount, rowCount, (column, row) => {
-    const nearness = row / rowCount;
-    const wavePosition = WAVE.count * nearness ** WAVE.perspective;
+  const bounds = [0, HORIZON_Y, LANDSCAPE_WIDTH, WATER_HEIGHT] as const;
+  paintPixels(canvas, bounds, [columnCount, rowCount], (column, row) => {
+    const proximity = row / rowCount;
+    const wavePosition = WAVE.count * proximity ** WAVE.perspective;
     const shift =
       noise(column / WAVE.lengthPixels, wavePosition) *
-      lerp(WAVE.farShiftPixels, WAVE.nearShiftPixels, nearness);
+      lerp(WAVE.farShiftPixels, WAVE.nearShiftPixels, proximity);
     const offset = (row * columnCount + clamp(Math.round(column + shift), 0, columnCount - 1)) * 4;
     const gap = smoothstep(
-      0.15,
-      0.5,
-      noise(column / GAP.lengthPixels + GAP.noiseOffset, wavePosition * 1.2),
+      ...GAP.noiseRange,
+      noise(column / GAP.lengthPixels + GAP.noiseOffset, wavePosition * GAP.frequencyRatio),
     );
-    const opacity = REFLECTION_OPACITY * (1 - GAP.strength * gap) * smoothstep(1.08, 0.5, nearness);
+    const opacity =
+      REFLECTION_OPACITY *
+      (1 - GAP.strength * gap) *
+      smoothstep(...REFLECTION_FADE_RANGE, proximity);
     return [...REFLECTION_TINT, opacity].map(
       (factor, channel) => (factor * pixels[offset + channel]) / 255,
     );
   });
-  drawImage(canvas, reflection, [0, HORIZON_Y, LANDSCAPE_WIDTH, WATER_HEIGHT]);
   mirrored.delete();
-  reflection.delete();
 }
 
 export function paintWater(context: PaintContext, paintMirrored: (canvas: Canvas) => void): void {
@@ -142,15 +155,15 @@ export function paintWater(context: PaintContext, paintMirrored: (canvas: Canvas
 
   paintReflection(context, paintMirrored);
 
-  for (const nearness of createRange(GLINT_COUNT, 0.05, 0.97)) {
-    const length = random.between(10, 22 + 44 * nearness);
+  for (const proximity of createRange(GLINT_COUNT, 0.05, 0.97)) {
+    const length = random.between(10, 22 + 44 * proximity);
     const spine = createArc(
-      [random.between(-20, LANDSCAPE_WIDTH), HORIZON_Y + WATER_HEIGHT * nearness],
+      [random.between(-20, LANDSCAPE_WIDTH), HORIZON_Y + WATER_HEIGHT * proximity],
       0.02,
       length,
       -0.04,
     );
-    fillShape(canvas, createTaperedOutline(spine, [0, 0.5 + 0.7 * nearness, 0]), GLINT_COLOR, {
+    fillShape(canvas, createTaperedOutline(spine, [0, 0.5 + 0.7 * proximity, 0]), GLINT_COLOR, {
       opacity: random.between(0.15, 0.5),
     });
   }

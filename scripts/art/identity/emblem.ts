@@ -4,7 +4,7 @@ import { type KoiPose, paintCurvedKoi } from '../creatures/koi/curvedKoi';
 import { createKoiPainter } from '../creatures/koi/paintKoi';
 import { KOHAKU, type KoiVariety } from '../creatures/koi/varieties';
 import { paintRipples } from '../creatures/ripples';
-import { pinkLotus } from '../plants/waterFlowers';
+import { PINK_LOTUS } from '../plants/waterFlowers';
 import {
   createRandom,
   type DropShadow,
@@ -28,7 +28,7 @@ const POSE: KoiPose = {
   position: [0, 3],
   scale: 1.04,
 };
-/** Without the lotus, the koi moves to the middle. */
+/** The stencil has no lotus, so its koi is centered. */
 const STENCIL_POSITION: Point = [10, 3];
 const SHADOW: DropShadow = { offset: [4, 7], blur: 4.5, color: '#03283099' };
 
@@ -38,7 +38,7 @@ const EMBLEM_KOI: KoiVariety = {
   finColors: {
     ...KOHAKU.finColors,
     shade: '#FFD2B4',
-    streak: { color: '#FFF4E6', frequency: 1, reach: 0.85 },
+    streak: { color: '#FFF4E6', probability: 1, lengthRatio: 0.85 },
   },
   markings: [
     {
@@ -49,7 +49,7 @@ const EMBLEM_KOI: KoiVariety = {
   ],
 };
 
-export function paintWater(canvas: Canvas): void {
+export function paintBackground(canvas: Canvas): void {
   fillCanvas(canvas, {
     center: [34, -4],
     radius: 175,
@@ -71,7 +71,7 @@ function paintEmblemRipples(canvas: Canvas, radii: readonly number[]): void {
 function paintSubject(canvas: Canvas): void {
   const context = { canvas, random: createRandom('emblem') };
   paintCurvedKoi(canvas, createKoiPainter(EMBLEM_KOI), POSE);
-  paintSprite(context, pinkLotus, { position: LOTUS_CENTER, scale: LOTUS_SCALE });
+  paintSprite(context, PINK_LOTUS, { position: LOTUS_CENTER, scale: LOTUS_SCALE });
 }
 
 /** The koi and the nearest ripples, for a transparent background. */
@@ -80,7 +80,7 @@ export function paintCutout(canvas: Canvas): void {
   paintSubject(canvas);
 }
 
-/** The koi with its shadow and every ripple, to be laid over the water. */
+/** The koi with its shadow and every ripple, for compositing over the background. */
 export function paintForeground(canvas: Canvas): void {
   paintEmblemRipples(canvas, RIPPLE_RADII);
   withLayer(canvas, { shadow: SHADOW }, () => paintSubject(canvas));

@@ -8,7 +8,7 @@ import {
   renderImage,
   withTransform,
 } from '../toolkit';
-import { EMBLEM_SIZE, paintCutout, paintForeground, paintStencil, paintWater } from './emblem';
+import { EMBLEM_SIZE, paintCutout, paintForeground, paintStencil, paintBackground } from './emblem';
 
 interface Icon {
   name: string;
@@ -19,14 +19,14 @@ interface Icon {
   paint(canvas: Canvas): void;
 }
 
-/** Channels are rounded to this step so that the PNG compresses. It would band the water. */
+/** Channels are rounded to this step so that the PNG compresses. Gradients need a step of 1. */
 const COLOR_STEP = 5;
 const IOS = { pixelSize: 1024, scale: 1 };
 /** A layer is 108 dp, or 432 pixels at the highest density. Only a circle of 66 dp always shows. */
 const ADAPTIVE = { pixelSize: 432, scale: 0.58 };
 
 function paintLightIcon(canvas: Canvas): void {
-  paintWater(canvas);
+  paintBackground(canvas);
   paintForeground(canvas);
 }
 
@@ -41,7 +41,7 @@ const ICONS: Icon[] = [
   { name: 'icon-dark', ...IOS, paint: paintCutout },
   { name: 'icon-tinted', ...IOS, paint: paintTintedIcon },
   { name: 'adaptive-foreground', ...ADAPTIVE, colorStep: 1, paint: paintForeground },
-  { name: 'adaptive-background', ...ADAPTIVE, colorStep: 1, paint: paintWater },
+  { name: 'adaptive-background', ...ADAPTIVE, colorStep: 1, paint: paintBackground },
   { name: 'adaptive-monochrome', ...ADAPTIVE, paint: paintStencil },
   { name: 'notification', pixelSize: 96, scale: 1.15, paint: paintStencil },
   { name: 'splash', pixelSize: 600, scale: 0.94, paint: paintCutout },

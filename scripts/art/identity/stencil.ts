@@ -1,11 +1,11 @@
 import type { Canvas } from 'canvaskit-wasm';
 
-import { createEllipse, paintBothSides, parseOutline } from '../creatures/anatomy';
+import { paintBothSides } from '../creatures/anatomy';
 import { BODY_OUTLINE } from '../creatures/koi/body';
 import { createFinGeometry } from '../creatures/koi/fins';
 import { type Fin, STANDARD_FINS } from '../creatures/koi/finShapes';
 import type { KoiPainter } from '../creatures/koi/paintKoi';
-import { createRandom, fillShape } from '../toolkit';
+import { createEllipse, createRandom, fillShape, parseOutline } from '../toolkit';
 
 const WHITE = '#FFFFFF';
 const PAIRED_FIN_OPACITY = 0.72;
@@ -21,7 +21,7 @@ function fillFin(canvas: Canvas, fin: Fin, opacity: number): void {
   fillShape(canvas, outline, WHITE, { opacity });
 }
 
-/** A flat white koi with its patches cut out, for icons of which the system keeps only the alpha. */
+/** A flat white koi with its patches cut out, for alpha-only icons. */
 export const STENCIL_PAINTER: KoiPainter = {
   fins: STANDARD_FINS,
   paintPairedFin: (canvas, fin) => fillFin(canvas, fin, PAIRED_FIN_OPACITY),

@@ -43,7 +43,7 @@ const TOP_LEFT_LAND = createSpline([
   [-5, 192],
 ]);
 
-const bankTopLeft: SpriteDefinition = {
+const BANK_TOP_LEFT: SpriteDefinition = {
   name: 'bankTopLeft',
   width: 200,
   height: 230,
@@ -96,7 +96,7 @@ const BOTTOM_RIGHT_LAND = createSpline([
   [48, 305],
 ]);
 
-const bankBottomRight: SpriteDefinition = {
+const BANK_BOTTOM_RIGHT: SpriteDefinition = {
   name: 'bankBottomRight',
   width: 220,
   height: 300,
@@ -153,7 +153,7 @@ const BOTTOM_LEFT_LAND = createSpline([
   [92, 115],
 ]);
 
-const bankBottomLeft: SpriteDefinition = {
+const BANK_BOTTOM_LEFT: SpriteDefinition = {
   name: 'bankBottomLeft',
   width: 130,
   height: 110,
@@ -173,7 +173,7 @@ const bankBottomLeft: SpriteDefinition = {
   },
 };
 
-const baskingStone: SpriteDefinition = {
+const BASKING_STONE: SpriteDefinition = {
   name: 'baskingStone',
   width: 100,
   height: 88,
@@ -183,4 +183,4 @@ const baskingStone: SpriteDefinition = {
     ]),
 };
 
-export const BANK_SPRITES = [bankTopLeft, bankBottomRight, bankBottomLeft, baskingStone];
+export const BANK_SPRITES = [BANK_TOP_LEFT, BANK_BOTTOM_RIGHT, BANK_BOTTOM_LEFT, BASKING_STONE];

@@ -1,11 +1,13 @@
 import {
   createArc,
   createRange,
+  createRingAngles,
   createSpline,
   fillCircle,
   fillWatercolor,
   FULL_TURN,
   type HexColor,
+  mirrorAcrossXAxis,
   mixColors,
   moveFromLight,
   movePoint,
@@ -17,12 +19,12 @@ import {
   type Transform,
   transformPoints,
 } from '../toolkit';
-import { type Bark, growBranches, type Limb, listGrowthNodes, paintBranches } from './branch';
+import { type Bark, createBranches, type Limb, listBranchNodes, paintBough } from './branch';
 import { paintBlade, paintShadow } from './foliage';
 
 const CHERRY_BARK: Bark = { color: '#553B38', shadeColor: '#271A1E', lightColor: '#AE9088' };
 const BLOSSOM_COLORS = ['#E689A8', '#F7BCCD', '#FDE0E7', '#FFF6F6'];
-const BLOSSOM_HEART = '#D9487A';
+const BLOSSOM_CENTER_COLOR = '#D9487A';
 const BLOSSOM_SHADE = '#8E3560';
 const PETAL_COUNT = 5;
 const STAMEN_COUNT = 9;
@@ -35,7 +37,7 @@ const PETAL_EDGE = createSpline([
   [1, 0.11],
   [0.89, 0],
 ]);
-const PETAL_OUTLINE = [...PETAL_EDGE, ...transformPoints(PETAL_EDGE, { scale: [1, -1] }).reverse()];
+const PETAL_OUTLINE = [...PETAL_EDGE, ...mirrorAcrossXAxis(PETAL_EDGE).reverse()];
 
 function paintCherryPetal(
   context: PaintContext,
@@ -43,10 +45,14 @@ function paintCherryPetal(
   size: number,
   color: HexColor,
 ): void {
-  const colors = [mixColors(color, BLOSSOM_HEART, 0.7), color, mixColors(color, '#FFFFFF', 0.45)];
+  const colors = [
+    mixColors(color, BLOSSOM_CENTER_COLOR, 0.7),
+    color,
+    mixColors(color, '#FFFFFF', 0.45),
+  ];
   fillWatercolor(context, outline, {
     fill: { center: outline[0], radius: size, colors, stops: [0.05, 0.48, 1] },
-    edgeColor: mixColors(color, BLOSSOM_HEART, 0.6),
+    edgeColor: mixColors(color, BLOSSOM_CENTER_COLOR, 0.6),
     edgeWidth: 0,
     outlineWidth: 0.25,
     texture: 0.15,
@@ -60,7 +66,7 @@ function paintBlossom(context: PaintContext, center: Point, size: number, color:
     rotation: random.jitter(Math.PI),
     scale: [size, size * random.between(0.72, 1)],
   };
-  const petals = createRange(PETAL_COUNT, 0, FULL_TURN * (1 - 1 / PETAL_COUNT)).map((rotation) =>
+  const petals = createRingAngles(PETAL_COUNT).map((rotation) =>
     transformPoints(
       transformPoints(PETAL_OUTLINE, { rotation: rotation + random.jitter(0.08) }),
       tilt,
@@ -70,7 +76,7 @@ function paintBlossom(context: PaintContext, center: Point, size: number, color:
   petals.forEach((outline) => paintCherryPetal(context, outline, size, color));
   for (const angle of createRange(STAMEN_COUNT, 0, FULL_TURN)) {
     const tip = movePoint(center, angle + random.jitter(0.2), size * random.between(0.28, 0.44));
-    strokeLine(canvas, [center, tip], 0.2, BLOSSOM_HEART, { opacity: 0.7 });
+    strokeLine(canvas, [center, tip], 0.2, BLOSSOM_CENTER_COLOR, { opacity: 0.7 });
     fillCircle(canvas, tip, 0.36, '#F2BE4A');
   }
   fillCircle(canvas, center, size * 0.1, '#B8325F');
@@ -95,7 +101,7 @@ function paintShoot(context: PaintContext, point: Point, angle: number): void {
     fillCircle(canvas, bud, 1.9, {
       center: moveFromLight(bud, -0.8),
       radius: 2.8,
-      colors: ['#FBC9D8', BLOSSOM_HEART],
+      colors: ['#FBC9D8', BLOSSOM_CENTER_COLOR],
     });
   }
 }
@@ -137,14 +143,14 @@ const LIMBS: Limb[] = [
     twigCount: 3,
   },
 ];
-/** From the back to the front. The branches are painted over the first layer. */
+/** `colorPosition` samples BLOSSOM_COLORS. `maxOffset` is the distance from the node. */
 const BLOSSOM_LAYERS = [
-  { nodes: [0.15, 0.3, 0.5, 0.7, 0.9], probability: 0.8, paleness: 0.28, scatter: 10 },
-  { nodes: [0.35, 0.7, 1], probability: 0.75, paleness: 0.58, scatter: 7 },
-  { nodes: [0.55, 0.9], probability: 0.6, paleness: 0.88, scatter: 5 },
+  { nodes: [0.15, 0.3, 0.5, 0.7, 0.9], probability: 0.8, colorPosition: 0.28, maxOffset: 10 },
+  { nodes: [0.35, 0.7, 1], probability: 0.75, colorPosition: 0.58, maxOffset: 7 },
+  { nodes: [0.55, 0.9], probability: 0.6, colorPosition: 0.88, maxOffset: 5 },
 ];
 
-export const cherryBough: SpriteDefinition = {
+export const CHERRY_BOUGH: SpriteDefinition = {
   name: 'cherryBough',
   width: 182,
   height: 150,
@@ -152,25 +158,21 @@ export const cherryBough: SpriteDefinition = {
   shadow: { blur: 4 },
   paint(context) {
     const { random } = context;
-    const branches = growBranches(random, LIMBS, 21);
-    listGrowthNodes(branches, [1]).forEach(({ point, angle }) => paintShoot(context, point, angle));
-    BLOSSOM_LAYERS.forEach((layer, layerIndex) => {
-      if (layerIndex === 1) paintBranches(context, branches, CHERRY_BARK);
-      for (const { point } of listGrowthNodes(branches, layer.nodes)) {
-        if (!random.chance(layer.probability)) continue;
-        const center = movePoint(point, random.jitter(Math.PI), random.between(2, layer.scatter));
-        paintBlossom(
-          context,
-          center,
-          random.between(6, 8.8),
-          sampleColors(BLOSSOM_COLORS, layer.paleness + random.jitter(0.14)),
-        );
-      }
+    const branches = createBranches(random, LIMBS);
+    listBranchNodes(branches, [1]).forEach(({ point, angle }) => paintShoot(context, point, angle));
+    paintBough(context, branches, CHERRY_BARK, BLOSSOM_LAYERS, ({ point }, layer) => {
+      const center = movePoint(point, random.jitter(Math.PI), random.between(2, layer.maxOffset));
+      paintBlossom(
+        context,
+        center,
+        random.between(6, 8.8),
+        sampleColors(BLOSSOM_COLORS, layer.colorPosition + random.jitter(0.14)),
+      );
     });
   },
 };
 
-export const cherryPetal: SpriteDefinition = {
+export const CHERRY_PETAL: SpriteDefinition = {
   name: 'cherryPetal',
   width: 9,
   height: 9,

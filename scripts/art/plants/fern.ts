@@ -32,6 +32,20 @@ interface Fern {
 /** Pinna length along a frond, as a fraction of the frond's length. */
 const PINNA_LENGTHS = [0.07, 0.15, 0.18, 0.165, 0.125, 0.075, 0.014];
 const PINNA_WIDTHS = [0.8, 1, 0.88, 0.68, 0.42, 0];
+/** Each pair of values applies at the base and at the tip of a frond. */
+const PINNA = {
+  angles: [1.4, 0.85],
+  widthScales: [1, 0.45],
+  /** Width as a fraction of the frond's length. */
+  widthRatio: 0.064,
+  /** Above 1, the pinnae are closer together toward the tip. */
+  spacingExponent: 1.25,
+  /** Half the offset between the pinnae of a pair, as a fraction of the frond's length. */
+  stagger: 0.007,
+  bend: 0.4,
+} as const;
+/** Pinnae are lighter toward the tip of the frond and where they point at the light. */
+const PINNA_LIGHT = { tipWeight: 0.3, headingWeight: 0.13, headingOffset: 0.6 };
 const PINNA_PAIR_COUNT = 17;
 const LOBE_SPACING = 2.3;
 const LOBE_WIDTHS = [0.68, 0.92, 1.06, 1];
@@ -63,18 +77,23 @@ function paintFrond(
 ): void {
   const pinnae = createRange(PINNA_PAIR_COUNT).flatMap((fraction) =>
     [-1, 1].map((side) => {
-      const position = lerp(STALK_FRACTION, 0.99, 1 - (1 - fraction) ** 1.25) + side * 0.007;
+      const position =
+        lerp(STALK_FRACTION, 0.99, 1 - (1 - fraction) ** PINNA.spacingExponent) +
+        side * PINNA.stagger;
       const { point, angle } = samplePolyline(rachis, position);
       const pinnaLength =
         length * sampleProfile(PINNA_LENGTHS, fraction) * random.between(0.9, 1.08);
-      const heading = angle + side * (1.4 - 0.55 * fraction) + random.jitter(0.07);
-      const spine = createArc(point, heading, pinnaLength, -side * 0.4);
+      const heading = angle + side * lerp(...PINNA.angles, fraction) + random.jitter(0.07);
+      const spine = createArc(point, heading, pinnaLength, -side * PINNA.bend);
       const outline = createPinnaOutline(
         spine,
         pinnaLength,
-        length * 0.064 * (1 - 0.55 * fraction),
+        length * PINNA.widthRatio * lerp(...PINNA.widthScales, fraction),
       );
-      const light = 0.3 * fraction - 0.13 * Math.sin(heading + 0.6) + random.jitter(0.05);
+      const light =
+        PINNA_LIGHT.tipWeight * fraction -
+        PINNA_LIGHT.headingWeight * Math.sin(heading + PINNA_LIGHT.headingOffset) +
+        random.jitter(0.05);
       return { spine, outline, light };
     }),
   );
@@ -94,7 +113,7 @@ function paintFrond(
   });
 }
 
-/** Paints a crown of fronds in two layers: long dark ones under short fresh ones. */
+/** Paints a crown of fronds in two layers: long dark ones under short light ones. */
 export function paintFern(context: PaintContext, fern: Fern): void {
   const { random } = context;
   const sides = createRange(fern.frondCount, -1, 1);

@@ -7,14 +7,15 @@ import {
   fillShape,
   fillWatercolor,
   type HexColor,
+  lerp,
   mixColors,
   moveFromLight,
   type PaintContext,
   type Point,
   type Polyline,
+  replaceAlpha,
   strokeLine,
   transformPoints,
-  withAlpha,
 } from '../toolkit';
 
 export const SUNLIGHT = '#FBF7C8';
@@ -41,9 +42,9 @@ export function paintShadow(canvas: Canvas, outline: Polyline, style: ShadowStyl
   });
 }
 
-/** Darkens the ground under a plant, so that its lit leaves stand out. */
+/** Darkens the ground under a plant, for contrast with its lit leaves. */
 export function paintUnderstory(canvas: Canvas, center: Point, radius: number): void {
-  const colors = [0.85, 0.55, 0].map((alpha) => withAlpha(FOLIAGE_SHADE, alpha));
+  const colors = [0.85, 0.55, 0].map((alpha) => replaceAlpha(FOLIAGE_SHADE, alpha));
   fillCircle(canvas, center, radius, { center, radius, colors }, { blendMode: 'SrcATop' });
 }
 
@@ -83,7 +84,7 @@ interface Tuft {
   length: number;
   bladeWidth: number;
   bladeCount: number;
-  /** Bend shared by all blades, as if combed by wind. */
+  /** Bend shared by all blades, in radians. */
   sweep?: number;
   rootWidth?: number;
   colors: readonly HexColor[];
@@ -92,6 +93,7 @@ interface Tuft {
 
 /** Multiples of this fraction spread evenly over [0, 1) without a visible pattern. */
 const GOLDEN_FRACTION = 0.618;
+const BLADE = { frontLengthRatio: 0.62, sideShortening: 0.2, backShade: 0.55 };
 const GRASS_SHADE = '#17553F';
 const GRASS_WIDTHS = [0.5, 0.9, 1, 0.9, 0.58, 0];
 
@@ -104,14 +106,19 @@ export function paintTuft(context: PaintContext, tuft: Tuft): void {
     const depth = 1 - index / bladeCount;
     const side = ((index * GOLDEN_FRACTION) % 1) * 2 - 1;
     const length =
-      tuft.length * (0.62 + 0.38 * depth) * (1 - 0.2 * side * side) * random.between(0.85, 1);
+      tuft.length *
+      lerp(BLADE.frontLengthRatio, 1, depth) *
+      (1 - BLADE.sideShortening * side * side) *
+      random.between(0.85, 1);
     const start: Point = [root[0] + side * rootWidth, root[1] + random.jitter(rootWidth / 3)];
     const bend = sweep + side * spread * random.between(0.3, 1.5) + random.jitter(0.2);
     const width = tuft.bladeWidth * random.between(0.75, 1.15);
     paintBlade(context, {
       spine: createArc(start, tuft.angle + side * spread * 0.6, length, bend),
       widths: GRASS_WIDTHS.map((fraction) => fraction * width),
-      colors: tuft.colors.map((color) => mixColors(color, GRASS_SHADE, depth * depth * 0.55)),
+      colors: tuft.colors.map((color) =>
+        mixColors(color, GRASS_SHADE, depth * depth * BLADE.backShade),
+      ),
       shadow: tuft.shadow,
     });
   }

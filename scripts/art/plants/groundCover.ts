@@ -18,14 +18,19 @@ import { FOLIAGE_SHADE } from './foliage';
 const MOSS_COLORS = ['#1C4F3F', '#326E44', '#5A9348', '#8CB556', '#C2D676'];
 const DABS_PER_SQUARE_POINT = 0.55;
 const CUSHION_SIZE = 17;
+const PATCH_SIZE = 45;
+/** How far each term moves a dab along MOSS_COLORS. */
+const COLOR_WEIGHT = { base: 0.42, height: 0.4, light: 0.6, patch: 0.35 };
+const LEAVES_PER_FLOWER = 1.5;
+const LEAF_LOBE_COUNT = 4;
 const FLOWER_PETAL_COUNT = 5;
 
 /** Fills `outline` with cushions of moss, built from small dabs that are lit by their slope. */
 export function paintMoss(context: PaintContext, outline: Polyline): void {
   const { canvas, random } = context;
-  const [cushions, patches] = [createNoise(random, 1), createNoise(random, 2)];
+  const [cushionNoise, patchNoise] = [createNoise(random, 1), createNoise(random, 2)];
   const getHeight = (x: number, y: number): number =>
-    Math.abs(cushions(x / CUSHION_SIZE, y / CUSHION_SIZE));
+    Math.abs(cushionNoise(x / CUSHION_SIZE, y / CUSHION_SIZE));
   const [xValues, yValues] = [0, 1].map((axis) => outline.map((point) => point[axis]));
   const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
   const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
@@ -34,7 +39,11 @@ export function paintMoss(context: PaintContext, outline: Polyline): void {
     for (let index = 0; index < (right - left) * (bottom - top) * DABS_PER_SQUARE_POINT; index++) {
       const [x, y] = [random.between(left, right), random.between(top, bottom)];
       const light = getHeight(x + 1, y + 1.4) - getHeight(x - 1, y - 1.4);
-      const level = 0.42 + 0.4 * getHeight(x, y) + 0.6 * light + 0.35 * patches(x / 45, y / 45);
+      const level =
+        COLOR_WEIGHT.base +
+        COLOR_WEIGHT.height * getHeight(x, y) +
+        COLOR_WEIGHT.light * light +
+        COLOR_WEIGHT.patch * patchNoise(x / PATCH_SIZE, y / PATCH_SIZE);
       fillCircle(
         canvas,
         [x, y],
@@ -57,7 +66,7 @@ function pickPatchPoint(random: Random, { center, radius }: FlowerPatch): Point 
   return movePoint(center, random.jitter(Math.PI), radius * Math.sqrt(random.between(0, 1)));
 }
 
-/** Paints a drift of tiny five-petaled flowers over round leaves. */
+/** Paints a cluster of small five-petaled flowers over round leaves. */
 export function paintFlowerPatch({ canvas, random }: PaintContext, patch: FlowerPatch): void {
   function paintRosette(
     petalCount: number,
@@ -81,9 +90,9 @@ export function paintFlowerPatch({ canvas, random }: PaintContext, patch: Flower
     }
     fillCircle(canvas, center, size * 0.24, eyeColor);
   }
-  for (let index = 0; index < patch.count * 1.5; index++) {
+  for (let index = 0; index < patch.count * LEAVES_PER_FLOWER; index++) {
     const color = sampleColors(['#2E7048', '#74B065'], random.between(0, 1));
-    paintRosette(4, random.between(2.6, 3.6), color, color);
+    paintRosette(LEAF_LOBE_COUNT, random.between(2.6, 3.6), color, color);
   }
   for (let index = 0; index < patch.count; index++) {
     paintRosette(

@@ -1,10 +1,9 @@
 import {
   createArc,
-  createRange,
+  createRingAngles,
   createTaperedOutline,
   fillShape,
   fillWatercolor,
-  FULL_TURN,
   type HexColor,
   mixColors,
   movePoint,
@@ -38,10 +37,10 @@ function paintHostaLeaf(
   shade: number,
 ): void {
   const { canvas, random } = context;
-  const createOutline = (spread: number, wobble = 0): Point[] =>
+  const createOutline = (spread: number, variation = 0): Point[] =>
     createTaperedOutline(
       spine,
-      LEAF_WIDTHS.map((width) => width * length * (spread + random.jitter(wobble))),
+      LEAF_WIDTHS.map((width) => width * length * (spread + random.jitter(variation))),
     );
   const outline = createOutline(1);
   const [from, to] = [spine[0], spine[spine.length - 1]];
@@ -77,8 +76,8 @@ export function paintHosta(context: PaintContext, hosta: Hosta): void {
   paintUnderstory(context.canvas, hosta.root, hosta.radius);
   for (const ring of LEAF_RINGS) {
     const firstAngle = random.jitter(Math.PI);
-    for (const turn of createRange(ring.count, 0, 1 - 1 / ring.count)) {
-      const angle = firstAngle + turn * FULL_TURN + random.jitter(0.22);
+    for (const ringAngle of createRingAngles(ring.count, firstAngle)) {
+      const angle = ringAngle + random.jitter(0.22);
       const length = hosta.radius * ring.length * random.between(0.86, 1.08);
       const base = movePoint(hosta.root, angle, hosta.radius * ring.distance);
       paintHostaLeaf(

@@ -1,27 +1,27 @@
 import type { SpriteDefinition } from '../toolkit';
 import { BANK_SPRITES } from './banks';
-import { cherryBough, cherryPetal } from './cherry';
-import { leafLarge, leafMedium, leafSmall, leafYoung } from './lotusLeaves';
+import { CHERRY_BOUGH, CHERRY_PETAL } from './cherry';
+import { LEAF_LARGE, LEAF_MEDIUM, LEAF_SMALL, LEAF_YOUNG } from './lotusLeaves';
 import { MAPLE_SPRITES } from './maple';
-import { cattails, waterIris } from './reeds';
-import { lotusBud, pinkLotus, whiteWaterLily } from './waterFlowers';
-import { wisteria } from './wisteria';
+import { CATTAILS, WATER_IRIS } from './reeds';
+import { LOTUS_BUD, PINK_LOTUS, WHITE_WATER_LILY } from './waterFlowers';
+import { WISTERIA } from './wisteria';
 
 export { PLANT_TILES } from './tiles';
 
 export const PLANT_SPRITES: SpriteDefinition[] = [
   ...BANK_SPRITES,
   ...MAPLE_SPRITES,
-  leafLarge,
-  leafMedium,
-  leafYoung,
-  leafSmall,
-  pinkLotus,
-  lotusBud,
-  whiteWaterLily,
-  waterIris,
-  cattails,
-  cherryBough,
-  cherryPetal,
-  wisteria,
+  LEAF_LARGE,
+  LEAF_MEDIUM,
+  LEAF_YOUNG,
+  LEAF_SMALL,
+  PINK_LOTUS,
+  LOTUS_BUD,
+  WHITE_WATER_LILY,
+  WATER_IRIS,
+  CATTAILS,
+  CHERRY_BOUGH,
+  CHERRY_PETAL,
+  WISTERIA,
 ];

@@ -16,11 +16,11 @@ import {
   type PaintContext,
   type Point,
   type Random,
+  replaceAlpha,
   samplePolyline,
   smoothstep,
   strokeLine,
   transformPoints,
-  withAlpha,
   withClip,
 } from '../toolkit';
 import { FOLIAGE_SHADE, SUNLIGHT } from './foliage';
@@ -37,6 +37,10 @@ export interface LotusLeaf {
 
 const NOTCH_ANGLE = 0.5;
 const NOTCH_HALF_ANGLE = 0.13;
+/** Fractions of the radius. */
+const RIM = { radius: 0.975, unevenness: 0.035, scallopDepth: 0.003, cornerRounding: 0.09 };
+const RIM_POINT_COUNT = 180;
+/** Space in the frame for the contact shadow. */
 const CONTACT_MARGIN = 2;
 const BLOOM_COLORS = ['#E3E67A', '#2C8F86', '#CFE9B4', '#2C8F86'];
 
@@ -48,13 +52,14 @@ function createLeafOutline(
 ): Point[] {
   const noise = createNoise(random, 1);
   const span = Math.PI - NOTCH_HALF_ANGLE;
-  const rim = createRange(180, -span, span).map((offset) => {
+  const rim = createRange(RIM_POINT_COUNT, -span, span).map((offset) => {
     const angle = NOTCH_ANGLE + Math.PI + offset;
-    const cornerRounding = 0.09 * smoothstep(span - 0.2, span + 0.12, Math.abs(offset)) ** 2;
+    const cornerRounding =
+      RIM.cornerRounding * smoothstep(span - 0.2, span + 0.12, Math.abs(offset)) ** 2;
     const ruffle =
-      0.035 * noise(Math.cos(angle), Math.sin(angle)) +
-      0.003 * Math.cos(offset * leaf.veinCount * 2);
-    return movePoint(center, angle, radius * (0.975 + ruffle - cornerRounding));
+      RIM.unevenness * noise(Math.cos(angle), Math.sin(angle)) +
+      RIM.scallopDepth * Math.cos(offset * leaf.veinCount * 2);
+    return movePoint(center, angle, radius * (RIM.radius + ruffle - cornerRounding));
   });
   const apex = movePoint(center, NOTCH_ANGLE, radius * 0.1);
   const getNotchPoint = (side: number): Point =>
@@ -119,7 +124,7 @@ function paintVeins(
   fillCircle(canvas, center, radius * 0.07, veinColor, { blur: radius * 0.03, opacity: 0.85 });
 }
 
-/** Drops warm and cool washes onto the green, and a flush of the rim's color at one side. */
+/** Paints blurred washes of BLOOM_COLORS, and a gradient of `leaf.rimColor` at one side. */
 function paintBlooms(context: PaintContext, leaf: LotusLeaf, center: Point, radius: number): void {
   const { canvas, random } = context;
   for (const color of BLOOM_COLORS) {
@@ -136,10 +141,10 @@ function paintBlooms(context: PaintContext, leaf: LotusLeaf, center: Point, radi
     });
     fillShape(canvas, outline, color, { opacity: 0.2, blur: radius * 0.08 });
   }
-  const flushOrigin = movePoint(center, random.jitter(Math.PI), radius * 0.3);
-  const colors = [withAlpha(leaf.rimColor, 0), withAlpha(leaf.rimColor, 0.7)];
+  const gradientCenter = movePoint(center, random.jitter(Math.PI), radius * 0.3);
+  const colors = [replaceAlpha(leaf.rimColor, 0), replaceAlpha(leaf.rimColor, 0.7)];
   fillCircle(canvas, center, radius, {
-    center: flushOrigin,
+    center: gradientCenter,
     radius: radius * 1.3,
     colors,
     stops: [0.78, 1],

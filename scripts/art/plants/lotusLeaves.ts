@@ -10,7 +10,7 @@ function createLeafSprite(leaf: LotusLeaf): SpriteDefinition {
   };
 }
 
-export const leafLarge: SpriteDefinition = {
+export const LEAF_LARGE: SpriteDefinition = {
   ...createLeafSprite({
     name: 'leafLarge',
     diameter: 116,
@@ -21,7 +21,7 @@ export const leafLarge: SpriteDefinition = {
   }),
   shadow: { name: 'leafShadow', blur: 6 },
 };
-export const leafMedium = createLeafSprite({
+export const LEAF_MEDIUM = createLeafSprite({
   name: 'leafMedium',
   diameter: 86,
   colors: ['#C6E28A', '#7FBE5E', '#4FA156'],
@@ -29,7 +29,7 @@ export const leafMedium = createLeafSprite({
   veinCount: 13,
   dropletCount: 3,
 });
-export const leafYoung = createLeafSprite({
+export const LEAF_YOUNG = createLeafSprite({
   name: 'leafYoung',
   diameter: 62,
   colors: ['#DAE591', '#A9C964', '#7FAF54'],
@@ -37,7 +37,7 @@ export const leafYoung = createLeafSprite({
   veinCount: 11,
   dropletCount: 1,
 });
-export const leafSmall = createLeafSprite({
+export const LEAF_SMALL = createLeafSprite({
   name: 'leafSmall',
   diameter: 36,
   colors: ['#D5E48F', '#9BC563', '#79A957'],

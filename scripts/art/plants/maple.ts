@@ -14,7 +14,7 @@ import {
   strokeLine,
   transformPoints,
 } from '../toolkit';
-import { type Bark, growBranches, type Limb, listGrowthNodes, paintBranches } from './branch';
+import { type Bark, createBranches, type Limb, paintBough } from './branch';
 import { paintShadow, type ShadowStyle } from './foliage';
 
 const AUTUMN_COLORS = ['#C22B30', '#E2452C', '#F26C2E', '#F89A3A', '#FBC957'];
@@ -69,7 +69,7 @@ function createLobeEdges(random: Random, leaf: MapleLeaf): [Point[], Point[]][] 
   });
 }
 
-export function paintMapleLeaf(context: PaintContext, leaf: MapleLeaf): void {
+function paintMapleLeaf(context: PaintContext, leaf: MapleLeaf): void {
   const { canvas, random } = context;
   const { position, rotation, size, color } = leaf;
   const lobes = createLobeEdges(random, leaf);
@@ -162,37 +162,37 @@ const LIMBS: Limb[] = [
     twigCount: 2,
   },
 ];
-/** From the back to the front. The branches are painted over the first layer. */
+/** Neighboring leaves have similar hues. */
+const HUE_NOISE = { amplitude: 0.45, featureSize: 50 };
+/** `hue` samples AUTUMN_COLORS. */
 const LEAF_LAYERS = [
-  { nodes: [0.2, 0.5, 0.95], probability: 0.85, warmth: 0.12, shade: 0.14, size: 15 },
-  { nodes: [0.55, 1], probability: 0.8, warmth: 0.42, shade: 0, size: 16 },
-  { nodes: [0.8], probability: 0.7, warmth: 0.74, shade: 0, size: 15 },
+  { nodes: [0.2, 0.5, 0.95], probability: 0.85, hue: 0.12, shade: 0.14, size: 15 },
+  { nodes: [0.55, 1], probability: 0.8, hue: 0.42, shade: 0, size: 16 },
+  { nodes: [0.8], probability: 0.7, hue: 0.74, shade: 0, size: 15 },
 ];
 
 export function paintMapleBough(context: PaintContext, limbs: readonly Limb[]): void {
   const { random } = context;
-  const branches = growBranches(random, limbs, 21);
-  const ripeness = createNoise(random, 1);
-  LEAF_LAYERS.forEach((layer, layerIndex) => {
-    if (layerIndex === 1) paintBranches(context, branches, MAPLE_BARK);
-    for (const { point, angle } of listGrowthNodes(branches, layer.nodes)) {
-      if (!random.chance(layer.probability)) continue;
-      const rotation = angle + random.jitter(1.3);
-      const hue =
-        layer.warmth + 0.45 * ripeness(point[0] / 50, point[1] / 50) + random.jitter(0.12);
-      paintMapleLeaf(context, {
-        position: movePoint(point, rotation, random.between(2, 7)),
-        rotation,
-        size: layer.size * random.between(0.72, 1.18),
-        foreshortening: random.between(0.72, 1),
-        color: mixColors(sampleColors(AUTUMN_COLORS, hue), MAPLE_SHADE, layer.shade),
-        shadow: { elevation: 2, color: MAPLE_SHADE, opacity: 0.42, isInternal: true },
-      });
-    }
+  const branches = createBranches(random, limbs);
+  const noise = createNoise(random, 1);
+  paintBough(context, branches, MAPLE_BARK, LEAF_LAYERS, ({ point, angle }, layer) => {
+    const rotation = angle + random.jitter(1.3);
+    const hueOffset =
+      HUE_NOISE.amplitude *
+      noise(point[0] / HUE_NOISE.featureSize, point[1] / HUE_NOISE.featureSize);
+    const hue = layer.hue + hueOffset + random.jitter(0.12);
+    paintMapleLeaf(context, {
+      position: movePoint(point, rotation, random.between(2, 7)),
+      rotation,
+      size: layer.size * random.between(0.72, 1.18),
+      foreshortening: random.between(0.72, 1),
+      color: mixColors(sampleColors(AUTUMN_COLORS, hue), MAPLE_SHADE, layer.shade),
+      shadow: { elevation: 2, color: MAPLE_SHADE, opacity: 0.42, isInternal: true },
+    });
   });
 }
 
-const mapleBough: SpriteDefinition = {
+const MAPLE_BOUGH: SpriteDefinition = {
   name: 'mapleBough',
   width: 182,
   height: 190,
@@ -201,12 +201,14 @@ const mapleBough: SpriteDefinition = {
   paint: (context) => paintMapleBough(context, LIMBS),
 };
 
-const mapleLeaf: SpriteDefinition = {
-  name: 'mapleLeaf',
-  width: 18,
-  height: 18,
-  paint: (context) =>
-    paintMapleLeaf(context, { position: [7, 9], rotation: 0, size: 9.4, color: AUTUMN_COLORS[2] }),
-};
+export function defineMapleLeaf(name: string, color: HexColor): SpriteDefinition {
+  return {
+    name,
+    width: 18,
+    height: 18,
+    paint: (context) =>
+      paintMapleLeaf(context, { position: [7, 9], rotation: 0, size: 9.4, color }),
+  };
+}
 
-export const MAPLE_SPRITES = [mapleBough, mapleLeaf];
+export const MAPLE_SPRITES = [MAPLE_BOUGH, defineMapleLeaf('mapleLeaf', AUTUMN_COLORS[2])];

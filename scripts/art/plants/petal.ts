@@ -1,10 +1,9 @@
 import {
   createArc,
-  createRange,
+  createRingAngles,
   createTaperedOutline,
   fillShape,
   fillWatercolor,
-  FULL_TURN,
   type HexColor,
   movePoint,
   type PaintContext,
@@ -89,11 +88,7 @@ interface PetalRing {
 /** Paints every other petal first, so that the ring interleaves and has no seam. */
 export function paintPetalRing(context: PaintContext, ring: PetalRing, style: PetalStyle): void {
   const { random } = context;
-  const angles = createRange(
-    ring.count,
-    ring.rotation,
-    ring.rotation + FULL_TURN * (1 - 1 / ring.count),
-  );
+  const angles = createRingAngles(ring.count, ring.rotation);
   for (const parity of [0, 1]) {
     for (const angle of angles.filter((_, index) => index % 2 === parity)) {
       const base = movePoint(ring.center, angle, ring.length * 0.06);

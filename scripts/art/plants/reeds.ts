@@ -1,17 +1,18 @@
 import {
   createArc,
   createRange,
+  createRingAngles,
   createSpline,
   createTaperedOutline,
   fillCanvas,
   fillCircle,
   fillShape,
   fillWatercolor,
-  FULL_TURN,
   movePoint,
   type PaintContext,
   type Point,
   type Polyline,
+  sampleCircle,
   samplePolyline,
   type SpriteDefinition,
   strokeLine,
@@ -68,7 +69,7 @@ function paintStem(context: PaintContext, spine: Polyline): void {
   });
 }
 
-/** Erases the base of a clump so that it sinks into the water. Paint the clump in its own layer. */
+/** Fades out everything painted near and below `root`, so the clump needs a layer of its own. */
 function fadeRoot({ canvas }: PaintContext, root: Point): void {
   const colors = ['#00000000', '#000000'];
   fillCanvas(
@@ -85,7 +86,7 @@ function paintIrisFlower(
   rotation: number,
 ): void {
   paintPetalRing(context, { center, count: 3, length: size, rotation }, IRIS_FALL);
-  for (const angle of createRange(3, rotation, rotation + (FULL_TURN * 2) / 3)) {
+  for (const angle of createRingAngles(3, rotation)) {
     const signal = createArc(movePoint(center, angle, size * 0.2), angle, size * 0.48);
     fillShape(context.canvas, createTaperedOutline(signal, [1.4, 4.4, 0]), '#FFFFFF', {
       blur: 0.6,
@@ -101,7 +102,7 @@ function paintIrisFlower(
   paintPetalRing(context, { center, count: 3, length: size * 0.32, rotation }, IRIS_STANDARD);
 }
 
-export const waterIris: SpriteDefinition = {
+export const WATER_IRIS: SpriteDefinition = {
   name: 'waterIris',
   width: 100,
   height: 120,
@@ -151,9 +152,7 @@ function paintCattail(context: PaintContext, base: Point, length: number): void 
   const radius = CATTAIL_HEAD_WIDTH / 2;
   const transform = { position: base, rotation: angle };
   const createCap = (x: number, startAngle: number): Point[] =>
-    createRange(10, startAngle, startAngle + Math.PI).map((capAngle) =>
-      movePoint([x, 0], capAngle, radius),
-    );
+    sampleCircle([x, 0], radius, 10, startAngle, startAngle + Math.PI);
   const outline = transformPoints(
     [...createCap(radius, -UPWARD), ...createCap(length - radius, UPWARD)],
     transform,
@@ -182,7 +181,7 @@ function paintCattail(context: PaintContext, base: Point, length: number): void 
   }
 }
 
-export const cattails: SpriteDefinition = {
+export const CATTAILS: SpriteDefinition = {
   name: 'cattails',
   width: 90,
   height: 140,

@@ -9,6 +9,7 @@ import {
   type PaintContext,
   type Point,
   type Polyline,
+  replaceAlpha,
   strokeLine,
 } from '../toolkit';
 import { paintShadow } from './foliage';
@@ -55,7 +56,7 @@ function paintSubmergedPebbles(context: PaintContext, stone: Stone): void {
   }
 }
 
-/** Paints the part of a stone that is under water, its shadow and the rings where water meets it. */
+/** Paints the submerged part of `stone`, its shadow and the rings at its waterline. */
 function paintWaterline({ canvas, random }: PaintContext, stone: Stone): void {
   const size = Math.min(...stone.radius);
   const foot = expandOutline(stone, 1.5 + size * 0.14);
@@ -65,7 +66,7 @@ function paintWaterline({ canvas, random }: PaintContext, stone: Stone): void {
     const ring = expandOutline(stone, distance);
     const startIndex = Math.floor(random.between(0, ring.length));
     const arc = [...ring, ...ring].slice(startIndex, startIndex + ring.length * RING_ARC_FRACTION);
-    const colors = [`${WATER_GLINT}00`, WATER_GLINT, `${WATER_GLINT}00`];
+    const colors = [replaceAlpha(WATER_GLINT, 0), WATER_GLINT, replaceAlpha(WATER_GLINT, 0)];
     strokeLine(
       canvas,
       arc,
@@ -76,7 +77,7 @@ function paintWaterline({ canvas, random }: PaintContext, stone: Stone): void {
   }
 }
 
-/** Paints stones that stand in water, with mossy `land` behind them. `land` starts at its inland corner. */
+/** Paints stones in water, in front of mossy `land`, whose first point is its inland corner. */
 export function paintShore(
   context: PaintContext,
   stoneOptions: readonly StoneOptions[],
@@ -97,8 +98,9 @@ export function paintShore(
   if (land) paintMoss(context, land);
   for (const stone of stones) {
     const size = Math.min(...stone.radius);
-    if (land)
+    if (land) {
       paintShadow(canvas, expandOutline(stone, 1), { elevation: 1 + size * 0.14, opacity: 0.5 });
+    }
     paintStone(context, stone);
   }
 }

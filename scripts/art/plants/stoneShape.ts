@@ -29,11 +29,18 @@ export interface Stone extends StoneOptions {
   getHeight(x: number, y: number): number;
 }
 
-const SIDE_COUNT = 7;
-const SHOULDER_COUNT = 6;
+/** A facet falls at `steepness` and is zero at `distance` from the center of a unit stone. */
+const SIDES = { count: 7, steepness: [1.5, 2.6], distance: [0.78, 1.08] } as const;
+/** Shoulders bevel the top: each is at `height` at `distance` from the center. */
+const SHOULDERS = {
+  count: 6,
+  steepness: [0.6, 1.25],
+  distance: [0.12, 0.5],
+  height: 0.72,
+} as const;
 /** Higher values give crisper edges between facets. */
 const FACET_SHARPNESS = 17;
-/** How much of the shape is a plain dome. Water wears the corners off a pond's stones. */
+/** The weight of a plain dome in the height field, which rounds the corners. */
 const ROUNDNESS = 0.27;
 const OUTLINE_POINT_COUNT = 90;
 const OUTLINE_SEARCH_STEP = 0.004;
@@ -51,18 +58,18 @@ function createFacets(random: Random, topHeight: number): Facet[] {
     Array.from({ length: count }, (_, index) =>
       createFacet(((index + random.jitter(0.3)) / count) * FULL_TURN),
     );
-  const sides = createRing(SIDE_COUNT, (angle) => {
-    const steepness = random.between(1.5, 2.6);
+  const sides = createRing(SIDES.count, (angle) => {
+    const steepness = random.between(...SIDES.steepness);
     return {
       slope: movePoint([0, 0], angle, steepness),
-      height: steepness * random.between(0.78, 1.08),
+      height: steepness * random.between(...SIDES.distance),
     };
   });
-  const shoulders = createRing(SHOULDER_COUNT, (angle) => {
-    const steepness = random.between(0.6, 1.25);
+  const shoulders = createRing(SHOULDERS.count, (angle) => {
+    const steepness = random.between(...SHOULDERS.steepness);
     return {
       slope: movePoint([0, 0], angle, steepness),
-      height: 0.72 + steepness * random.between(0.12, 0.5),
+      height: SHOULDERS.height + steepness * random.between(...SHOULDERS.distance),
     };
   });
   return [

@@ -1,12 +1,12 @@
 import {
   clamp,
-  computeImage,
   createColorRamp,
   createNoise,
-  drawImage,
   lerp,
+  lerpChannels,
   movePoint,
   type PaintContext,
+  paintPixels,
   type Random,
   smoothstep,
   strokeLine,
@@ -38,6 +38,16 @@ const ROCK_WEIGHT = {
 const MOSS_WEIGHT = { base: 0.26, light: 0.42, grain: 0.17, stain: 0.16, thickness: 0.08 };
 /** Moss grows where the sum of these terms is positive. */
 const GROWTH_WEIGHT = { base: -0.66, cover: 1.2, patch: 0.4, side: 0.385, grain: 0.1 };
+/** The inputs between which each mask rises from 0 to 1. */
+const MASK_RANGE = {
+  wetness: [0.24, 0.14],
+  lichen: [0.38, 0.44],
+  fleck: [0.5, 0.8],
+  cushion: [-0.02, 0.04],
+  fringe: [-0.25, 0],
+} as const;
+const FULL_THICKNESS_GROWTH = 0.2;
+const FRINGE_WEIGHT = 0.25;
 /** The drawn square's half side, as a multiple of the longer radius. */
 const EXTENT_RATIO = 1.3;
 
@@ -53,16 +63,19 @@ function createStoneShading(random: Random, stone: Stone): (x: number, y: number
   const { center, colors = STONE_COLORS.granite, moss = 0, mossAngle = 0 } = stone;
   const size = Math.min(...stone.radius);
   const [sampleRock, sampleMoss] = [createColorRamp(colors), createColorRamp(MOSS_COLORS)];
-  const [wash, speckle] = [createNoise(random, 5, 16), createNoise(random, 2)];
+  const [coarseNoise, fineNoise] = [createNoise(random, 5, 16), createNoise(random, 2)];
   const [mossX, mossY] = movePoint([0, 0], mossAngle, 1 / size);
   return (x, y) => {
     const height = stone.getHeight(x, y);
     const light = computeLight(stone, x, y, height);
-    const stain = wash(x / NOISE_SIZE.stain, y / NOISE_SIZE.stain);
-    const grain = speckle(x / NOISE_SIZE.grain, y / NOISE_SIZE.grain);
-    const wetness = smoothstep(0.24, 0.14, height / size + 0.06 * stain);
-    const lichen = smoothstep(0.38, 0.44, wash(x / NOISE_SIZE.lichen + 5, y / NOISE_SIZE.lichen));
-    const fleck = smoothstep(0.5, 0.8, Math.abs(grain)) * Math.sign(grain);
+    const stain = coarseNoise(x / NOISE_SIZE.stain, y / NOISE_SIZE.stain);
+    const grain = fineNoise(x / NOISE_SIZE.grain, y / NOISE_SIZE.grain);
+    const wetness = smoothstep(...MASK_RANGE.wetness, height / size + 0.06 * stain);
+    const lichen = smoothstep(
+      ...MASK_RANGE.lichen,
+      coarseNoise(x / NOISE_SIZE.lichen + 5, y / NOISE_SIZE.lichen),
+    );
+    const fleck = smoothstep(...MASK_RANGE.fleck, Math.abs(grain)) * Math.sign(grain);
     const rockColor = sampleRock(
       ROCK_WEIGHT.base +
         ROCK_WEIGHT.light * light +
@@ -73,7 +86,7 @@ function createStoneShading(random: Random, stone: Stone): (x: number, y: number
     );
     if (moss === 0) return rockColor;
 
-    const patch = wash(x / NOISE_SIZE.moss + 9, y / NOISE_SIZE.moss + 3);
+    const patch = coarseNoise(x / NOISE_SIZE.moss + 9, y / NOISE_SIZE.moss + 3);
     const side = (x - center[0]) * mossX + (y - center[1]) * mossY;
     const growth =
       GROWTH_WEIGHT.base +
@@ -81,7 +94,7 @@ function createStoneShading(random: Random, stone: Stone): (x: number, y: number
       GROWTH_WEIGHT.patch * patch +
       GROWTH_WEIGHT.side * side +
       GROWTH_WEIGHT.grain * grain;
-    const thickness = clamp(growth / 0.2);
+    const thickness = clamp(growth / FULL_THICKNESS_GROWTH);
     const mossColor = sampleMoss(
       MOSS_WEIGHT.base +
         MOSS_WEIGHT.light * light +
@@ -89,10 +102,10 @@ function createStoneShading(random: Random, stone: Stone): (x: number, y: number
         MOSS_WEIGHT.stain * stain +
         MOSS_WEIGHT.thickness * thickness,
     );
-    const cushion = smoothstep(-0.02, 0.04, growth);
-    const greenFringe = smoothstep(-0.25, 0, growth);
-    const cover = lerp(cushion, greenFringe, 0.25);
-    return rockColor.map((channel, index) => lerp(channel, mossColor[index], cover));
+    const cushion = smoothstep(...MASK_RANGE.cushion, growth);
+    const greenFringe = smoothstep(...MASK_RANGE.fringe, growth);
+    const cover = lerp(cushion, greenFringe, FRINGE_WEIGHT);
+    return lerpChannels(rockColor, mossColor, cover);
   };
 }
 
@@ -105,10 +118,13 @@ export function paintStone({ canvas, random }: PaintContext, stone: Stone): void
   const [left, top] = [center[0] - extent, center[1] - extent];
   const pixelCount = Math.ceil(2 * extent * pixelsPerPoint);
   const computeColor = createStoneShading(random, stone);
-  const image = computeImage(pixelCount, pixelCount, (x, y) =>
-    computeColor(left + x / pixelsPerPoint, top + y / pixelsPerPoint),
+  withClip(canvas, outline, () =>
+    paintPixels(
+      canvas,
+      [left, top, 2 * extent, 2 * extent],
+      [pixelCount, pixelCount],
+      (column, row) => computeColor(left + column / pixelsPerPoint, top + row / pixelsPerPoint),
+    ),
   );
-  withClip(canvas, outline, () => drawImage(canvas, image, [left, top, 2 * extent, 2 * extent]));
   strokeLine(canvas, outline, 0.45, colors[0], { opacity: 0.35 });
-  image.delete();
 }

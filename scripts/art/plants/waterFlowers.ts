@@ -2,6 +2,7 @@ import {
   createArc,
   createBlob,
   createRange,
+  createRingAngles,
   createTaperedOutline,
   fillCircle,
   fillShape,
@@ -36,11 +37,12 @@ const SEPAL: PetalStyle = {
   edgeColor: '#3E7445',
 };
 const LOTUS_RINGS = [
-  { count: 8, length: 37.5, rotation: 0.1, paleness: 0 },
-  { count: 8, length: 33, rotation: 0.49, paleness: 0.14 },
-  { count: 8, length: 25.5, rotation: 0.1, paleness: 0.28 },
-  { count: 8, length: 18, rotation: 0.49, paleness: 0.4 },
+  { count: 8, length: 37.5, rotation: 0.1, whiteRatio: 0 },
+  { count: 8, length: 33, rotation: 0.49, whiteRatio: 0.14 },
+  { count: 8, length: 25.5, rotation: 0.1, whiteRatio: 0.28 },
+  { count: 8, length: 18, rotation: 0.49, whiteRatio: 0.4 },
 ];
+const OUTER_SEED_COUNT = 7;
 const LILY_RINGS = [
   { count: 8, length: 31.5, rotation: 0 },
   { count: 8, length: 28.5, rotation: 0.39 },
@@ -85,7 +87,7 @@ function paintSeedPod(context: PaintContext, center: Point, radius: number): voi
     edgeWidth: 0.8,
     texture: 0.2,
   });
-  const seeds = createRange(7, 0, FULL_TURN * (6 / 7)).map((angle) =>
+  const seeds = createRingAngles(OUTER_SEED_COUNT).map((angle) =>
     movePoint(center, angle, radius * 0.6),
   );
   for (const seed of [center, ...seeds]) {
@@ -94,7 +96,7 @@ function paintSeedPod(context: PaintContext, center: Point, radius: number): voi
   }
 }
 
-export const pinkLotus: SpriteDefinition = {
+export const PINK_LOTUS: SpriteDefinition = {
   name: 'pinkLotus',
   width: 76,
   height: 76,
@@ -102,7 +104,9 @@ export const pinkLotus: SpriteDefinition = {
   paint(context) {
     const center: Point = [38, 38];
     for (const ring of LOTUS_RINGS) {
-      const colors = LOTUS_PETAL.colors.map((color) => mixColors(color, '#FFF6F2', ring.paleness));
+      const colors = LOTUS_PETAL.colors.map((color) =>
+        mixColors(color, '#FFF6F2', ring.whiteRatio),
+      );
       paintPetalRing(context, { ...ring, center }, { ...LOTUS_PETAL, colors });
     }
     paintStamens(context, center, 9.5, 56);
@@ -110,7 +114,7 @@ export const pinkLotus: SpriteDefinition = {
   },
 };
 
-export const whiteWaterLily: SpriteDefinition = {
+export const WHITE_WATER_LILY: SpriteDefinition = {
   name: 'whiteWaterLily',
   width: 64,
   height: 64,
@@ -124,7 +128,7 @@ export const whiteWaterLily: SpriteDefinition = {
   },
 };
 
-export const lotusBud: SpriteDefinition = {
+export const LOTUS_BUD: SpriteDefinition = {
   name: 'lotusBud',
   width: 24,
   height: 24,

@@ -22,7 +22,7 @@ import {
 import { type Bark, paintBranches } from './branch';
 import { paintBlade, paintShadow } from './foliage';
 
-/** The vines run on above the anchor, so that swaying shows no cut end. */
+/** The vines extend above the anchor, so that swaying shows no cut end. */
 const TOP_OVERRUN = 20;
 const DOWNWARD = Math.PI / 2;
 const VINE_BARK: Bark = { color: '#6E5A48', shadeColor: '#352A26', lightColor: '#C0AC8E' };
@@ -31,6 +31,8 @@ const FLORET_COLORS = ['#F5EEFE', '#DDCCF8', '#BDA4EE', '#9676DA'];
 const FLORET_SHADE = '#3B2580';
 const RACEME_HALF_WIDTHS = [4, 9.5, 9, 7.5, 4.8, 0.8];
 const FLORETS_PER_POINT = 0.56;
+/** Successive florets' offsets from the stalk, as fractions of the raceme's half width. */
+const FLORET_OFFSETS = [-1, 0.35, 1, -0.35];
 const BANNER_OUTLINE = createClosedSpline([
   [0.5, 0],
   [0.3, 0.75],
@@ -124,7 +126,7 @@ function paintRaceme(
   const stalk = createArc(top, DOWNWARD + random.jitter(0.06), length, random.between(0, 0.3));
   strokeLine(canvas, stalk, 0.6, '#7C8F58');
   createRange(Math.round(length * FLORETS_PER_POINT), 1, 0.05).forEach((fraction, index) => {
-    const side = [-1, 0.35, 1, -0.35][index % 4] * random.between(0.6, 1.1);
+    const side = FLORET_OFFSETS[index % FLORET_OFFSETS.length] * random.between(0.6, 1.1);
     const { point } = samplePolyline(stalk, fraction);
     const position: Point = [
       point[0] + side * sampleProfile(RACEME_HALF_WIDTHS, fraction),
@@ -149,11 +151,11 @@ function paintCompoundLeaf(
   context: PaintContext,
   base: Point,
   angle: number,
-  freshness: number,
+  lightness: number,
 ): void {
   const { canvas, random } = context;
   const stalk = createArc(base, angle, random.between(22, 30), Math.cos(angle) * 0.7);
-  const color = sampleColors(['#2F7548', '#6BA854', '#B2CF68'], freshness + random.jitter(0.15));
+  const color = sampleColors(['#2F7548', '#6BA854', '#B2CF68'], lightness + random.jitter(0.15));
   strokeLine(canvas, stalk, 0.5, '#6F8F48');
   const leaflets = createRange(LEAFLET_PAIR_COUNT, 0.2, 0.95).flatMap((fraction) =>
     [-1, 1].map((side) => ({ fraction, side })),
@@ -169,7 +171,7 @@ function paintCompoundLeaf(
   }
 }
 
-export const wisteria: SpriteDefinition = {
+export const WISTERIA: SpriteDefinition = {
   name: 'wisteria',
   width: 190,
   height: 150 + TOP_OVERRUN,
@@ -179,12 +181,12 @@ export const wisteria: SpriteDefinition = {
     const { random } = context;
     context.canvas.translate(0, TOP_OVERRUN);
     const vines = VINES.map((points) => ({ spine: createSpline(points), baseWidth: 5 }));
-    function paintLeaves(fractions: number[], freshness: number): void {
+    function paintLeaves(fractions: number[], lightness: number): void {
       for (const { spine } of vines) {
         fractions.forEach((fraction, index) => {
           const { point, angle } = samplePolyline(spine, fraction);
           const droop = Math.sign(Math.cos(angle)) * (index % 2 === 0 ? 0.6 : -0.45);
-          paintCompoundLeaf(context, point, angle + droop + random.jitter(0.35), freshness);
+          paintCompoundLeaf(context, point, angle + droop + random.jitter(0.35), lightness);
         });
       }
     }

@@ -17,12 +17,20 @@ function formatColor(channels: number[]): HexColor {
   return `#${Buffer.from(bytes).toString('hex')}`;
 }
 
-export function mixColors(from: HexColor, to: HexColor, fraction: number): HexColor {
-  const target = parseColor(to);
-  return formatColor(parseColor(from).map((value, index) => lerp(value, target[index], fraction)));
+/** Interpolates parsed colors. A `fraction` outside [0, 1] extrapolates. */
+export function lerpChannels(
+  from: readonly number[],
+  to: readonly number[],
+  fraction: number,
+): number[] {
+  return from.map((value, index) => lerp(value, to[index], fraction));
 }
 
-export function withAlpha(color: HexColor, alpha: number): HexColor {
+export function mixColors(from: HexColor, to: HexColor, fraction: number): HexColor {
+  return formatColor(lerpChannels(parseColor(from), parseColor(to), fraction));
+}
+
+export function replaceAlpha(color: HexColor, alpha: number): HexColor {
   return formatColor([...parseColor(color).slice(0, 3), alpha]);
 }
 

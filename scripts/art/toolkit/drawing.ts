@@ -15,7 +15,7 @@ export type Fill =
   | (Gradient & { from: Point; to: Point })
   | (Gradient & { center: Point; radius: number });
 
-interface PaintOptions {
+export interface PaintOptions {
   opacity?: number;
   /** Gaussian sigma in canvas units. */
   blur?: number;
@@ -28,21 +28,21 @@ export interface DropShadow {
   color: HexColor;
 }
 
-function toSkiaColor(color: HexColor): Float32Array {
+function createSkiaColor(color: HexColor): Float32Array {
   return Float32Array.from(parseColor(color));
 }
 
 export function createShader(fill: Fill): Shader {
   const { ColorSpace, Shader: Shaders, TileMode } = getCanvasKit();
-  if (typeof fill === 'string') return Shaders.MakeColor(toSkiaColor(fill), ColorSpace.SRGB);
-  const colors = fill.colors.map(toSkiaColor);
+  if (typeof fill === 'string') return Shaders.MakeColor(createSkiaColor(fill), ColorSpace.SRGB);
+  const colors = fill.colors.map(createSkiaColor);
   const stops = fill.stops ?? null;
   return 'center' in fill
     ? Shaders.MakeRadialGradient([...fill.center], fill.radius, colors, stops, TileMode.Clamp)
     : Shaders.MakeLinearGradient([...fill.from], [...fill.to], colors, stops, TileMode.Clamp);
 }
 
-/** Lends a paint to `draw`, then frees it together with `shader`. */
+/** Calls `draw` with a temporary paint, then deletes the paint and `shader`. */
 export function withPaint(
   shader: Shader,
   options: PaintOptions,
@@ -62,7 +62,7 @@ export function withPaint(
   [paint, shader, blur].forEach((resource) => resource?.delete());
 }
 
-/** Lends an open path through `points` to `draw`, then frees it. */
+/** Calls `draw` with a temporary open path through `points`, then deletes the path. */
 export function withPath(points: Polyline, draw: (path: Path) => void): void {
   const builder = new (getCanvasKit().PathBuilder)();
   builder.addPolygon(points.flat(), false);
@@ -145,7 +145,7 @@ export function withLayer(
       ...shadow.offset,
       shadow.blur,
       shadow.blur,
-      toSkiaColor(shadow.color),
+      createSkiaColor(shadow.color),
       blurFilter,
     );
   const paint = new LayerPaint();

@@ -1,5 +1,4 @@
-import { clamp, FULL_TURN, interpolateCatmullRom, lerp, sampleProfile } from './math';
-import type { Random } from './random';
+import { clamp, createRange, FULL_TURN, interpolateCatmullRom, lerp } from './math';
 
 export type Point = readonly [x: number, y: number];
 /** A dense list of points. Fills close it and strokes leave it open. */
@@ -13,14 +12,14 @@ export interface Transform {
 }
 
 const SAMPLES_PER_SEGMENT = 10;
-/** The light is at the upper left of every picture. */
+/** The direction of shadows in radians. The light is at the upper left of every image. */
 const SHADOW_ANGLE = 1;
 
 export function movePoint([x, y]: Point, angle: number, distance: number): Point {
   return [x + Math.cos(angle) * distance, y + Math.sin(angle) * distance];
 }
 
-/** Moves `point` the way shadows fall. A negative `distance` moves it toward the light. */
+/** Moves `point` along SHADOW_ANGLE. A negative `distance` moves it toward the light. */
 export function moveFromLight(point: Point, distance: number): Point {
   return movePoint(point, SHADOW_ANGLE, distance);
 }
@@ -49,6 +48,14 @@ export function transformPoints(points: Polyline, transform: Transform): Point[]
     position[0] + x * scaleX * cosine - y * scaleY * sine,
     position[1] + x * scaleX * sine + y * scaleY * cosine,
   ]);
+}
+
+export function mirrorAcrossXAxis(points: Polyline): Point[] {
+  return transformPoints(points, { scale: [1, -1] });
+}
+
+export function mirrorAcrossYAxis(points: Polyline): Point[] {
+  return transformPoints(points, { scale: [-1, 1] });
 }
 
 function sampleSpline(points: Polyline, isClosed: boolean): Point[] {
@@ -99,32 +106,13 @@ export function createArc(start: Point, angle: number, length: number, bend = 0)
   return points;
 }
 
-/** The outline of a stroke along `spine` whose full width passes smoothly through `widths`. */
-export function createTaperedOutline(spine: Polyline, widths: readonly number[]): Point[] {
-  const createSide = (side: number): Point[] =>
-    spine.map((point, index) => {
-      const fraction = index / (spine.length - 1);
-      const halfWidth = Math.max(0, sampleProfile(widths, fraction)) / 2;
-      const normal = samplePolyline(spine, fraction).angle + (side * Math.PI) / 2;
-      return movePoint(point, normal, halfWidth);
-    });
-  return [...createSide(-1), ...createSide(1).reverse()];
-}
-
-interface BlobOptions {
-  center: Point;
-  radius: number | Point;
-  rotation?: number;
-  /** The largest change of radius, as a fraction of it. */
-  irregularity?: number;
-  pointCount?: number;
-}
-
-/** An irregular ellipse. */
-export function createBlob(random: Random, options: BlobOptions): Point[] {
-  const { center, radius, rotation, irregularity = 0.12, pointCount = 8 } = options;
-  const points = Array.from({ length: pointCount }, (_, index) =>
-    movePoint([0, 0], (index / pointCount) * FULL_TURN, 1 + random.jitter(irregularity)),
-  );
-  return createClosedSpline(transformPoints(points, { position: center, rotation, scale: radius }));
+/** Returns `count` points of a circle, from `startAngle` to `endAngle`, both included. */
+export function sampleCircle(
+  center: Point,
+  radius: number,
+  count: number,
+  startAngle = 0,
+  endAngle = FULL_TURN,
+): Point[] {
+  return createRange(count, startAngle, endAngle).map((angle) => movePoint(center, angle, radius));
 }

@@ -47,6 +47,10 @@ const SHADOW_PIXELS_PER_POINT = 0.75;
 const SHADOW_COLOR = '#02303F';
 const SHADOW_PADDING_SIGMAS = 3;
 
+export function getAnchor({ anchor, width, height }: SpriteDefinition): Point {
+  return anchor ?? [width / 2, height / 2];
+}
+
 function renderPainting(painting: Painting, seed: string): Image {
   const { pixelsPerPoint = DEFAULT_PIXELS_PER_POINT, grain = DEFAULT_GRAIN } = painting;
   const width = Math.ceil(painting.width * pixelsPerPoint);
@@ -84,7 +88,7 @@ function renderShadow(sprite: RenderedSprite, name: string, blur: number): Rende
 /** Returns the sprite, followed by its shadow if it has one. */
 export function renderSprite(definition: SpriteDefinition): RenderedSprite[] {
   const { name, shadow, pixelsPerPoint = DEFAULT_PIXELS_PER_POINT } = definition;
-  const [anchorX, anchorY] = definition.anchor ?? [definition.width / 2, definition.height / 2];
+  const [anchorX, anchorY] = getAnchor(definition);
   const sprite: RenderedSprite = {
     name,
     image: renderPainting(definition, name),

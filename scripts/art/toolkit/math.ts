@@ -25,6 +25,11 @@ export function createRange(count: number, start = 0, end = 1): number[] {
   );
 }
 
+/** Returns `count` angles that divide a full turn evenly, starting at `startAngle`. */
+export function createRingAngles(count: number, startAngle = 0): number[] {
+  return createRange(count, startAngle, startAngle + FULL_TURN * (1 - 1 / count));
+}
+
 /** Evaluates the Catmull-Rom segment between the two middle values. */
 export function interpolateCatmullRom(
   [before, from, to, after]: readonly number[],

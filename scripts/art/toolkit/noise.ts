@@ -1,3 +1,4 @@
+import { lerp, smoothstep } from './math';
 import type { Random } from './random';
 
 export type NoiseField = (x: number, y: number) => number;
@@ -8,7 +9,7 @@ const OCTAVE_GAIN = 0.58;
 const OCTAVE_SHIFT = 1.37;
 
 function interpolateSmoothly(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction * fraction * (3 - 2 * fraction);
+  return lerp(from, to, smoothstep(0, 1, fraction));
 }
 
 /** Fractal gradient noise in about [-1, 1]. Features are 1 unit wide; it tiles every `period`. */
@@ -43,11 +44,9 @@ export function createNoise(random: Random, octaveCount = 4, period = 64): Noise
 
   return (x, y) => {
     let sum = 0;
-    for (
-      let octave = 0, frequency = 1, amplitude = FIRST_OCTAVE_AMPLITUDE;
-      octave < octaveCount;
-      octave++
-    ) {
+    let frequency = 1;
+    let amplitude = FIRST_OCTAVE_AMPLITUDE;
+    for (let octave = 0; octave < octaveCount; octave++) {
       const shift = octave * OCTAVE_SHIFT;
       sum += amplitude * sampleOctave(x * frequency + shift, y * frequency - shift);
       frequency *= 2;

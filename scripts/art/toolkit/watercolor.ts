@@ -1,7 +1,7 @@
 import type { Canvas, Image, Shader } from 'canvaskit-wasm';
 
 import { getCanvasKit } from './canvasKit';
-import { type HexColor, withAlpha } from './color';
+import { type HexColor, replaceAlpha } from './color';
 import { createShader, type Fill, strokeLine, withClip, withPaint, withPath } from './drawing';
 import type { Polyline } from './geometry';
 import { computeImage } from './image';
@@ -24,11 +24,13 @@ export interface WatercolorStyle {
   outlineOpacity?: number;
   /** Strength of the mottling in [0, 1]. */
   texture?: number;
-  /** Size of the largest blotches in canvas units. */
+  /** Feature size of the mottling in canvas units. */
   textureSize?: number;
   opacity?: number;
 }
 
+const DEFAULT_TEXTURE = 0.55;
+const DEFAULT_TEXTURE_SIZE = 16;
 const NOISE_TILE_PIXELS = 512;
 const NOISE_TILE_FEATURES = 8;
 const NOISE_FEATURE_PIXELS = NOISE_TILE_PIXELS / NOISE_TILE_FEATURES;
@@ -57,7 +59,7 @@ function createTileShader(tile: Image, scale: number, offset: number): Shader {
   );
 }
 
-/** Returns the blend of two shaders and frees both. */
+/** Returns the blend of two shaders and deletes both. */
 function blendShaders(mode: 'SoftLight' | 'DstIn', base: Shader, top: Shader): Shader {
   const kit = getCanvasKit();
   const shader = kit.Shader.MakeBlend(kit.BlendMode[mode], base, top);
@@ -67,11 +69,11 @@ function blendShaders(mode: 'SoftLight' | 'DstIn', base: Shader, top: Shader): S
 }
 
 function createPigmentShader(random: Random, style: WatercolorStyle): Shader {
-  const { fill, texture = 0.55, textureSize = 16 } = style;
+  const { fill, texture = DEFAULT_TEXTURE, textureSize = DEFAULT_TEXTURE_SIZE } = style;
   noiseTile ??= computeNoiseTile();
   const offset = random.between(0, textureSize * NOISE_TILE_FEATURES);
   const noise = createTileShader(noiseTile, textureSize / NOISE_FEATURE_PIXELS, offset);
-  const faintNoise = blendShaders('DstIn', noise, createShader(withAlpha('#000000', texture)));
+  const faintNoise = blendShaders('DstIn', noise, createShader(replaceAlpha('#000000', texture)));
   return blendShaders('SoftLight', createShader(fill), faintNoise);
 }
 

@@ -1,12 +1,11 @@
 import {
   clamp,
-  computeImage,
   createColorRamp,
   createNoise,
-  drawImage,
   type ImageJob,
   lerp,
   type NoiseField,
+  paintPixels,
   parseColor,
   type Random,
   readPixels,
@@ -29,7 +28,16 @@ const BASIN = { radius: 1.25, exponent: 1.3 };
 const CHANNEL = { outerHalfWidth: 0.62, innerHalfWidth: 0.1, meander: 0.12, meanderFrequency: 3 };
 const UNEVENNESS = { amount: 0.12, size: 190 };
 const WASH_SIZES = [260, 170, 110];
-const WASH = { edgeSoftness: 0.025, rimWidth: 0.16, edgePigment: 0.045, bodyPigment: 0.03 };
+/** Coverage is 1 at the rim of a wash. Depth is unchanged where it equals `neutralCoverage`. */
+const WASH = {
+  heightRatio: 0.8,
+  edgeSoftness: 0.025,
+  rimWidth: 0.16,
+  innerCoverage: 0.6,
+  neutralCoverage: 0.3,
+  edgePigment: 0.045,
+  bodyPigment: 0.03,
+};
 /** How much of the floor's contrast shows, and the depths between which it fades and blurs. */
 const FLOOR = {
   minVisibility: 0.06,
@@ -40,12 +48,12 @@ const FLOOR = {
   blurredDepth: 0.95,
 };
 
-/** Returns depth in [0, 1]: a round basin with a winding channel, so a tall crop has shallower sides. */
+/** Returns the depth in [0, 1] of a round basin with a winding channel. */
 function createDepthField(random: Random): NoiseField {
-  const shelf = createNoise(random, 3);
+  const noise = createNoise(random, 3);
   return (x, y) => {
     const [offsetX, offsetY] = [(x / SIZE_POINTS) * 2 - 1, (y / SIZE_POINTS) * 2 - 1];
-    const unevenness = UNEVENNESS.amount * shelf(x / UNEVENNESS.size, y / UNEVENNESS.size);
+    const unevenness = UNEVENNESS.amount * noise(x / UNEVENNESS.size, y / UNEVENNESS.size);
     const basin =
       1 - clamp((Math.hypot(offsetX, offsetY) + unevenness) / BASIN.radius) ** BASIN.exponent;
     const meander = CHANNEL.meander * Math.sin(offsetY * CHANNEL.meanderFrequency);
@@ -63,10 +71,13 @@ function createWashField(random: Random): NoiseField {
   const washes = WASH_SIZES.map((size) => ({ size, noise: createNoise(random, 5) }));
   return (x, y) =>
     washes.reduce((pigment, { size, noise }) => {
-      const level = noise(x / size, y / (size * 0.8));
-      const rim =
-        smoothstep(0, WASH.edgeSoftness, level) * lerp(0.6, 1, smoothstep(WASH.rimWidth, 0, level));
-      return pigment + WASH.edgePigment * (rim - 0.3) + WASH.bodyPigment * level;
+      const level = noise(x / size, y / (size * WASH.heightRatio));
+      const coverage =
+        smoothstep(0, WASH.edgeSoftness, level) *
+        lerp(WASH.innerCoverage, 1, smoothstep(WASH.rimWidth, 0, level));
+      return (
+        pigment + WASH.edgePigment * (coverage - WASH.neutralCoverage) + WASH.bodyPigment * level
+      );
     }, 0);
 }
 
@@ -91,24 +102,28 @@ export const BED_IMAGE: ImageJob = {
       withLayer(floorCanvas, { blur: DEEP_BLUR_PIXELS }, () => floorCanvas.drawImage(floor, 0, 0));
     });
     const [sharpPixels, blurredPixels] = [floor, blurredFloor].map(readPixels);
-    const image = computeImage(SIZE_PIXELS, SIZE_PIXELS, (column, row) => {
-      const [x, y] = [column / PIXELS_PER_POINT, row / PIXELS_PER_POINT];
-      const depth = getDepth(x, y);
-      const water = sampleWater(depth + getWash(x, y));
-      const visibility = lerp(
-        FLOOR.minVisibility,
-        FLOOR.maxVisibility,
-        smoothstep(FLOOR.hiddenDepth, FLOOR.clearDepth, depth),
-      );
-      const blur = smoothstep(FLOOR.sharpDepth, FLOOR.blurredDepth, depth);
-      const offset = (row * SIZE_PIXELS + column) * 4;
-      return water.map((level, channel) => {
-        const floorLevel =
-          lerp(sharpPixels[offset + channel], blurredPixels[offset + channel], blur) / 255;
-        return level + (floorLevel - sand[channel]) * visibility;
-      });
-    });
-    drawImage(canvas, image, [0, 0, SIZE_POINTS, SIZE_POINTS]);
-    [floor, blurredFloor, image].forEach((resource) => resource.delete());
+    paintPixels(
+      canvas,
+      [0, 0, SIZE_POINTS, SIZE_POINTS],
+      [SIZE_PIXELS, SIZE_PIXELS],
+      (column, row) => {
+        const [x, y] = [column / PIXELS_PER_POINT, row / PIXELS_PER_POINT];
+        const depth = getDepth(x, y);
+        const water = sampleWater(depth + getWash(x, y));
+        const visibility = lerp(
+          FLOOR.minVisibility,
+          FLOOR.maxVisibility,
+          smoothstep(FLOOR.hiddenDepth, FLOOR.clearDepth, depth),
+        );
+        const blur = smoothstep(FLOOR.sharpDepth, FLOOR.blurredDepth, depth);
+        const offset = (row * SIZE_PIXELS + column) * 4;
+        return water.map((level, channel) => {
+          const floorLevel =
+            lerp(sharpPixels[offset + channel], blurredPixels[offset + channel], blur) / 255;
+          return level + (floorLevel - sand[channel]) * visibility;
+        });
+      },
+    );
+    [floor, blurredFloor].forEach((resource) => resource.delete());
   },
 };

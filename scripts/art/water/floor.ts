@@ -38,7 +38,15 @@ const PEBBLE_SIZES = [
   { radius: 4.4, attemptCount: 9000 },
   { radius: 2.4, attemptCount: 9000 },
 ];
-const DRIFT_SIZE = 130;
+/** Density rises from 0 to 1 over `range` of the noise, which is raised in shallow water. */
+const DENSITY = {
+  featureSize: 130,
+  range: [-0.3, 0.35],
+  depthWeight: 0.6,
+  neutralDepth: 0.85,
+} as const;
+/** The least distance between two centers, as a fraction of the sum of their radii. */
+const MIN_SPACING_RATIO = 0.9;
 const WEED = { attemptCount: 26, bladeCount: 13, angle: -0.7, depth: 0.4, depthTolerance: 0.1 };
 
 interface Pebble {
@@ -47,22 +55,23 @@ interface Pebble {
 }
 
 function scatterPebbles(random: Random, size: number, getDepth: NoiseField): Pebble[] {
-  const drifts = createNoise(random, 2);
+  const noise = createNoise(random, 2);
   const pebbles: Pebble[] = [];
   for (const pebbleSize of PEBBLE_SIZES) {
     for (let attempt = 0; attempt < pebbleSize.attemptCount; attempt++) {
       const [x, y] = [random.between(0, size), random.between(0, size)];
       const radius = pebbleSize.radius * random.between(0.75, 1.2);
+      const depthBias = DENSITY.depthWeight * (DENSITY.neutralDepth - getDepth(x, y));
       const density = smoothstep(
-        -0.3,
-        0.35,
-        drifts(x / DRIFT_SIZE, y / DRIFT_SIZE) + 0.6 * (0.85 - getDepth(x, y)),
+        ...DENSITY.range,
+        noise(x / DENSITY.featureSize, y / DENSITY.featureSize) + depthBias,
       );
       const isOverlapping = (other: Pebble): boolean =>
         Math.abs(other.center[0] - x) < other.radius + radius &&
-        getDistance(other.center, [x, y]) < (other.radius + radius) * 0.9;
-      if (random.chance(density) && !pebbles.some(isOverlapping))
+        getDistance(other.center, [x, y]) < (other.radius + radius) * MIN_SPACING_RATIO;
+      if (random.chance(density) && !pebbles.some(isOverlapping)) {
         pebbles.push({ center: [x, y], radius });
+      }
     }
   }
   return pebbles.reverse();
@@ -100,7 +109,7 @@ function paintWeed({ canvas, random }: PaintContext, root: Point): void {
   }
 }
 
-/** Paints the pond's floor as it would look drained: sand, drifts of pebbles and eelgrass. */
+/** Paints the pond's floor as it would look drained: sand, clusters of pebbles and eelgrass. */
 export function paintFloor(context: PaintContext, size: number, getDepth: NoiseField): void {
   const { canvas, random } = context;
   fillCanvas(canvas, SAND_COLOR);

@@ -1,7 +1,6 @@
-import { clamp, lerp, type Point } from '../../toolkit';
-import { parseSymmetricOutline } from '../anatomy';
+import { clamp, lerp, parseSymmetricOutline, type Point } from '../../toolkit';
 
-/** Koi are painted in units, with the snout at the left and the spine on the x axis. */
+/** Coordinates are in koi units, with the snout at the left and the spine on the x axis. */
 export const BODY_OUTLINE = parseSymmetricOutline(
   '6,0 7,4 11,8.2 19,12.8 30,16.6 44,19.4 62,21 82,20.4 102,17.8 122,13.8 140,9.8 155,6.9 166,5.6 173,4.2 176,0',
 );

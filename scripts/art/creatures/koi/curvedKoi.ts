@@ -1,9 +1,11 @@
 import type { Canvas } from 'canvaskit-wasm';
 
+import type { KoiPainter } from './paintKoi';
 import {
   createRange,
   getCanvasKit,
   movePoint,
+  parsePoints,
   type Point,
   type Polyline,
   renderImage,
@@ -14,8 +16,6 @@ import {
   withPaint,
   withTransform,
 } from '../../toolkit';
-import { parsePoints } from '../anatomy';
-import type { KoiPainter } from './paintKoi';
 
 export interface KoiPose extends Transform {
   /** The direction of the spine at even steps from snout to tail. */
@@ -25,8 +25,8 @@ export interface KoiPose extends Transform {
 }
 
 const JOINT_COUNT = 120;
-const LANE_COUNT = 13;
-/** Texels of the straight painting per output pixel. Above 2, bilinear sampling aliases. */
+const COLUMN_COUNT = 13;
+/** Texels of the straight koi per output pixel. Above 2, bilinear sampling aliases. */
 const OVERSAMPLING = 1.5;
 
 /** Returns the spine's joints, centered on their bounds. */
@@ -49,19 +49,19 @@ function offsetFromSpine(spine: Polyline, fraction: number, offset: number): Poi
 }
 
 function createGridIndices(): number[] {
-  return Array.from({ length: (JOINT_COUNT - 1) * LANE_COUNT }, (_, index) => index)
-    .filter((index) => (index + 1) % LANE_COUNT !== 0)
+  return Array.from({ length: (JOINT_COUNT - 1) * COLUMN_COUNT }, (_, index) => index)
+    .filter((index) => (index + 1) % COLUMN_COUNT !== 0)
     .flatMap((index) => [
       index,
       index + 1,
-      index + LANE_COUNT,
+      index + COLUMN_COUNT,
       index + 1,
-      index + LANE_COUNT + 1,
-      index + LANE_COUNT,
+      index + COLUMN_COUNT + 1,
+      index + COLUMN_COUNT,
     ]);
 }
 
-/** Paired fins keep their shape, since a mesh would stretch the outer one and crush the inner. */
+/** Paired fins are rigid, since the mesh would stretch the outer one and compress the inner. */
 function paintPairedFins(
   canvas: Canvas,
   painter: KoiPainter,
@@ -93,13 +93,16 @@ function paintBentTrunk(canvas: Canvas, painter: KoiPainter, spine: Polyline): v
       painter.paintTrunk(straightCanvas),
     ),
   );
-  const grid = createRange(JOINT_COUNT).flatMap((along) =>
-    createRange(LANE_COUNT).map((across) => ({ along, across })),
+  const grid = createRange(JOINT_COUNT).flatMap((lengthFraction) =>
+    createRange(COLUMN_COUNT).map((widthFraction) => ({ lengthFraction, widthFraction })),
   );
-  const positions = grid.flatMap(({ along, across }) =>
-    offsetFromSpine(spine, along, ((across - 0.5) * height) / pixelsPerUnit),
+  const positions = grid.flatMap(({ lengthFraction, widthFraction }) =>
+    offsetFromSpine(spine, lengthFraction, ((widthFraction - 0.5) * height) / pixelsPerUnit),
   );
-  const textureCoordinates = grid.flatMap(({ along, across }) => [along * width, across * height]);
+  const textureCoordinates = grid.flatMap(({ lengthFraction, widthFraction }) => [
+    lengthFraction * width,
+    widthFraction * height,
+  ]);
   const vertices = MakeVertices(
     VertexMode.Triangles,
     positions,

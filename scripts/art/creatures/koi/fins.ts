@@ -1,3 +1,4 @@
+import type { Fin } from './finShapes';
 import {
   createNoise,
   createRange,
@@ -8,17 +9,16 @@ import {
   movePoint,
   type NoiseField,
   type PaintContext,
+  parseCurve,
   type Point,
   type Polyline,
   type Random,
-  sampleProfile,
+  replaceAlpha,
   samplePolyline,
+  sampleProfile,
   strokeLine,
-  withAlpha,
   withClip,
 } from '../../toolkit';
-import { parseCurve } from '../anatomy';
-import type { Fin } from './finShapes';
 
 export interface FinColors {
   root: HexColor;
@@ -26,11 +26,13 @@ export interface FinColors {
   ray: HexColor;
   /** The inside of the folds. */
   shade: HexColor;
-  /** Pigment that runs out along a `frequency` of the rays, up to `reach` of their length. */
-  streak?: { color: HexColor; frequency: number; reach: number };
+  /** Colors each ray with the given `probability`, from its root to `lengthRatio` of its length. */
+  streak?: { color: HexColor; probability: number; lengthRatio: number };
 }
 
+/** From root to tip. The first ROOT_STOP_COUNT stops have the root color. */
 const MEMBRANE_ALPHAS = [1, 0.92, 0.7, 0.48, 0.3];
+const ROOT_STOP_COUNT = 2;
 const WAVE = { cyclesAlong: 2.4, cyclesAcross: 1.4, raysPerScallop: 2.6, scallopDepth: 2.6 };
 const TIP_POINT_COUNT = 60;
 const FOLD = { lightOpacity: 0.5, shadeOpacity: 0.4, blur: 0.6 };
@@ -45,25 +47,25 @@ function shortenRay(ray: Polyline, fraction: number): Point[] {
   );
 }
 
-/** Returns the ray at `across` in [0, 1], from the first guide to the last. */
-function createRay(fin: Fin, noise: NoiseField, across: number): Point[] {
+/** Returns the ray at `widthFraction` in [0, 1], from the first guide to the last. */
+function createRay(fin: Fin, noise: NoiseField, widthFraction: number): Point[] {
   const guides = fin.guides.map(parseCurve);
   const ray = guides[0].map((_, index): Point => [
     sampleProfile(
       guides.map((guide) => guide[index][0]),
-      across,
+      widthFraction,
     ),
     sampleProfile(
       guides.map((guide) => guide[index][1]),
-      across,
+      widthFraction,
     ),
   ]);
-  const wavyRay = createRange(ray.length).map((along) => {
-    const { point, angle } = samplePolyline(ray, along);
-    const wave = noise(along * WAVE.cyclesAlong, across * WAVE.cyclesAcross);
-    return movePoint(point, angle + Math.PI / 2, 2 * fin.flutter * along * wave);
+  const wavyRay = createRange(ray.length).map((lengthFraction) => {
+    const { point, angle } = samplePolyline(ray, lengthFraction);
+    const wave = noise(lengthFraction * WAVE.cyclesAlong, widthFraction * WAVE.cyclesAcross);
+    return movePoint(point, angle + Math.PI / 2, 2 * fin.flutter * lengthFraction * wave);
   });
-  const scallop = Math.abs(noise((across * fin.rayCount) / WAVE.raysPerScallop, 0.5));
+  const scallop = Math.abs(noise((widthFraction * fin.rayCount) / WAVE.raysPerScallop, 0.5));
   const length = getDistance(ray[0], ray[ray.length - 1]);
   return shortenRay(wavyRay, 1 - (WAVE.scallopDepth * fin.flutter * scallop) / length);
 }
@@ -74,8 +76,8 @@ function paintStreaks(
   { streak }: FinColors,
 ): void {
   for (const ray of rays) {
-    if (!streak || !random.chance(streak.frequency)) continue;
-    const line = shortenRay(ray, streak.reach + random.jitter(STREAK.variation));
+    if (!streak || !random.chance(streak.probability)) continue;
+    const line = shortenRay(ray, streak.lengthRatio + random.jitter(STREAK.variation));
     fillShape(canvas, createTaperedOutline(line, STREAK.widths), streak.color, STREAK);
   }
 }
@@ -86,9 +88,11 @@ export function createFinGeometry(
   fin: Fin,
 ): { rays: Polyline[]; tips: Polyline; outline: Polyline } {
   const noise = createNoise(random, 1);
-  const rays = createRange(fin.rayCount).map((across) => createRay(fin, noise, across));
+  const rays = createRange(fin.rayCount).map((widthFraction) =>
+    createRay(fin, noise, widthFraction),
+  );
   const tips = createRange(TIP_POINT_COUNT).map(
-    (across) => samplePolyline(createRay(fin, noise, across), 1).point,
+    (widthFraction) => samplePolyline(createRay(fin, noise, widthFraction), 1).point,
   );
   return { rays, tips, outline: [...rays[0], ...tips, ...[...rays[rays.length - 1]].reverse()] };
 }
@@ -100,7 +104,7 @@ export function paintFin(context: PaintContext, fin: Fin, colors: FinColors): Po
   const root = rays[Math.floor(rays.length / 2)][0];
   const radius = Math.max(...tips.map((tip) => getDistance(root, tip)));
   const membraneColors = MEMBRANE_ALPHAS.map((alpha, index) =>
-    withAlpha(index < 2 ? colors.root : colors.membrane, alpha),
+    replaceAlpha(index < ROOT_STOP_COUNT ? colors.root : colors.membrane, alpha),
   );
   fillShape(canvas, outline, { center: root, radius, colors: membraneColors });
 
@@ -119,7 +123,7 @@ export function paintFin(context: PaintContext, fin: Fin, colors: FinColors): Po
     const rayFill = {
       center: root,
       radius,
-      colors: RAY.alphas.map((alpha) => withAlpha(colors.ray, alpha)),
+      colors: RAY.alphas.map((alpha) => replaceAlpha(colors.ray, alpha)),
     };
     rays.forEach((ray) => fillShape(canvas, createTaperedOutline(ray, RAY.widths), rayFill, RAY));
     strokeLine(canvas, tips, RIM.width, colors.ray, RIM);

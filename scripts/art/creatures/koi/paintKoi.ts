@@ -1,16 +1,18 @@
 import type { Canvas } from 'canvaskit-wasm';
 
 import {
+  createEllipse,
   createRandom,
   createTaperedOutline,
   drawImage,
   fillShape,
   type PaintContext,
+  parseCurve,
   strokeLine,
   withClip,
   withLayer,
 } from '../../toolkit';
-import { createEllipse, paintBothSides, paintEye, parseCurve } from '../anatomy';
+import { paintBothSides, paintEye } from '../anatomy';
 import { BODY_HALF_WIDTH, BODY_LENGTH, BODY_OUTLINE } from './body';
 import { paintFin } from './fins';
 import type { Fin, FinSet } from './finShapes';
@@ -81,7 +83,7 @@ function paintTrunk(context: PaintContext, variety: KoiVariety): void {
   paintFace(canvas);
 }
 
-/** The pattern depends only on the variety, so a koi looks the same in every picture. */
+/** The pattern depends only on the variety, so it is identical in every image. */
 export function createKoiPainter(variety: KoiVariety): KoiPainter {
   const finRandom = createRandom(`${variety.name}Fins`);
   return {

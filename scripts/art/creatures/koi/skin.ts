@@ -1,6 +1,5 @@
 import type { Image } from 'canvaskit-wasm';
 
-import { parseTuples } from '../anatomy';
 import { BODY_HALF_WIDTH, BODY_LENGTH, getHalfWidth } from './body';
 import { sampleScale } from './scaleGrid';
 import type { KoiVariety, Marking, Pigment } from './varieties';
@@ -8,9 +7,10 @@ import {
   clamp,
   computeImage,
   createNoise,
-  lerp,
+  lerpChannels,
   lerpPoint,
   parseColor,
+  parseTuples,
   type Point,
   type Random,
   smoothstep,
@@ -18,7 +18,7 @@ import {
 
 const PIXELS_PER_UNIT = 5;
 const HEAD = { endX: 43, gillSetback: 5, blendLength: 9 };
-const PATTERN = { warpSize: 15, warp: 4.6, fusion: 0.55, scaleSnap: 0.5, softness: 0.4 };
+const PATTERN = { warpSize: 15, warp: 4.6, unionSharpness: 0.55, scaleSnap: 0.5, softness: 0.4 };
 const MOTTLE = { size: 13, strength: 0.3, scaleVariation: 0.2, scaleSize: 1.7 };
 const NET = { start: 0.66, end: 0.98 };
 const LIGHT = { shadeStart: 0.35, shadeStrength: 0.78, sheenOffset: -0.16, sheenWidth: 0.34 };
@@ -29,8 +29,7 @@ const SHEEN_COLOR = parseColor('#FFFDF0');
 type Channels = readonly number[];
 
 function mixChannels(from: Channels, to: Channels, fraction: number): number[] {
-  const weight = clamp(fraction);
-  return from.map((value, index) => lerp(value, to[index], weight));
+  return lerpChannels(from, to, clamp(fraction));
 }
 
 function parsePigment({ light, deep, net, shade }: Pigment): Record<keyof Pigment, Channels> {
@@ -42,7 +41,7 @@ function parsePigment({ light, deep, net, shade }: Pigment): Record<keyof Pigmen
   };
 }
 
-/** Returns a field of how far the fused and warped patches of `marking` cover a point, in [0, 1]. */
+/** Returns the coverage in [0, 1] of the smooth union of the warped patches of `marking`. */
 function createCoverageField(random: Random, marking: Marking): (point: Point) => number {
   const { roughness = 1, softness = PATTERN.softness } = marking;
   const noise = createNoise(random, 3);
@@ -54,9 +53,9 @@ function createCoverageField(random: Random, marking: Marking): (point: Point) =
     let field = 0;
     for (const [centerX, centerY, radiusX, radiusY] of patches) {
       const radius = Math.hypot((warpedX - centerX) / radiusX, (warpedY - centerY) / radiusY);
-      field += Math.exp(-PATTERN.fusion * (radius - 1) * Math.min(radiusX, radiusY));
+      field += Math.exp(-PATTERN.unionSharpness * (radius - 1) * Math.min(radiusX, radiusY));
     }
-    return smoothstep(-softness, softness, Math.log(field) / PATTERN.fusion);
+    return smoothstep(-softness, softness, Math.log(field) / PATTERN.unionSharpness);
   };
 }
 

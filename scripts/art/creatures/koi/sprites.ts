@@ -1,7 +1,6 @@
-import { type SpriteDefinition, withTransform } from '../../toolkit';
-import { defineAnchoredSprite } from '../anatomy';
 import { createKoiPainter, paintStraightKoi } from './paintKoi';
 import { BUTTERFLY, KOHAKU, type KoiVariety, STANDARD_VARIETIES } from './varieties';
+import { defineAnchoredSprite, type SpriteDefinition, withTransform } from '../../toolkit';
 
 const POINTS_PER_UNIT = 0.7;
 const SHADOW_BLUR = 4;

@@ -85,7 +85,7 @@ const SANKE: KoiVariety = {
   ],
   luster: 0.2,
   fins: STANDARD_FINS,
-  finColors: { ...WHITE_FINS, streak: { color: '#2A2E3C', frequency: 0.14, reach: 0.7 } },
+  finColors: { ...WHITE_FINS, streak: { color: '#2A2E3C', probability: 0.14, lengthRatio: 0.7 } },
 };
 
 const SHOWA: KoiVariety = {
@@ -105,7 +105,7 @@ const SHOWA: KoiVariety = {
   ],
   luster: 0.16,
   fins: STANDARD_FINS,
-  finColors: { ...WHITE_FINS, streak: { color: '#1C202C', frequency: 1, reach: 0.55 } },
+  finColors: { ...WHITE_FINS, streak: { color: '#1C202C', probability: 1, lengthRatio: 0.55 } },
 };
 
 const TANCHO: KoiVariety = {
@@ -136,7 +136,7 @@ const ASAGI: KoiVariety = {
   ],
   luster: 0.14,
   fins: STANDARD_FINS,
-  finColors: { ...WHITE_FINS, streak: { color: '#F26A24', frequency: 1, reach: 0.6 } },
+  finColors: { ...WHITE_FINS, streak: { color: '#F26A24', probability: 1, lengthRatio: 0.6 } },
 };
 
 const ORANGE: KoiVariety = {
@@ -156,7 +156,7 @@ const ORANGE: KoiVariety = {
     membrane: '#FFC391',
     ray: '#FFE2BC',
     shade: '#E0561A',
-    streak: { color: '#F7701C', frequency: 1, reach: 0.75 },
+    streak: { color: '#F7701C', probability: 1, lengthRatio: 0.75 },
   },
 };
 
@@ -171,7 +171,7 @@ export const GOLDEN: KoiVariety = {
     membrane: '#FFE08A',
     ray: '#FFF8D6',
     shade: '#DE9218',
-    streak: { color: '#FCC337', frequency: 1, reach: 0.75 },
+    streak: { color: '#FCC337', probability: 1, lengthRatio: 0.75 },
   },
 };
 
@@ -196,7 +196,7 @@ export const BUTTERFLY: KoiVariety = {
     membrane: '#FBF3FF',
     ray: '#FFFFFF',
     shade: '#A9A2E0',
-    streak: { color: '#FF9E52', frequency: 0.9, reach: 0.6 },
+    streak: { color: '#FF9E52', probability: 0.9, lengthRatio: 0.6 },
   },
 };
 
