@@ -1,11 +1,11 @@
 import { least, median, range, sum } from 'd3-array';
 
 import type { StereoSignal } from './dsp/signal';
-import { convertToSamples, LOOP_SECONDS, mapChannels, wrapIndex } from './dsp/signal';
+import { convertToSamples, LOOP_SECONDS, sliceCircular } from './dsp/signal';
 import { measureWindowLevelsDb } from './measurement/levels';
 import { DIP_WINDOW_SECONDS } from './measurement/loopPoint';
 
-/** A nature loop can start far from its first sample; music starts in the decay before its first bar. */
+/** How far from the end to search. Music has to start in the decay before its first bar. */
 const SEARCH_SECONDS = { nature: LOOP_SECONDS / 2, music: 2.5 };
 const STEADY_RADIUS_WINDOW_COUNT = 5;
 const ZERO_CROSSING_RADIUS_SAMPLE_COUNT = 2;
@@ -39,7 +39,5 @@ export function alignLoopPoint(
   const windowSize = convertToSamples(DIP_WINDOW_SECONDS);
   const windowIndex = findQuietWindowIndex(signal, SEARCH_SECONDS[category]);
   const start = findZeroCrossing(signal, windowIndex * windowSize, 2 * windowSize);
-  return mapChannels(signal, (channel) =>
-    channel.map((_, index) => channel[wrapIndex(start + index, channel.length)]),
-  );
+  return sliceCircular(signal, start, signal[0].length);
 }

@@ -6,7 +6,7 @@ import {
   createSignal,
   mapChannels,
   SAMPLE_RATE_HZ,
-  wrapIndex,
+  sliceCircular,
 } from './dsp/signal';
 
 const CHANNEL_COUNT = 2;
@@ -23,19 +23,14 @@ const AAC_OPTIONS = [
 ];
 const ENCODER_OPTIONS = {
   pcm: ['-c:a', 'pcm_s16le'],
-  // The default coder fills starved bands with noise, where the fast coder leaves spectral holes.
+  // The default coder substitutes noise in bands that get few bits; the fast coder zeroes them.
   aacNoise: AAC_OPTIONS,
   // On sustained tones the fast coder leaves about 20 dB less error than the default.
   aacTonal: [
     ...AAC_OPTIONS,
-    '-aac_coder',
-    'fast',
-    '-cutoff',
-    '13000',
-    '-aac_pns',
-    '0',
-    '-aac_is',
-    '0',
+    ...['-aac_coder', 'fast', '-cutoff', '13000'],
+    // Noise substitution and intensity stereo are disabled.
+    ...['-aac_pns', '0', '-aac_is', '0'],
   ],
 };
 
@@ -77,16 +72,12 @@ export function encodeFile(
 }
 
 /**
- * An encoder that sees silence beyond the ends of a loop leaves a tick at the loop point. This
+ * Encoding silence beyond the ends of a loop leaves a click at the loop point. This
  * encodes the loop with its own wrapped audio on both sides, then drops the padding's packets.
  */
 export function encodeLoopFile(signal: StereoSignal, filePath: string, encoding: Encoding): void {
   const paddingSize = PADDING_FRAME_COUNT * AAC_FRAME_SAMPLE_COUNT;
-  const padded = mapChannels(signal, (channel) =>
-    new Float32Array(channel.length + 2 * paddingSize).map(
-      (_, index) => channel[wrapIndex(index - paddingSize, channel.length)],
-    ),
-  );
+  const padded = sliceCircular(signal, -paddingSize, signal[0].length + 2 * paddingSize);
   // The range has one packet more than the loop has frames; the first primes the decoder.
   const lastPacketIndex = PADDING_FRAME_COUNT + signal[0].length / AAC_FRAME_SAMPLE_COUNT;
   const dropFilter = `noise=amount=0:drop='not(between(n,${PADDING_FRAME_COUNT},${lastPacketIndex}))'`;

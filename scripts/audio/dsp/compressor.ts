@@ -1,8 +1,8 @@
 import { range } from 'd3-array';
 
-import { interpolateLinear } from './random';
+import { interpolateLinear } from './interpolation';
 import type { StereoSignal } from './signal';
-import { convertDbToGain, mapChannels, wrapIndex } from './signal';
+import { convertDbToGain, mapChannels, wrapPosition } from './signal';
 import { measureLevelDb } from '../measurement/levels';
 
 export interface Compressor {
@@ -22,7 +22,7 @@ export function applyCompressor(signal: StereoSignal, compressor: Compressor): S
     return convertDbToGain(Math.max(0, excessDb) * (1 / ratio - 1));
   });
   const boundaryGains = windowGains.map((gain, index) =>
-    Math.min(gain, windowGains[wrapIndex(index - 1, windowGains.length)]),
+    Math.min(gain, windowGains[wrapPosition(index - 1, windowGains.length)]),
   );
   return mapChannels(signal, (channel) =>
     channel.map((sample, index) => {

@@ -1,17 +1,12 @@
 import { range } from 'd3-array';
 
+import { calculateSmoothStep, interpolateLinear } from './interpolation';
 import type { Random } from './random';
-import { interpolateLinear } from './random';
-import { LOOP_SECONDS, wrapIndex } from './signal';
+import { LOOP_SECONDS, mapChannels, SAMPLE_RATE_HZ, wrapPosition } from './signal';
+import type { StereoSignal } from './signal';
 
 /** A control value as a function of time. */
 export type Envelope = (seconds: number) => number;
-
-/** Rises from 0 to 1 with zero slope at both ends; `fraction` is clamped to [0, 1]. */
-export function calculateSmoothStep(fraction: number): number {
-  const clamped = Math.min(1, Math.max(0, fraction));
-  return clamped * clamped * (3 - 2 * clamped);
-}
 
 /** Gain that is 0 at both ends of an event of `durationSeconds` and 1 between the two fades. */
 export function createFadeEnvelope(
@@ -24,14 +19,20 @@ export function createFadeEnvelope(
     calculateSmoothStep((durationSeconds - seconds) / fadeOutSeconds);
 }
 
+export function applyEnvelope(signal: StereoSignal, getGain: Envelope): StereoSignal {
+  return mapChannels(signal, (channel) =>
+    channel.map((sample, index) => sample * getGain(index / SAMPLE_RATE_HZ)),
+  );
+}
+
 function createValueNoise(random: Random, intervalSeconds: number): Envelope {
   const values = range(Math.round(LOOP_SECONDS / intervalSeconds)).map(() => random());
   const phase = random();
   return (seconds) => {
     const position = (seconds / LOOP_SECONDS) * values.length + phase;
     const index = Math.floor(position);
-    const from = values[wrapIndex(index, values.length)];
-    const to = values[wrapIndex(index + 1, values.length)];
+    const from = values[wrapPosition(index, values.length)];
+    const to = values[wrapPosition(index + 1, values.length)];
     return interpolateLinear([from, to], calculateSmoothStep(position - index));
   };
 }

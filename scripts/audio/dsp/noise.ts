@@ -1,7 +1,7 @@
 import type { Envelope } from './envelope';
 import type { Random } from './random';
 import { drawSigned } from './random';
-import { convertToSamples, LOOP_SECONDS, SAMPLE_RATE_HZ, wrapIndex } from './signal';
+import { convertToSamples, LOOP_SECONDS, SAMPLE_RATE_HZ, wrapPosition } from './signal';
 
 const CONTROL_BLOCK_SAMPLE_COUNT = 32;
 const PRE_ROLL_SAMPLE_COUNT = 8192;
@@ -13,6 +13,7 @@ export class BandPassFilter {
   private bandState = 0;
   private lowState = 0;
 
+  /** `quality` is the Q factor: the center frequency divided by the bandwidth. */
   constructor(frequencyHz: number, quality: number) {
     this.damping = 1 / quality;
     this.setFrequency(frequencyHz);
@@ -53,7 +54,7 @@ export function renderNoiseBand(
   let gainStep = 0;
   // The pre-roll filters the end of the noise first, so the filter state is continuous in a loop.
   for (let position = -PRE_ROLL_SAMPLE_COUNT; position < noise.length; position++) {
-    const index = position < 0 ? wrapIndex(position, noise.length) : position;
+    const index = position < 0 ? wrapPosition(position, noise.length) : position;
     if (position % CONTROL_BLOCK_SAMPLE_COUNT === 0) {
       const seconds = index / SAMPLE_RATE_HZ;
       const frequencyHz = getFrequencyHz(seconds);

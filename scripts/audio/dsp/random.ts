@@ -1,23 +1,15 @@
 import { range } from 'd3-array';
 import { randomExponential, randomLcg, randomNormal } from 'd3-random';
 
+import type { Range } from './interpolation';
+import { interpolateLinear, interpolateLog } from './interpolation';
 import { LOOP_SECONDS } from './signal';
-
-export type Range = readonly [minimum: number, maximum: number];
 
 /** A seeded source of uniform values in [0, 1). */
 export type Random = () => number;
 
 export function createRandom(seed: number): Random {
   return randomLcg(seed);
-}
-
-export function interpolateLinear([minimum, maximum]: Range, fraction: number): number {
-  return minimum + (maximum - minimum) * fraction;
-}
-
-export function interpolateLog([minimum, maximum]: Range, fraction: number): number {
-  return minimum * (maximum / minimum) ** fraction;
 }
 
 export function drawUniform(random: Random, bounds: Range): number {
@@ -36,7 +28,7 @@ export function drawSigned(random: Random, magnitude = 1): number {
   return (2 * random() - 1) * magnitude;
 }
 
-/** Times of a Poisson process whose rate is `peakRateHz` times `getDensity`, from 0 to 1. */
+/** Times of a Poisson process whose rate is `peakRateHz` times `getDensity`, a value in [0, 1]. */
 export function drawEventTimes(
   random: Random,
   peakRateHz: number,

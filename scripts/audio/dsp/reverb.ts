@@ -1,6 +1,8 @@
 import { createFadeEnvelope } from './envelope';
-import type { Random, Range } from './random';
-import { drawSigned, interpolateLog } from './random';
+import type { Range } from './interpolation';
+import { interpolateLog } from './interpolation';
+import type { Random } from './random';
+import { drawSigned } from './random';
 import type { StereoSignal } from './signal';
 import {
   convertDbToGain,

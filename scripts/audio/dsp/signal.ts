@@ -33,8 +33,9 @@ export function convertPowerToDb(power: number): number {
   return 10 * Math.log10(power + Number.EPSILON);
 }
 
-export function wrapIndex(index: number, length: number): number {
-  return ((index % length) + length) % length;
+/** Wraps a sample index or a time into [0, `period`). */
+export function wrapPosition(position: number, period: number): number {
+  return ((position % period) + period) % period;
 }
 
 export function createSignal(sampleCount = LOOP_SAMPLE_COUNT): StereoSignal {
@@ -46,6 +47,19 @@ export function mapChannels(
   transform: (channel: Float32Array, channelIndex: number) => Float32Array,
 ): StereoSignal {
   return [transform(left, 0), transform(right, 1)];
+}
+
+/** Copies `sampleCount` samples from `start`, reading `signal` as periodic in both directions. */
+export function sliceCircular(
+  signal: StereoSignal,
+  start: number,
+  sampleCount: number,
+): StereoSignal {
+  return mapChannels(signal, (channel) =>
+    new Float32Array(sampleCount).map(
+      (_, index) => channel[wrapPosition(start + index, channel.length)],
+    ),
+  );
 }
 
 export function scaleSignal(signal: StereoSignal, gain: number): StereoSignal {
@@ -63,7 +77,7 @@ export function calculatePower([left, right]: StereoSignal): number {
 }
 
 function addSamples(target: Float32Array, source: Float32Array, start: number, gain: number): void {
-  let targetIndex = wrapIndex(start, target.length);
+  let targetIndex = wrapPosition(start, target.length);
   for (let index = 0; index < source.length; index++) {
     target[targetIndex] += source[index] * gain;
     targetIndex = targetIndex + 1 === target.length ? 0 : targetIndex + 1;

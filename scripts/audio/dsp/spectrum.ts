@@ -1,7 +1,7 @@
 import { bisectLeft } from 'd3-array';
 import FFT from 'fft.js';
 
-import { interpolateLinear } from './random';
+import { interpolateLinear } from './interpolation';
 import type { StereoSignal } from './signal';
 import { convertDbToGain, mapChannels, SAMPLE_RATE_HZ } from './signal';
 

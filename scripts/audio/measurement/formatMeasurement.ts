@@ -2,7 +2,7 @@ import type { Measurement } from './measureFile';
 import { SAMPLE_RATE_HZ } from '../dsp/signal';
 
 export function formatMeasurement(measurement: Measurement, isLoop: boolean): string {
-  const { sampleCount, integratedLufs, maximumMomentaryLufs } = measurement;
+  const { sampleCount, integratedLufs } = measurement;
   const commonLines = [
     `${sampleCount} samples, ${(sampleCount / SAMPLE_RATE_HZ).toFixed(1)} s, ` +
       `${measurement.byteCount} bytes`,
@@ -12,7 +12,7 @@ export function formatMeasurement(measurement: Measurement, isLoop: boolean): st
   const loopLines = [
     `loop dip ${measurement.loopDipDb.toFixed(1)} dB, ` +
       `click ${measurement.loopClickDb.toFixed(1)} dB, ` +
-      `event prominence ${(maximumMomentaryLufs - integratedLufs).toFixed(1)} LU`,
+      `event prominence ${measurement.prominenceLu.toFixed(1)} LU`,
     `spread ${measurement.shortSpreadDb.toFixed(1)} dB (10 ms), ` +
       `${measurement.longSpreadDb.toFixed(1)} dB (1 s), ` +
       `L/R correlation ${measurement.correlation.toFixed(2)}`,

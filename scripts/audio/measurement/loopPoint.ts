@@ -6,7 +6,7 @@ import {
   AAC_FRAME_SAMPLE_COUNT,
   convertPowerToDb,
   convertToSamples,
-  wrapIndex,
+  wrapPosition,
 } from '../dsp/signal';
 
 export const DIP_WINDOW_SECONDS = 0.05;
@@ -21,7 +21,7 @@ export function measureLoopDipDb(signal: StereoSignal): number {
 
 function findPeakCurvaturePower(signal: StereoSignal, indices: readonly number[]): number {
   const powers = signal.flatMap((channel) => {
-    const getSample = (index: number): number => channel[wrapIndex(index, channel.length)];
+    const getSample = (index: number): number => channel[wrapPosition(index, channel.length)];
     return indices.map(
       (index) => (getSample(index - 1) - 2 * getSample(index) + getSample(index + 1)) ** 2,
     );
@@ -32,8 +32,8 @@ function findPeakCurvaturePower(signal: StereoSignal, indices: readonly number[]
 /** Peak second difference within one AAC frame of the loop point, relative to that around it. */
 export function measureLoopClickDb(signal: StereoSignal): number {
   const radius = AAC_FRAME_SAMPLE_COUNT;
-  const context = convertToSamples(CLICK_CONTEXT_SECONDS);
-  const contextIndices = [...range(-context, -radius), ...range(radius, context)];
+  const contextRadius = convertToSamples(CLICK_CONTEXT_SECONDS);
+  const contextIndices = [...range(-contextRadius, -radius), ...range(radius, contextRadius)];
   return convertPowerToDb(
     findPeakCurvaturePower(signal, range(-radius, radius)) /
       findPeakCurvaturePower(signal, contextIndices),

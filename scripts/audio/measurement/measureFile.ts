@@ -11,6 +11,8 @@ const LONG_WINDOW_SECONDS = 1;
 export interface Measurement extends Loudness {
   byteCount: number;
   sampleCount: number;
+  /** The loudest 400 ms above the integrated loudness. */
+  prominenceLu: number;
   loopDipDb: number;
   loopClickDb: number;
   octaveBandsDb: number[];
@@ -22,8 +24,10 @@ export interface Measurement extends Loudness {
 /** Measures the decoded file, so that the figures include the effects of the codec. */
 export function measureFile(filePath: string): Measurement {
   const signal = decodeFile(filePath);
+  const loudness = measureLoudness(signal);
   return {
-    ...measureLoudness(signal),
+    ...loudness,
+    prominenceLu: loudness.maximumMomentaryLufs - loudness.integratedLufs,
     byteCount: statSync(filePath).size,
     sampleCount: signal[0].length,
     loopDipDb: measureLoopDipDb(signal),

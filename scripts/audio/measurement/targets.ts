@@ -6,15 +6,13 @@ const LOUDNESS_TOLERANCE_LU = 0.5;
 const MAXIMUM_TRUE_PEAK_DBTP = -3;
 const MAXIMUM_LOOP_DIP_DB = 6;
 const MAXIMUM_LOOP_CLICK_DB = 3;
-
-/** Limit of the loudest 400 ms above the integrated loudness, so that no event startles. */
 const MAXIMUM_EVENT_PROMINENCE_LU = 8;
 
 type Limit = readonly [name: string, value: number, maximum: number];
 
 /** Returns one message for each target that `measurement` misses. */
 export function findMissedTargets(sound: SoundDefinition, measurement: Measurement): string[] {
-  const { integratedLufs, maximumMomentaryLufs } = measurement;
+  const { integratedLufs } = measurement;
   const commonLimits: Limit[] = [
     ['loudness error (LU)', Math.abs(integratedLufs - sound.loudnessLufs), LOUDNESS_TOLERANCE_LU],
     ['true peak (dBTP)', measurement.truePeakDbtp, MAXIMUM_TRUE_PEAK_DBTP],
@@ -23,7 +21,7 @@ export function findMissedTargets(sound: SoundDefinition, measurement: Measureme
     ['length error (samples)', Math.abs(measurement.sampleCount - LOOP_SAMPLE_COUNT), 0],
     ['loop dip (dB)', measurement.loopDipDb, MAXIMUM_LOOP_DIP_DB],
     ['loop click (dB)', measurement.loopClickDb, MAXIMUM_LOOP_CLICK_DB],
-    ['event prominence (LU)', maximumMomentaryLufs - integratedLufs, MAXIMUM_EVENT_PROMINENCE_LU],
+    ['event prominence (LU)', measurement.prominenceLu, MAXIMUM_EVENT_PROMINENCE_LU],
   ];
   return [...commonLimits, ...(sound.category === 'cue' ? [] : loopLimits)]
     .filter(([, value, maximum]) => Number.isNaN(value) || value > maximum)

@@ -1,6 +1,7 @@
 import { convertKeyToHz } from './notation';
 import { createFadeEnvelope } from '../dsp/envelope';
-import type { Random, Range } from '../dsp/random';
+import type { Range } from '../dsp/interpolation';
+import type { Random } from '../dsp/random';
 import { drawUniform } from '../dsp/random';
 import type { StereoSignal } from '../dsp/signal';
 import {
@@ -19,7 +20,7 @@ const MODES = [
   { ratio: 8.4, gain: 0.01, decayRatio: 0.1 },
 ];
 
-/** A bowl is never quite round, so each mode is a pair of close frequencies that beat. */
+/** A bowl's asymmetry splits each mode into a pair of close frequencies that beat. */
 const BEAT_HZ: Range = [0.7, 1.6];
 const PAIRED_MODE_GAIN = 0.3;
 const STEREO_PHASE_RADIANS = 0.9;

@@ -1,17 +1,11 @@
 import { renderBowl } from './bowl';
 import { parsePitch } from './notation';
-import { createFadeEnvelope } from '../dsp/envelope';
+import { applyEnvelope, createFadeEnvelope } from '../dsp/envelope';
 import type { Random } from '../dsp/random';
 import type { Reverb } from '../dsp/reverb';
 import { applyReverb } from '../dsp/reverb';
 import type { StereoSignal } from '../dsp/signal';
-import {
-  addEvent,
-  convertToSamples,
-  createSignal,
-  mapChannels,
-  SAMPLE_RATE_HZ,
-} from '../dsp/signal';
+import { addEvent, convertToSamples, createSignal, sliceCircular } from '../dsp/signal';
 
 interface Cue {
   fileName: string;
@@ -22,9 +16,13 @@ interface Cue {
   durationSeconds: number;
 }
 
-/** A breathing cue ends before the shortest phase, 4 s, does. */
+/** A breathing cue is shorter than the shortest phase, which lasts 4 s. */
 const BREATHING_CUE = { loudnessLufs: -23, intervalSeconds: 0.34, durationSeconds: 3.5 };
-const COMPLETION_CUE = { intervalSeconds: 0.42, durationSeconds: 6.5 };
+const COMPLETION_CUE = {
+  pitches: ['D5', 'F#5', 'A5', 'D6'],
+  intervalSeconds: 0.42,
+  durationSeconds: 6.5,
+};
 
 export const CUES: readonly Cue[] = [
   { ...BREATHING_CUE, fileName: 'breathe-in.m4a', pitches: ['D5', 'A5'] },
@@ -33,13 +31,11 @@ export const CUES: readonly Cue[] = [
   {
     ...COMPLETION_CUE,
     fileName: 'session-complete.m4a',
-    pitches: ['D5', 'F#5', 'A5', 'D6'],
     loudnessLufs: -21,
   },
   {
     ...COMPLETION_CUE,
     fileName: 'focus_complete.wav',
-    pitches: ['D5', 'F#5', 'A5', 'D6'],
     loudnessLufs: -17,
   },
 ];
@@ -63,9 +59,9 @@ export function renderCue(random: Random, cue: Cue): StereoSignal {
     addEvent(dry, bowl, { startSeconds: index * cue.intervalSeconds, gain, pan: 0 });
   });
   const getFade = createFadeEnvelope(FADE_IN_SECONDS, FADE_OUT_SECONDS, cue.durationSeconds);
-  return mapChannels(applyReverb(random, dry, REVERB), (channel) =>
-    channel
-      .subarray(0, convertToSamples(cue.durationSeconds))
-      .map((sample, index) => sample * getFade(index / SAMPLE_RATE_HZ)),
+  const reverberant = applyReverb(random, dry, REVERB);
+  return applyEnvelope(
+    sliceCircular(reverberant, 0, convertToSamples(cue.durationSeconds)),
+    getFade,
   );
 }

@@ -12,7 +12,7 @@ export interface MusicProfile {
   equalizer: EqualizerCurve;
 }
 
-/** Evens out coinciding notes. It precedes the reverb, which masks its gain changes. */
+/** Reduces the peaks of coinciding notes. It precedes the reverb, which masks its gain changes. */
 const COMPRESSOR: Compressor = { windowSampleCount: 4096, thresholdDb: 2, ratio: 2.5 };
 
 export function masterMusic(

@@ -1,4 +1,4 @@
-export interface WrittenNote {
+interface WrittenNote {
   /** MIDI key number. */
   key: number;
   startBeat: number;

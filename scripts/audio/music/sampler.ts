@@ -3,15 +3,10 @@ import { existsSync, readFileSync } from 'node:fs';
 import { MIDIControllers, SoundBankLoader, SpessaSynthProcessor } from 'spessasynth_core';
 
 import type { PerformedNote } from './performance';
-import { calculateSmoothStep, createFadeEnvelope } from '../dsp/envelope';
+import { applyEnvelope, createFadeEnvelope } from '../dsp/envelope';
+import { calculateSmoothStep } from '../dsp/interpolation';
 import type { StereoSignal } from '../dsp/signal';
-import {
-  addEvent,
-  convertToSamples,
-  createSignal,
-  mapChannels,
-  SAMPLE_RATE_HZ,
-} from '../dsp/signal';
+import { addEvent, convertToSamples, createSignal, SAMPLE_RATE_HZ } from '../dsp/signal';
 
 export interface Instrument {
   bank: number;
@@ -26,7 +21,7 @@ const DEBIAN_SOUNDFONT_PATH = '/usr/share/sounds/sf3/MuseScore_General_Full.sf3'
 const MIDI_CHANNEL = 0;
 const BLOCK_SAMPLE_COUNT = 128;
 
-/** The wheel's range is a whole tone: 0 is a tone flat and the centre is in tune. */
+/** The wheel's range is a whole tone: 0 is a tone flat and the center is in tune. */
 const PITCH_WHEEL_CENTER = 8192;
 const BEND = { delaySeconds: 0.14, durationSeconds: 0.24 };
 
@@ -65,9 +60,7 @@ function renderNote(
   }
   synthesizer.stopAll(true);
   const getFade = createFadeEnvelope(attackSeconds, releaseSeconds, durationSeconds);
-  return mapChannels(signal, (channel) =>
-    channel.map((sample, index) => sample * getFade(index / SAMPLE_RATE_HZ)),
-  );
+  return applyEnvelope(signal, getFade);
 }
 
 /** Renders each note alone, so that it has its own bend and fades and can wrap around the loop. */

@@ -1,4 +1,5 @@
-import type { Random, Range } from '../dsp/random';
+import type { Range } from '../dsp/interpolation';
+import type { Random } from '../dsp/random';
 import { drawLogUniform, drawUniform } from '../dsp/random';
 import { convertToSamples, SAMPLE_RATE_HZ, TWO_PI } from '../dsp/signal';
 

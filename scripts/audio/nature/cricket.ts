@@ -1,6 +1,8 @@
-import { calculateSmoothStep, createRandomEnvelope } from '../dsp/envelope';
-import type { Random, Range } from '../dsp/random';
-import { drawCyclicTimes, drawSigned, drawUniform, interpolateLinear } from '../dsp/random';
+import { createRandomEnvelope } from '../dsp/envelope';
+import type { Range } from '../dsp/interpolation';
+import { calculateSmoothStep, interpolateLinear } from '../dsp/interpolation';
+import type { Random } from '../dsp/random';
+import { drawCyclicTimes, drawSigned, drawUniform } from '../dsp/random';
 import type { StereoSignal } from '../dsp/signal';
 import { addEvent, convertToSamples, SAMPLE_RATE_HZ, TWO_PI } from '../dsp/signal';
 
@@ -22,10 +24,13 @@ const PULSE = {
   timingVariation: 0.05,
   gain: [0.75, 1],
   secondHarmonicGain: 0.03,
+  windowExponent: 1.5,
 } as const;
 
 const CHIRP_INTERVAL_VARIATION = 0.07;
 const CHIRP_GAIN: Range = [0.8, 1];
+/** The pulses' gains follow a half sine that is longer than the chirp, so that none is silent. */
+const CONTOUR_PADDING_PULSE_COUNT = 1.5;
 const SHORT_CHIRP_PROBABILITY = 0.25;
 
 /** Pitch and tempo drift together, as both follow the speed of the wings. */
@@ -41,7 +46,7 @@ function renderPulse(frequencyHz: number, durationSeconds: number): Float32Array
     const progress = index / samples.length;
     phase += (TWO_PI * frequencyHz * (1 - PULSE.pitchFall * progress ** 2)) / SAMPLE_RATE_HZ;
     const tone = Math.sin(phase) + PULSE.secondHarmonicGain * Math.sin(2 * phase);
-    samples[index] = tone * Math.sin(Math.PI * progress) ** 1.5;
+    samples[index] = tone * Math.sin(Math.PI * progress) ** PULSE.windowExponent;
   }
   return samples;
 }
@@ -51,7 +56,7 @@ function addChirp(random: Random, signal: StereoSignal, cricket: Cricket, second
   for (let index = 0; index < pulseCount; index++) {
     const frequencyHz = cricket.frequencyHz * (1 + drawSigned(random, PULSE.pitchVariation));
     const position = index + drawSigned(random, PULSE.timingVariation);
-    const contour = Math.sin((Math.PI * (index + 1)) / (pulseCount + 1.5));
+    const contour = Math.sin((Math.PI * (index + 1)) / (pulseCount + CONTOUR_PADDING_PULSE_COUNT));
     addEvent(signal, renderPulse(frequencyHz, PULSE.dutyCycle / cricket.pulseRateHz), {
       startSeconds: seconds + position / cricket.pulseRateHz,
       gain: cricket.gain * contour * drawUniform(random, PULSE.gain),

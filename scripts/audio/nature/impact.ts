@@ -1,9 +1,10 @@
+import type { Range } from '../dsp/interpolation';
 import { BandPassFilter } from '../dsp/noise';
-import type { Random, Range } from '../dsp/random';
+import type { Random } from '../dsp/random';
 import { drawLogUniform, drawSigned, drawUniform } from '../dsp/random';
 import { calculateMeanProduct, convertToSamples, SAMPLE_RATE_HZ } from '../dsp/signal';
 
-export interface Surface {
+interface Surface {
   /** Frequency of the lowest mode. */
   frequencyHz: number;
   quality: number;
@@ -11,7 +12,7 @@ export interface Surface {
   spray: number;
 }
 
-/** Inharmonic, heavily damped modes give a tap with a colour but no pitch. */
+/** Inharmonic, heavily damped modes give a transient with a timbre but no pitch. */
 const MODES = [
   { ratio: 1, gain: 1 },
   { ratio: 1.73, gain: 0.6 },
@@ -24,7 +25,7 @@ const SPRAY_QUALITY = 0.9;
 const SPRAY_DECAY_SECONDS: Range = [0.002, 0.009];
 const DURATION_SECONDS = 0.045;
 
-/** Renders one small object striking `surface`, normalised to unit RMS. */
+/** Renders one small object striking `surface`, normalized to unit RMS. */
 export function renderImpact(random: Random, surface: Surface): Float32Array {
   const modes = MODES.map(({ ratio, gain }) => {
     const frequencyHz = surface.frequencyHz * ratio * drawUniform(random, MODE_DETUNE);
@@ -40,8 +41,9 @@ export function renderImpact(random: Random, surface: Surface): Float32Array {
   for (let index = 0; index < samples.length; index++) {
     const noise = drawSigned(random);
     let sample = sprayFilter.processSample(noise * sprayGain);
-    for (const { gain, filter } of modes)
+    for (const { gain, filter } of modes) {
       sample += gain * filter.processSample(noise * contactGain);
+    }
     samples[index] = sample;
     contactGain *= contactDecay;
     sprayGain *= sprayDecay;

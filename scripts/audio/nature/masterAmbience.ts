@@ -18,12 +18,12 @@ export interface AmbienceProfile {
   correlation: number;
 }
 
-/** The equaliser trims a mix; a larger error has to be corrected in the levels of its layers. */
+/** The equalizer trims a mix; a larger error has to be corrected in the levels of its layers. */
 const MAXIMUM_CORRECTION_DB = 6;
 const LOW_CUT = [30, -30] as const;
 const HIGH_CUT = [13_000, -12] as const;
 
-/** Catches the rare moments when several near events coincide. */
+/** Limits the peaks of coinciding near events. */
 const PEAK_LIMITER: Compressor = { windowSampleCount: 64, thresholdDb: 9, ratio: 5 };
 
 function matchOctaveBands(signal: StereoSignal, targetsDb: readonly number[]): StereoSignal {

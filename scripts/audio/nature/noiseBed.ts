@@ -1,13 +1,14 @@
 import type { Envelope } from '../dsp/envelope';
 import { createRandomEnvelope } from '../dsp/envelope';
+import type { Range } from '../dsp/interpolation';
+import { interpolateLog } from '../dsp/interpolation';
 import { renderNoiseBand } from '../dsp/noise';
-import type { Random, Range } from '../dsp/random';
-import { interpolateLog } from '../dsp/random';
+import type { Random } from '../dsp/random';
 import type { StereoSignal } from '../dsp/signal';
 import { convertDbToGain } from '../dsp/signal';
 
 export interface NoiseBed {
-  /** Centre frequency and gain at intensity 0 and 1. */
+  /** Center frequency and gain at intensity 0 and 1. */
   frequencyHz: Range;
   gain: Range;
   quality: number;

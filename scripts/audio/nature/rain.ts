@@ -7,14 +7,10 @@ import { renderNoiseBed } from './noiseBed';
 import type { Scatter } from './scatter';
 import { renderScatter } from './scatter';
 import { createRandomEnvelope } from '../dsp/envelope';
-import {
-  drawCyclicTimes,
-  drawLogUniform,
-  drawSigned,
-  drawUniform,
-  interpolateLinear,
-} from '../dsp/random';
-import type { Random, Range } from '../dsp/random';
+import type { Range } from '../dsp/interpolation';
+import { interpolateLinear } from '../dsp/interpolation';
+import { drawCyclicTimes, drawLogUniform, drawSigned, drawUniform } from '../dsp/random';
+import type { Random } from '../dsp/random';
 import { addEvent, createSignal, mixLayers } from '../dsp/signal';
 import type { StereoSignal } from '../dsp/signal';
 

@@ -1,5 +1,6 @@
 import type { Envelope } from '../dsp/envelope';
-import type { Random, Range } from '../dsp/random';
+import type { Range } from '../dsp/interpolation';
+import type { Random } from '../dsp/random';
 import { drawEventTimes, drawLogUniform, drawSigned } from '../dsp/random';
 import type { StereoSignal } from '../dsp/signal';
 import { addEvent, createSignal } from '../dsp/signal';

@@ -7,15 +7,10 @@ import { renderNoiseBed } from './noiseBed';
 import type { Scatter } from './scatter';
 import { renderScatter } from './scatter';
 import { createRandomEnvelope } from '../dsp/envelope';
-import {
-  drawEventTimes,
-  drawLogUniform,
-  drawSigned,
-  drawUniform,
-  interpolateLinear,
-  interpolateLog,
-} from '../dsp/random';
-import type { Random, Range } from '../dsp/random';
+import type { Range } from '../dsp/interpolation';
+import { interpolateLinear, interpolateLog } from '../dsp/interpolation';
+import { drawEventTimes, drawLogUniform, drawSigned, drawUniform } from '../dsp/random';
+import type { Random } from '../dsp/random';
 import { addEvent, createSignal, mixLayers } from '../dsp/signal';
 import type { StereoSignal } from '../dsp/signal';
 
@@ -26,7 +21,7 @@ const PROFILE: AmbienceProfile = {
 };
 const LEVELS_DB = { current: -16, riffle: -7.5, splashes: -13, eddies: 0 };
 
-/** A place where water folds over a stone and traps air in bursts. */
+/** A point source at which water flows over a stone and releases bursts of bubbles. */
 interface Eddy {
   frequencyHz: Range;
   burstRateHz: number;

@@ -1,12 +1,14 @@
 import { sum } from 'd3-array';
 
 import type { Envelope } from '../dsp/envelope';
-import { calculateSmoothStep, createRandomEnvelope } from '../dsp/envelope';
+import { createRandomEnvelope } from '../dsp/envelope';
+import type { Range } from '../dsp/interpolation';
+import { calculateSmoothStep, interpolateLog } from '../dsp/interpolation';
 import { renderNoiseBand } from '../dsp/noise';
-import type { Random, Range } from '../dsp/random';
-import { drawLogUniform, drawUniform, interpolateLog } from '../dsp/random';
+import type { Random } from '../dsp/random';
+import { drawLogUniform, drawUniform } from '../dsp/random';
 import type { StereoSignal } from '../dsp/signal';
-import { addEvent, convertDbToGain, createSignal, LOOP_SECONDS, wrapIndex } from '../dsp/signal';
+import { addEvent, convertDbToGain, createSignal, LOOP_SECONDS, wrapPosition } from '../dsp/signal';
 
 export interface Wave {
   startSeconds: number;
@@ -25,7 +27,7 @@ export interface Stage {
 }
 
 export interface NoiseStage extends Stage {
-  /** Centre frequency when the stage is silent and when it is loudest. */
+  /** Center frequency when the stage is silent and when it is loudest. */
   frequencyHz: Range;
   quality: number;
   turbulenceDb: number;
@@ -84,7 +86,7 @@ export function renderNoiseStage(
 export function createStageDensity(waves: readonly Wave[], stage: Stage): Envelope {
   return (seconds) =>
     sum(waves, (wave) => {
-      const waveSeconds = wrapIndex(seconds - wave.startSeconds, LOOP_SECONDS) / wave.timeScale;
+      const waveSeconds = wrapPosition(seconds - wave.startSeconds, LOOP_SECONDS) / wave.timeScale;
       return wave.gain * calculateStageLevel(stage, waveSeconds - stage.delaySeconds);
     });
 }

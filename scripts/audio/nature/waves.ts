@@ -9,8 +9,9 @@ import { renderScatter } from './scatter';
 import type { NoiseStage, Stage, Wave } from './waveStage';
 import { createStageDensity, renderNoiseStage } from './waveStage';
 import { createRandomEnvelope } from '../dsp/envelope';
+import type { Range } from '../dsp/interpolation';
 import { drawCyclicTimes, drawSigned, drawUniform } from '../dsp/random';
-import type { Random, Range } from '../dsp/random';
+import type { Random } from '../dsp/random';
 import { mixLayers } from '../dsp/signal';
 import type { StereoSignal } from '../dsp/signal';
 
