@@ -11,6 +11,11 @@ type Rectangle = { x: number; y: number; width: number; height: number };
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 const GUTTER_PIXELS = 4;
+const BYTES_PER_PIXEL = 4;
+const RED_CHANNEL = 0;
+const ALPHA_CHANNEL = 3;
+const MAX_INVISIBLE_ALPHA = 12;
+const MAX_MEAN_SEAM_DIFFERENCE = 8;
 
 function decodeImage(fileName: string): SkImage {
   const bytes = new Uint8Array(readFileSync(path.join(ART_DIRECTORY, fileName)));
@@ -24,7 +29,7 @@ function readChannel(image: SkImage, area: Rectangle, channelIndex: number): num
   const format = { alphaType: AlphaType.Unpremul, colorType: ColorType.RGBA_8888 };
   const pixels = image.readPixels(x, y, { width, height, ...format });
   if (!pixels) throw new Error(`Cannot read the pixels at ${JSON.stringify(area)}.`);
-  return [...pixels].filter((_, index) => index % 4 === channelIndex);
+  return [...pixels].filter((_, index) => index % BYTES_PER_PIXEL === channelIndex);
 }
 
 function getEdges({ x, y, width, height }: Rectangle): Record<string, Rectangle> {
@@ -57,7 +62,7 @@ test('the art files total at most 8 MB', () => {
 test('the pond and garden textures decode to at most 48 MB', () => {
   const byteCount = ['atlas.webp', 'bed.webp', 'caustics.webp', 'garden.webp']
     .map(decodeImage)
-    .reduce((sum, image) => sum + image.width() * image.height() * 4, 0);
+    .reduce((sum, image) => sum + image.width() * image.height() * BYTES_PER_PIXEL, 0);
 
   expect(byteCount).toBeLessThanOrEqual(48 * BYTES_PER_MEGABYTE);
 });
@@ -74,15 +79,15 @@ test.each([
 ])('the caustics tile has no seam between its %s and %s edges', (firstEdge, secondEdge) => {
   const image = decodeImage('caustics.webp');
   const edges = getEdges({ x: 0, y: 0, width: image.width(), height: image.height() });
-  const firstLevels = readChannel(image, edges[firstEdge], 0);
-  const secondLevels = readChannel(image, edges[secondEdge], 0);
+  const firstLevels = readChannel(image, edges[firstEdge], RED_CHANNEL);
+  const secondLevels = readChannel(image, edges[secondEdge], RED_CHANNEL);
 
   const totalDifference = firstLevels.reduce(
     (sum, level, index) => sum + Math.abs(level - secondLevels[index]),
     0,
   );
 
-  expect(totalDifference / firstLevels.length).toBeLessThan(8);
+  expect(totalDifference / firstLevels.length).toBeLessThan(MAX_MEAN_SEAM_DIFFERENCE);
 });
 
 describe('the atlas', () => {
@@ -98,11 +103,11 @@ describe('the atlas', () => {
   });
 
   test('keeps a gutter between frames', () => {
-    const crowdedFrames = frames.filter(([, frame], index) =>
+    const framesWithoutGutter = frames.filter(([, frame], index) =>
       frames.slice(index + 1).some(([, other]) => isWithinGutter(frame, other)),
     );
 
-    expect(crowdedFrames).toEqual([]);
+    expect(framesWithoutGutter).toEqual([]);
   });
 
   test.each([
@@ -116,11 +121,10 @@ describe('the atlas', () => {
     ['cattails', []],
     ['baskingStone', []],
   ] as const)('crops %s only at its off-screen edges %j', (name, expectedEdges) => {
-    const alphaChannel = 3;
-    const maxInvisibleAlpha = 12;
-
     const croppedEdges = Object.entries(getEdges(atlasFrames[name]))
-      .filter(([, edge]) => Math.max(...readChannel(atlas, edge, alphaChannel)) > maxInvisibleAlpha)
+      .filter(
+        ([, edge]) => Math.max(...readChannel(atlas, edge, ALPHA_CHANNEL)) > MAX_INVISIBLE_ALPHA,
+      )
       .map(([edgeName]) => edgeName);
 
     expect(croppedEdges).toEqual(expectedEdges);

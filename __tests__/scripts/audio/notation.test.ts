@@ -1,5 +1,9 @@
 import { parseBars, parsePitch } from '@/scripts/audio/music/notation';
 
+function parseStartBeats(text: string, beatsPerBar: number): number[] {
+  return parseBars(text, beatsPerBar).map((note) => note.startBeat);
+}
+
 test.each([
   ['C4', 60],
   ['Bb3', 58],
@@ -12,14 +16,20 @@ test('an invalid pitch is rejected', () => {
   expect(() => parsePitch('H4')).toThrow('Invalid pitch "H4"');
 });
 
-test('start beats accumulate over rests, durations and bars', () => {
-  const notes = parseBars('- A4:1.5 C5:.5 | G4:3', 3);
+test('a rest delays the next note', () => {
+  expect(parseStartBeats('- A4', 2)).toEqual([1]);
+});
 
-  expect(notes.map((note) => note.startBeat)).toEqual([1, 2.5, 3]);
+test('a note starts when the previous one ends', () => {
+  expect(parseStartBeats('A4:1.5 C5:.5', 2)).toEqual([0, 1.5]);
+});
+
+test('start beats count from the first bar', () => {
+  expect(parseStartBeats('A4:3 | G4:3', 3)).toEqual([0, 3]);
 });
 
 test('the notes of a chord start on the same beat', () => {
-  expect(parseBars('- A3+E4', 2).map((note) => note.startBeat)).toEqual([1, 1]);
+  expect(parseStartBeats('- A3+E4', 2)).toEqual([1, 1]);
 });
 
 test('a bar with the wrong beat count is rejected', () => {
