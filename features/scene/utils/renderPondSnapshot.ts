@@ -2,7 +2,7 @@ import { ImageFormat } from '@shopify/react-native-skia';
 
 import type { CollectibleId } from '@/features/pond';
 
-import { rasterizeScene } from './rasterizeScene';
+import { supersampleScene } from './rasterizeScene';
 import { SKIA_BINDINGS } from './skiaBindings';
 import { createWidgetScene, WIDGET_PIXELS_PER_POINT } from './widgetScene';
 import { createPondRenderer } from '../worklets/drawing/renderer';
@@ -16,7 +16,11 @@ export function renderPondSnapshot(
   placedItemIds: readonly CollectibleId[],
 ): Uint8Array {
   const renderer = createPondRenderer(SKIA_BINDINGS, images, null);
-  const image = rasterizeScene(createWidgetScene(placedItemIds), renderer, WIDGET_PIXELS_PER_POINT);
+  const image = supersampleScene(
+    createWidgetScene(placedItemIds),
+    renderer,
+    WIDGET_PIXELS_PER_POINT,
+  );
   try {
     return image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
   } finally {

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { ImageFormat as SkiaImageFormat, SkImage } from '@shopify/react-native-skia';
 import { ImageFormat } from '@shopify/react-native-skia/lib/commonjs/headless';
 
-import { rasterizeScene } from '@/features/scene/utils/rasterizeScene';
+import { rasterizeScene, supersampleScene } from '@/features/scene/utils/rasterizeScene';
 import { createWidgetScene, WIDGET_PIXELS_PER_POINT } from '@/features/scene/utils/widgetScene';
 
 import { createNodeRenderer } from './createNodeRenderer';
@@ -22,7 +22,7 @@ function writeStill(fileName: string, image: SkImage, format: SkiaImageFormat): 
 /** Draws the default widget image and the result cards' pictures with the app's own renderer. */
 export async function renderStills(): Promise<void> {
   const renderer = await createNodeRenderer();
-  const widgetImage = rasterizeScene(createWidgetScene([]), renderer, WIDGET_PIXELS_PER_POINT);
+  const widgetImage = supersampleScene(createWidgetScene([]), renderer, WIDGET_PIXELS_PER_POINT);
   writeStill('widget-default.jpg', widgetImage, ImageFormat.JPEG);
   for (const light of ['day', 'night'] as const) {
     const scene = createResultScene(light);

@@ -97,8 +97,10 @@ export function createPondLayout(settings: SceneSettings): PondLayout {
   const panel = settings.panelRect && scaleRect(settings.panelRect, 1 / pointsPerUnit);
   const ring = settings.ring && scaleCircle(settings.ring, 1 / pointsPerUnit);
   const bankScale = clamp(height / FULL_SIZE_BANK_HEIGHT, MIN_BANK_SCALE, 1);
-  const leftHeight = panel && panel.x < SIDE_WIDTH ? panel.y : height;
-  const rightHeight = panel && panel.x + panel.width > width - SIDE_WIDTH ? panel.y : height;
+  // A link can open a session before the panel has ever been measured.
+  const cover = panel ?? { x: 0, y: height - TYPICAL_PANEL_HEIGHT_POINTS / pointsPerUnit, width };
+  const leftHeight = cover.x < SIDE_WIDTH ? cover.y : height;
+  const rightHeight = cover.x + cover.width > width - SIDE_WIDTH ? cover.y : height;
 
   return {
     pointsPerUnit,
