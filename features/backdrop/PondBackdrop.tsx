@@ -19,6 +19,9 @@ import { getLocalHour } from '@/shared/utils/localTime';
 
 import { useSceneRegions } from './regionStore';
 
+/** The share of the top inset that reaches below the status bar's text. */
+const STATUS_TEXT_HEIGHT_RATIO = 0.65;
+
 interface PondBackdropProps {
   mode: SceneMode;
   /** True while an opaque screen hides the pond. */
@@ -75,8 +78,8 @@ export function PondBackdrop({ mode, isCovered }: PondBackdropProps): ReactEleme
         />
       </View>
       {(mode === 'pond' || gardenHeight > 0) && statusBarHeight > 0 && (
-        <View style={[styles.statusBar, { height: statusBarHeight / 2 }]}>
-          <EdgeScrim edge="top" />
+        <View style={[styles.statusBar, { height: statusBarHeight * STATUS_TEXT_HEIGHT_RATIO }]}>
+          <EdgeScrim edge="top" isCompact />
         </View>
       )}
     </View>

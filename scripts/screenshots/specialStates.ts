@@ -100,7 +100,7 @@ export const SPECIAL_STATES: SpecialStates[] = [
       { name: 'pond-unlock', run: (page) => clickControls(page, 'Feed') },
       {
         name: 'backup-restore',
-        run: (page) => clickControls(page, 'Place').then(() => exportAndPickBackup(page)),
+        run: (page) => reloadApp(page).then(() => exportAndPickBackup(page)),
       },
       {
         name: 'backup-invalid',

@@ -14,7 +14,7 @@ import {
 import { breatheStrings } from '../strings';
 import { BreatheTitle } from './BreatheTitle';
 import { BreathingGuide } from './BreathingGuide';
-import { BREATHING_HERO_SCALE } from './BreathingRing';
+import { BREATHING_HERO_SIZING } from './BreathingRing';
 import { PausedDialog } from './PausedDialog';
 
 export function BreatheRunningScreen({ session }: { session: Session }): ReactElement {
@@ -30,7 +30,7 @@ export function BreatheRunningScreen({ session }: { session: Session }): ReactEl
       session={session}
       title={<BreatheTitle session={session} />}
       hero={{
-        scale: BREATHING_HERO_SCALE,
+        ...BREATHING_HERO_SIZING,
         render: (size) => <BreathingGuide session={session} size={size} />,
       }}
       footer={

@@ -13,7 +13,7 @@ import { sharedStrings } from '@/shared/strings';
 
 import { breatheStrings } from '../strings';
 import { BreathingPreview } from './BreathingPreview';
-import { BREATHING_HERO_SCALE } from './BreathingRing';
+import { BREATHING_HERO_SIZING } from './BreathingRing';
 
 const LENGTH_OPTIONS = BREATHE_MINUTE_OPTIONS.map((minutes) => ({
   value: minutes,
@@ -43,7 +43,7 @@ export function BreatheSetupScreen(): ReactElement {
     <SessionScreenFrame
       kind="breathe"
       hero={{
-        scale: BREATHING_HERO_SCALE,
+        ...BREATHING_HERO_SIZING,
         render: (size) => (
           <BreathingPreview key={breathPattern} patternId={breathPattern} size={size} />
         ),

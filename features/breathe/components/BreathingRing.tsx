@@ -13,7 +13,7 @@ import { useBreathLevel } from '../hooks/useBreathLevel';
 import { breatheStrings } from '../strings';
 
 /** Leaves room for the koi that circle outside the ring. */
-export const BREATHING_HERO_SCALE = 0.84;
+export const BREATHING_HERO_SIZING = { scale: 0.84, minSize: 144 };
 
 const CONTRACTED_SCALE = 0.6;
 const CONTRACTED_OPACITY = 0.3;

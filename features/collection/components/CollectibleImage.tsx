@@ -11,9 +11,8 @@ import { usePalette } from '@/shared/hooks/usePalette';
 import { COLLECTIBLE_ART } from '../collectibleArt';
 
 const ASPECT_RATIO = 1.25;
-const LOCKED_OPACITY = 0.3;
 
-/** The painting on water, or its silhouette while it is locked. */
+/** The painting on water, or faded and grayed while it is locked. */
 export function CollectibleImage({
   id,
   isUnlocked,
@@ -22,21 +21,20 @@ export function CollectibleImage({
   isUnlocked: boolean;
 }): ReactElement {
   const palette = usePalette();
+  const imageProps = { source: COLLECTIBLE_ART[id], contentFit: 'contain' } as const;
   return (
     <View style={[styles.frame, { backgroundColor: palette.track }]}>
       {isUnlocked && <LinearGradient colors={WATER_GRADIENT} style={StyleSheet.absoluteFill} />}
-      <Image
-        source={COLLECTIBLE_ART[id]}
-        recyclingKey={id}
-        contentFit="contain"
-        tintColor={isUnlocked ? null : palette.secondaryText}
-        style={[StyleSheet.absoluteFill, !isUnlocked && styles.locked]}
-      />
+      <Image {...imageProps} style={[StyleSheet.absoluteFill, !isUnlocked && styles.fadedArt]} />
+      {!isUnlocked && (
+        <Image {...imageProps} tintColor={palette.secondaryText} style={styles.grayWash} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: ASPECT_RATIO, borderRadius: RADIUS.card, overflow: 'hidden' },
-  locked: { opacity: LOCKED_OPACITY },
+  fadedArt: { opacity: 0.42 },
+  grayWash: { ...StyleSheet.absoluteFill, opacity: 0.26 },
 });

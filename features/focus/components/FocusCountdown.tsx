@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { usePreferences } from '@/features/preferences';
@@ -14,6 +14,7 @@ import {
 import { AppText } from '@/shared/components/AppText';
 import { LargeNumeral } from '@/shared/components/LargeNumeral';
 import { PressableScale } from '@/shared/components/PressableScale';
+import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 import { sharedStrings } from '@/shared/strings';
 
 import { focusStrings } from '../strings';
@@ -37,6 +38,22 @@ export function FocusCountdown({
   const updatePreferences = usePreferences((state) => state.updatePreferences);
   const remainingMinutes = roundUpToMinutes(remainingSeconds);
   const status = endTime ? focusStrings.until(endTime) : sessionScreenStrings.paused;
+  // Whole minutes, so that a screen reader does not speak each second.
+  const label = `${sessionScreenStrings.minutesLeft(remainingMinutes)}, ${status}`;
+  // In laptop pose the countdown is above the hinge, where nothing is interactive.
+  const isInteractive = useScreenLayout().mode !== 'laptop';
+  const digits = (
+    <>
+      <LargeNumeral size={size * NUMERAL_SIZE_RATIO[showWholeMinutes ? 'minutes' : 'seconds']}>
+        {showWholeMinutes
+          ? sharedStrings.shortMinutes(remainingMinutes)
+          : formatCountdown(remainingSeconds)}
+      </LargeNumeral>
+      <AppText variant="detail" color="secondaryText" isCentered>
+        {status}
+      </AppText>
+    </>
+  );
 
   return (
     <>
@@ -48,24 +65,22 @@ export function FocusCountdown({
           fraction={remainingSeconds / session.plannedSeconds}
         />
       </Svg>
-      <PressableScale
-        // Whole minutes, so that a screen reader does not speak each second.
-        label={`${sessionScreenStrings.minutesLeft(remainingMinutes)}, ${status}`}
-        accessibilityHint={
-          showWholeMinutes ? focusStrings.showSecondsHint : focusStrings.showMinutesHint
-        }
-        onPress={() => updatePreferences({ showWholeMinutes: !showWholeMinutes })}
-        style={styles.digits}
-      >
-        <LargeNumeral size={size * NUMERAL_SIZE_RATIO[showWholeMinutes ? 'minutes' : 'seconds']}>
-          {showWholeMinutes
-            ? sharedStrings.shortMinutes(remainingMinutes)
-            : formatCountdown(remainingSeconds)}
-        </LargeNumeral>
-        <AppText variant="detail" color="secondaryText" isCentered>
-          {status}
-        </AppText>
-      </PressableScale>
+      {isInteractive ? (
+        <PressableScale
+          label={label}
+          accessibilityHint={
+            showWholeMinutes ? focusStrings.showSecondsHint : focusStrings.showMinutesHint
+          }
+          onPress={() => updatePreferences({ showWholeMinutes: !showWholeMinutes })}
+          style={styles.digits}
+        >
+          {digits}
+        </PressableScale>
+      ) : (
+        <View accessible role="timer" aria-label={label} style={styles.digits}>
+          {digits}
+        </View>
+      )}
     </>
   );
 }

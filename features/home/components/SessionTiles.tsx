@@ -51,7 +51,11 @@ export function SessionTiles(): ReactElement {
               { backgroundColor: palette[`${kind}Tile`] },
             ]}
           >
-            <Icon color={palette[`${kind}Icon`]} size={ICON_SIZE.large} style={styles.icon} />
+            <Icon
+              color={palette[`${kind}Icon`]}
+              size={ICON_SIZE.large}
+              style={!hasLargeText && styles.icon}
+            />
             <AppText variant="strong">{name}</AppText>
             <AppText variant="caption" color="secondaryText">
               {sharedStrings.shortMinutes(minutes)}

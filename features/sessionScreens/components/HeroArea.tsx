@@ -10,8 +10,8 @@ import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 import { useScrimOpacity } from '@/shared/hooks/useScrimOpacity';
 import { clampNumber } from '@/shared/utils/clampNumber';
 
-const MIN_SIZE = 168;
-const LARGE_TEXT_MIN_SIZE = 232;
+const DEFAULT_MIN_SIZE = 168;
+const LARGE_TEXT_SIZE_FACTOR = 1.4;
 const MAX_SIZE = 280;
 const WIDE_MAX_SIZE = 400;
 
@@ -31,6 +31,8 @@ export interface Hero {
   render: (size: number) => ReactNode;
   /** Below 1, leaves water around the hero for the koi. */
   scale?: number;
+  /** Below this size, the screen scrolls instead of shrinking the hero. */
+  minSize?: number;
 }
 
 interface HeroAreaProps {
@@ -43,7 +45,8 @@ interface HeroAreaProps {
 /** Centers the largest square that fits, for a session screen's dial, ring or countdown. */
 export function HeroArea({ hero, parts = 'both', style }: HeroAreaProps): ReactElement {
   const { mode } = useScreenLayout();
-  const minSize = useAccessibilitySettings().hasLargeText ? LARGE_TEXT_MIN_SIZE : MIN_SIZE;
+  const { hasLargeText } = useAccessibilitySettings();
+  const minSize = (hero.minSize ?? DEFAULT_MIN_SIZE) * (hasLargeText ? LARGE_TEXT_SIZE_FACTOR : 1);
   const [availableSize, setAvailableSize] = useState(MAX_SIZE);
   const maxSize = mode === 'wide' ? WIDE_MAX_SIZE : MAX_SIZE;
   const size = Math.round(

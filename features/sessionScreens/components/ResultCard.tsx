@@ -8,6 +8,7 @@ import { AppText } from '@/shared/components/AppText';
 import { ModalTitle } from '@/shared/components/overlay/ModalTitle';
 import { PillButton } from '@/shared/components/PillButton';
 import { DURATION_MS, MAX_WIDTH, RADIUS, SPACING } from '@/shared/constants/tokens';
+import { useAccessibilitySettings } from '@/shared/hooks/useAccessibilitySettings';
 import { usePalette } from '@/shared/hooks/usePalette';
 import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 
@@ -27,17 +28,21 @@ export function ResultCard({
 }): ReactElement {
   const palette = usePalette();
   const { isSideBySide, isCompact } = useScreenLayout();
-  const isRow = isSideBySide && isCompact;
+  // Large text on a short screen needs the art's space to keep the button in view.
+  const hasArt = !(useAccessibilitySettings().hasLargeText && isCompact);
+  const isRow = hasArt && isSideBySide && isCompact;
   return (
     <Animated.View
       entering={FadeInDown.duration(DURATION_MS.slow)}
       style={[styles.card, isRow && styles.rowCard, { backgroundColor: palette.surface }]}
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={isRow && styles.row}>
-        <Image
-          source={result.kind === 'sleep' ? NIGHT_ART : DAY_ART}
-          style={isRow ? styles.rowPart : styles.art}
-        />
+        {hasArt && (
+          <Image
+            source={result.kind === 'sleep' ? NIGHT_ART : DAY_ART}
+            style={isRow ? styles.rowPart : styles.art}
+          />
+        )}
         <View style={[styles.content, isRow && styles.rowPart]}>
           <ModalTitle variant="display">
             {sessionScreenStrings.resultTitle(result.foodAwarded)}

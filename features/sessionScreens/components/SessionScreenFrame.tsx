@@ -14,6 +14,7 @@ import { sharedStrings } from '@/shared/strings';
 import { ControlsOpacityContext, useRecedingControls } from '../hooks/useRecedingControls';
 import { sessionScreenStrings } from '../strings';
 import { HeroArea, type Hero } from './HeroArea';
+import { LocalScrim } from './LocalScrim';
 
 const LEAVE_BUTTON = { icon: ChevronDown, label: sessionScreenStrings.showPond };
 
@@ -40,12 +41,14 @@ export function SessionScreenFrame(props: SessionScreenFrameProps): ReactElement
     session?.state === 'running' && !session.isSoundPaused,
   );
   const isHeroOverGarden = session !== undefined && gardenHeight > 0;
+  // A running screen keeps its ring centered wherever the height allows.
+  const isRow = isSideBySide && (!session || (isCompact && !isHeroOverGarden));
   const heroArea = <HeroArea hero={hero} parts={isHeroOverGarden ? 'region' : 'both'} />;
   const sidePadding = { paddingLeft: padding.left, paddingRight: padding.right };
   const bottomPadding = padding.bottom + (isCompact ? 0 : SPACING.sm);
   const titleBar = (
     <View style={[sidePadding, { paddingTop: padding.top }]}>
-      <EdgeScrim edge="top" />
+      <EdgeScrim edge="top" isCompact={isCompact} />
       <TitleBar title={title} backButton={session && LEAVE_BUTTON} />
     </View>
   );
@@ -68,11 +71,8 @@ export function SessionScreenFrame(props: SessionScreenFrameProps): ReactElement
             />
           )}
           <View style={[styles.area, { marginTop: top }]}>
-            {isSideBySide ? (
+            {isRow ? (
               <>
-                <View style={styles.sideScrim}>
-                  <EdgeScrim edge="right" />
-                </View>
                 {titleBar}
                 <View style={[styles.row, sidePadding]}>
                   {heroArea}
@@ -83,7 +83,10 @@ export function SessionScreenFrame(props: SessionScreenFrameProps): ReactElement
                     >
                       {options}
                     </ScrollView>
-                    <View style={styles.column}>{footer}</View>
+                    <View style={styles.column}>
+                      <LocalScrim />
+                      {footer}
+                    </View>
                   </View>
                 </View>
               </>
@@ -99,7 +102,7 @@ export function SessionScreenFrame(props: SessionScreenFrameProps): ReactElement
                   <View style={styles.column}>{options}</View>
                 </ScrollView>
                 <View style={[styles.footer, sidePadding, { paddingBottom: bottomPadding }]}>
-                  <EdgeScrim edge="bottom" />
+                  <EdgeScrim edge="bottom" isCompact={isCompact} />
                   <View style={styles.column}>{footer}</View>
                 </View>
               </>
@@ -122,7 +125,6 @@ const styles = StyleSheet.create({
   bodyContent: { flexGrow: 1 },
   footer: { paddingTop: SPACING.lg },
   row: { flex: 1, flexDirection: 'row', gap: SPACING.lg },
-  sideScrim: { bottom: 0, left: '52%', position: 'absolute', right: 0, top: 0 },
   sideColumn: { flex: 1, gap: SPACING.lg, justifyContent: 'center', paddingTop: SPACING.sm },
-  sideOptions: { flexGrow: 0 },
+  sideOptions: { flexGrow: 0, zIndex: 1 },
 });

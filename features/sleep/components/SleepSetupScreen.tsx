@@ -11,7 +11,7 @@ import { sleepStrings } from '../strings';
 import { SleepLengthStepper } from './SleepLengthStepper';
 
 /** Keeps the scrim close around the stepper, whose size is fixed. */
-const HERO_SCALE = 0.6;
+const HERO_SIZING = { scale: 0.6, minSize: 100 };
 
 export function SleepSetupScreen(): ReactElement {
   const lastSleepMin = usePreferences((state) => state.preferences.lastSleepMin);
@@ -38,7 +38,7 @@ export function SleepSetupScreen(): ReactElement {
     <SessionScreenFrame
       kind="sleep"
       hero={{
-        scale: HERO_SCALE,
+        ...HERO_SIZING,
         render: () => <SleepLengthStepper minutes={minutes} onChange={setMinutes} />,
       }}
       options={
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   card: {
     backgroundColor: PALETTES.sleep.surface,
     borderRadius: RADIUS.panel,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
 });

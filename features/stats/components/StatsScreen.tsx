@@ -11,6 +11,7 @@ import { SegmentedPicker } from '@/shared/components/SegmentedPicker';
 import { RADIUS } from '@/shared/constants/tokens';
 import { useDatabase } from '@/shared/database/DatabaseContext';
 import { useClockValue } from '@/shared/hooks/useClockValue';
+import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 import { getLocalDate } from '@/shared/utils/localTime';
 
 import { loadFocusStats } from '../loadFocusStats';
@@ -26,6 +27,7 @@ const BANNER_ASPECT_RATIO = 2.4;
 
 export function StatsScreen(): ReactElement {
   const router = useRouter();
+  const { isSideBySide } = useScreenLayout();
   const database = useDatabase();
   const [dayCount, setDayCount] = useState(RANGE_OPTIONS[0].value);
   const today = useClockValue((clock) =>
@@ -39,7 +41,10 @@ export function StatsScreen(): ReactElement {
     stats.sessionCount > 0 ? (
       <>
         <StatsFigures stats={stats} />
-        <Image source={require('@/assets/art/garden-banner.webp')} style={styles.banner} />
+        <Image
+          source={require('@/assets/art/garden-banner.webp')}
+          style={[styles.banner, isSideBySide ? styles.sideBanner : styles.stackedBanner]}
+        />
       </>
     ) : (
       <EmptyState
@@ -67,5 +72,7 @@ export function StatsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { aspectRatio: BANNER_ASPECT_RATIO, borderRadius: RADIUS.panel, width: '100%' },
+  banner: { borderRadius: RADIUS.panel, width: '100%' },
+  stackedBanner: { aspectRatio: BANNER_ASPECT_RATIO },
+  sideBanner: { flex: 1 },
 });
