@@ -47,7 +47,7 @@ export function changeSettings(scene: PondScene, changes: Partial<SceneSettings>
 }
 
 /** Steps `scene` and returns what `sample` gave after each frame. */
-export function simulate<Sample = void>(
+export function simulateScene<Sample = void>(
   scene: PondScene,
   durationSeconds: number,
   sample?: () => Sample,

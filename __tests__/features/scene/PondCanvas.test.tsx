@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Profiler, use, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -8,6 +8,7 @@ import { PondCanvas, PondSceneProvider, PondTouchArea, type SceneSettings } from
 import { PondSceneContext, type PondSceneContextValue } from '@/features/scene/hooks/usePondScene';
 import { ServicesContext } from '@/shared/services/ServicesContext';
 import { createFakeServices, type FakeServices } from '@/test/createFakeServices';
+import { advanceFrameLoop, countFrames, stopFrameLoop } from '@/test/scene/frameLoop';
 import { createSettings } from '@/test/scene/pondFixtures';
 
 interface PondOptions extends Partial<SceneSettings> {
@@ -50,22 +51,9 @@ function createPondTree({ isVisible = true, isMounted = true, ...settings }: Pon
   );
 }
 
-function advanceTime(durationMs: number): Promise<void> {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function renderPond(options?: PondOptions): Promise<void> {
   await render(createPondTree(options));
-  await advanceTime(100);
-}
-
-/** Every frame is recorded as one picture. */
-async function countFramesInOneSecond(): Promise<number> {
-  const createRecorder = jest.spyOn(Skia, 'PictureRecorder');
-  await advanceTime(1000);
-  const frameCount = createRecorder.mock.calls.length;
-  createRecorder.mockRestore();
-  return frameCount;
+  await advanceFrameLoop(100);
 }
 
 beforeEach(async () => {
@@ -73,11 +61,7 @@ beforeEach(async () => {
   services = await createFakeServices();
 });
 
-// Reanimated never requests another display frame if the timers are replaced while one is pending.
-afterEach(async () => {
-  await cleanup();
-  await jest.advanceTimersByTimeAsync(1000);
-});
+afterEach(stopFrameLoop);
 
 it.each([
   ['pond', 60],
@@ -87,7 +71,7 @@ it.each([
 ] as const)('draws %s at up to %i frames a second', async (mode, maxFrameCount) => {
   await renderPond({ mode });
 
-  const frameCount = await countFramesInOneSecond();
+  const frameCount = await countFrames(1000);
 
   expect(frameCount).toBeGreaterThan(0.75 * maxFrameCount);
   // A second may have a frame at each of its two ends.
@@ -98,7 +82,7 @@ it('animates without React commits', async () => {
   await renderPond();
   handleCommit.mockClear();
 
-  expect(await countFramesInOneSecond()).toBeGreaterThan(0);
+  expect(await countFrames(1000)).toBeGreaterThan(0);
   expect(handleCommit).not.toHaveBeenCalled();
 });
 
@@ -108,29 +92,29 @@ it.each([
   ['in the background', () => act(() => services.appState.setState('background', true))],
 ])('stops drawing %s', async (_condition, applyCondition) => {
   await renderPond();
-  expect(await countFramesInOneSecond()).toBeGreaterThan(0);
+  expect(await countFrames(1000)).toBeGreaterThan(0);
 
   await applyCondition();
-  await advanceTime(100);
+  await advanceFrameLoop(100);
 
-  expect(await countFramesInOneSecond()).toBe(0);
+  expect(await countFrames(1000)).toBe(0);
 });
 
 it('resumes drawing in the foreground', async () => {
   await renderPond();
   await act(() => services.appState.setState('background', true));
-  await advanceTime(100);
+  await advanceFrameLoop(100);
 
   await act(() => services.appState.setState('active', true));
 
-  expect(await countFramesInOneSecond()).toBeGreaterThan(45);
+  expect(await countFrames(1000)).toBeGreaterThan(45);
 });
 
 it('reports ready once, even while covered', async () => {
   await renderPond({ isVisible: false });
 
   await screen.rerender(createPondTree({ light: 'night' }));
-  await advanceTime(100);
+  await advanceFrameLoop(100);
 
   expect(handleReady).toHaveBeenCalledTimes(1);
 });
@@ -141,7 +125,7 @@ it('keeps the same koi when the canvas is mounted again', async () => {
 
   await screen.rerender(createPondTree({ isMounted: false }));
   await screen.rerender(createPondTree());
-  await advanceTime(100);
+  await advanceFrameLoop(100);
 
   expect(context.scene.get()!.koi[0]).toBe(expectedKoi);
 });
@@ -150,7 +134,7 @@ it('drops a pellet into the live pond', async () => {
   await renderPond();
 
   context.dropPellet();
-  await advanceTime(100);
+  await advanceFrameLoop(100);
 
   expect(context.scene.get()!.pellets).toHaveLength(1);
 });

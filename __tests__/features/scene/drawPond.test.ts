@@ -8,7 +8,7 @@ import { addPellet } from '@/features/scene/worklets/simulation/pellets';
 import { beginTouch } from '@/features/scene/worklets/simulation/touch';
 import { fileImageLoader } from '@/test/fileImageLoader';
 import { createTestRenderer, renderSceneFrame, type PondFrame } from '@/test/renderPondFrame';
-import { createPond, getAverage, simulate } from '@/test/scene/pondFixtures';
+import { createPond, getAverage, simulateScene } from '@/test/scene/pondFixtures';
 
 const PIXELS_PER_POINT = 0.25;
 
@@ -48,7 +48,7 @@ it('darkens from day through dusk and night to Sleep', async () => {
 it('shows a ripple after a touch', async () => {
   const scene = createPond();
   beginTouch(scene, { x: 195, y: 380 });
-  simulate(scene, 0.6);
+  simulateScene(scene, 0.6);
 
   const rippledFrame = await renderSceneFrame(scene, 0.5);
   const calmFrame = await renderSceneFrame({ ...scene, ripples: [] }, 0.5);
@@ -61,7 +61,7 @@ it('shows a pellet under Reduce Motion', async () => {
   const frameBefore = await renderSceneFrame(scene, 0.5);
 
   addPellet(scene);
-  simulate(scene, 1);
+  simulateScene(scene, 1);
 
   expect(countChangedPixels(frameBefore, await renderSceneFrame(scene, 0.5))).toBeGreaterThan(20);
 });
@@ -74,7 +74,7 @@ describe('a busy frame', () => {
     drawPond(canvas, scene, renderer);
     addPellet(scene);
     beginTouch(scene, { x: 195, y: 380 });
-    simulate(scene, 0.5);
+    simulateScene(scene, 0.5);
     return { canvas, drawFrame: () => drawPond(canvas, scene, renderer) };
   }
 
@@ -89,7 +89,8 @@ describe('a busy frame', () => {
     drawFrame();
 
     const callCount = spies.flatMap((spy) => spy.mock.calls).length;
-    expect([callCount > 0, callCount <= 40]).toEqual([true, true]);
+    expect(callCount).toBeGreaterThan(0);
+    expect(callCount).toBeLessThanOrEqual(40);
   });
 
   it('creates no surface, image, path or compiled shader', async () => {

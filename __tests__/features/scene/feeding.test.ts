@@ -4,7 +4,7 @@ import { addPellet } from '@/features/scene/worklets/simulation/pellets';
 import {
   changeSettings,
   createPond,
-  simulate,
+  simulateScene,
   WINDOW_SHAPE_CASES,
   WINDOW_SHAPES,
 } from '@/test/scene/pondFixtures';
@@ -16,7 +16,7 @@ describe.each(WINDOW_SHAPE_CASES)('in a %s window', (_name, shape) => {
     const remainingCounts = SEEDS.map((seed) => {
       const scene = createPond({ ...shape, placedItemIds: [] }, seed);
       for (let tap = 0; tap < pelletCount; tap++) addPellet(scene);
-      simulate(scene, 10);
+      simulateScene(scene, 10);
       return scene.pellets.length;
     });
 
@@ -51,7 +51,7 @@ it('makes a ripple where the pellet lands', () => {
   addPellet(scene);
   const [{ x, y }] = scene.pellets;
 
-  simulate(scene, 0.5);
+  simulateScene(scene, 0.5);
 
   expect(scene.ripples).toContainEqual(expect.objectContaining({ x, y }));
 });
@@ -61,7 +61,7 @@ it('has a pellet eaten after the window rotates', () => {
   addPellet(scene);
 
   changeSettings(scene, WINDOW_SHAPES.landscape);
-  simulate(scene, 10);
+  simulateScene(scene, 10);
 
   expect(scene.pellets).toEqual([]);
 });

@@ -7,11 +7,11 @@ import {
   createPond,
   getAverage,
   PHONE_RING,
-  simulate,
+  simulateScene,
 } from '@/test/scene/pondFixtures';
 
 function getAverageSpeed(scene: PondScene): number {
-  return getAverage(simulate(scene, 60, () => scene.koi.map((koi) => koi.speed)).flat());
+  return getAverage(simulateScene(scene, 60, () => scene.koi.map((koi) => koi.speed)).flat());
 }
 
 function listRingDistances(scene: PondScene): number[] {
@@ -26,10 +26,10 @@ it('gives the same pond for the same seed', () => {
   expect(createPond({}, 7)).toEqual(createPond({}, 7));
 });
 
-it('never turns a koi on the spot', () => {
+it('keeps the turn radius of every koi above 30 units', () => {
   const scene = createPond();
 
-  const turnRadii = simulate(scene, 120, () =>
+  const turnRadii = simulateScene(scene, 120, () =>
     Math.min(...scene.koi.map((koi) => koi.speed / Math.abs(koi.turnRate))),
   );
 
@@ -39,7 +39,7 @@ it('never turns a koi on the spot', () => {
 it('reverses the turn of a koi less than once a second', () => {
   const scene = createPond();
 
-  const signs = simulate(scene, 120, () => Math.sign(scene.koi[0].turnRate));
+  const signs = simulateScene(scene, 120, () => Math.sign(scene.koi[0].turnRate));
 
   expect(signs.slice(1).filter((sign, index) => sign !== signs[index]).length).toBeLessThan(120);
 });
@@ -57,13 +57,13 @@ it('bends a koi both ways at once most of the time', () => {
     return Math.max(...bends) > 0.04 && Math.min(...bends) < -0.04;
   };
 
-  expect(getAverage(simulate(scene, 60, hasSCurve))).toBeGreaterThan(0.6);
+  expect(getAverage(simulateScene(scene, 60, hasSCurve))).toBeGreaterThan(0.6);
 });
 
 it('alternates between pushing and gliding', () => {
   const scene = createPond();
 
-  const efforts = simulate(scene, 12, () => scene.koi[0].effort);
+  const efforts = simulateScene(scene, 12, () => scene.koi[0].effort);
 
   expect(Math.max(...efforts) - Math.min(...efforts)).toBeGreaterThan(0.8);
 });
@@ -72,7 +72,7 @@ it('keeps koi apart nearly all the time', () => {
   const scene = createPond({ placedItemIds: [] });
   const [first, second] = scene.koi;
 
-  const overlaps = simulate(scene, 300, () => getDistance(first.center, second.center) < 25);
+  const overlaps = simulateScene(scene, 300, () => getDistance(first.center, second.center) < 25);
 
   expect(getAverage(overlaps)).toBeLessThan(0.03);
 });
@@ -87,27 +87,27 @@ describe('in Focus', () => {
   it('keeps the koi off the digits', () => {
     const scene = createPond();
     changeSettings(scene, { mode: 'focus', ring: PHONE_RING });
-    simulate(scene, 20);
+    simulateScene(scene, 20);
 
-    const distances = simulate(scene, 300, () => Math.min(...listRingDistances(scene)));
+    const distances = simulateScene(scene, 300, () => Math.min(...listRingDistances(scene)));
 
     expect(Math.min(...distances)).toBeGreaterThan(0.6 * PHONE_RING.radius);
   });
 });
 
 describe('in Breathe', () => {
-  function settleOrbit(breathLevel: number): number[] {
+  function measureOrbitRadii(breathLevel: number): number[] {
     const scene = createPond({ mode: 'breathe', ring: PHONE_RING });
     scene.breathLevel = breathLevel;
-    simulate(scene, 20);
+    simulateScene(scene, 20);
     return listRingDistances(scene);
   }
 
   it('circles the koi outside the full ring', () => {
-    expect(Math.min(...settleOrbit(1))).toBeGreaterThan(PHONE_RING.radius);
+    expect(Math.min(...measureOrbitRadii(1))).toBeGreaterThan(PHONE_RING.radius);
   });
 
   it('draws the koi inward when the breath is out', () => {
-    expect(getAverage(settleOrbit(0))).toBeLessThan(getAverage(settleOrbit(1)) - 25);
+    expect(getAverage(measureOrbitRadii(0))).toBeLessThan(getAverage(measureOrbitRadii(1)) - 25);
   });
 });

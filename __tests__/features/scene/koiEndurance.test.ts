@@ -1,5 +1,5 @@
 import { getPanelDistance, getShoreDistance } from '@/features/scene/worklets/layout/shoreline';
-import { createPond, simulate, WINDOW_SHAPE_CASES } from '@/test/scene/pondFixtures';
+import { createPond, simulateScene, WINDOW_SHAPE_CASES } from '@/test/scene/pondFixtures';
 
 const HOUR_SECONDS = 3600;
 const FRAMES_PER_SECOND = 10;
@@ -21,7 +21,7 @@ describe.each(WINDOW_SHAPE_CASES)('during an hour in a %s window', (_name, shape
         hiddenSeconds[index] = isHidden ? hiddenSeconds[index] + 1 / FRAMES_PER_SECOND : 0;
         maxHiddenSeconds = Math.max(maxHiddenSeconds, hiddenSeconds[index]);
       });
-    simulate(scene, HOUR_SECONDS, recordFrame, FRAMES_PER_SECOND);
+    simulateScene(scene, HOUR_SECONDS, recordFrame, FRAMES_PER_SECOND);
   });
 
   it('keeps every koi in the water', () => {

@@ -1,20 +1,21 @@
 import { getShoreDistance } from '@/features/scene/worklets/layout/shoreline';
 import { getDistance } from '@/features/scene/worklets/math';
 import { getPresence, getVisitorPresence } from '@/features/scene/worklets/simulation/presence';
-import { changeSettings, createPond, simulate } from '@/test/scene/pondFixtures';
+import { changeSettings, createPond, simulateScene } from '@/test/scene/pondFixtures';
 
-it('has the duck both swim and rest', () => {
+it('alternates the duck between swimming and resting', () => {
   const scene = createPond();
 
-  const speeds = simulate(scene, 120, () => scene.ducks[0].speed);
+  const speeds = simulateScene(scene, 120, () => scene.ducks[0].speed);
 
-  expect([Math.min(...speeds) < 1, Math.max(...speeds) > 20]).toEqual([true, true]);
+  expect(Math.min(...speeds)).toBeLessThan(1);
+  expect(Math.max(...speeds)).toBeGreaterThan(20);
 });
 
 it('keeps the ducks and the ducklings in the water', () => {
   const scene = createPond();
 
-  const distances = simulate(scene, 300, () =>
+  const distances = simulateScene(scene, 300, () =>
     Math.min(
       ...[...scene.ducks, ...scene.ducklings].map((duck) =>
         getShoreDistance(scene.layout.shoreline, duck),
@@ -29,7 +30,7 @@ it('keeps each duckling close behind the one ahead', () => {
   const scene = createPond();
   const line = [scene.ducks[0], ...scene.ducklings];
 
-  const gaps = simulate(scene, 120, () =>
+  const gaps = simulateScene(scene, 120, () =>
     Math.max(...scene.ducklings.map((duckling, index) => getDistance(duckling, line[index]))),
   );
 
@@ -39,7 +40,7 @@ it('keeps each duckling close behind the one ahead', () => {
 it('has the frog jump at varying intervals', () => {
   const scene = createPond();
 
-  const leafIndices = simulate(scene, 120, () => scene.frog.leafIndex);
+  const leafIndices = simulateScene(scene, 120, () => scene.frog.leafIndex);
 
   const landingFrames = leafIndices.flatMap((leafIndex, frame) =>
     frame > 0 && leafIndex !== leafIndices[frame - 1] ? [frame] : [],
@@ -51,7 +52,7 @@ it('has the frog jump at varying intervals', () => {
 it('has the turtle leave its stone and come back', () => {
   const scene = createPond();
 
-  const distances = simulate(scene, 240, () =>
+  const distances = simulateScene(scene, 240, () =>
     getDistance(scene.turtle, scene.anchors.baskingStone),
   );
 
@@ -64,7 +65,7 @@ it('lands a dragonfly on a leaf', () => {
   const scene = createPond();
   const [dragonfly] = scene.dragonflies;
 
-  const isPerched = simulate(
+  const isPerched = simulateScene(
     scene,
     120,
     () =>
@@ -76,9 +77,9 @@ it('lands a dragonfly on a leaf', () => {
 
 it('keeps cherry petals falling', () => {
   const scene = createPond();
-  simulate(scene, 60);
+  simulateScene(scene, 60);
 
-  const ages = simulate(scene, 30, () =>
+  const ages = simulateScene(scene, 30, () =>
     scene.fallenLeaves
       .filter((leaf) => leaf.source === 'cherryBlossom')
       .map((leaf) => leaf.ageSeconds),
@@ -87,29 +88,31 @@ it('keeps cherry petals falling', () => {
   expect(Math.min(...ages.flat())).toBe(0);
 });
 
-it('brings a placed item in gradually', () => {
+it('fades a placed item in', () => {
   const scene = createPond({ placedItemIds: [] });
 
   changeSettings(scene, { placedItemIds: ['wisteria'] });
-  const presences = simulate(scene, 3, () => getPresence(scene, 'wisteria'));
+  const presences = simulateScene(scene, 3, () => getPresence(scene, 'wisteria'));
 
-  expect([presences[0] < 0.05, presences.at(-1)]).toEqual([true, 1]);
+  expect(presences[0]).toBeLessThan(0.05);
+  expect(presences.at(-1)).toBe(1);
 });
 
 it('fades a removed item out', () => {
   const scene = createPond();
 
   changeSettings(scene, { placedItemIds: [] });
-  const presences = simulate(scene, 3, () => getPresence(scene, 'wisteria'));
+  const presences = simulateScene(scene, 3, () => getPresence(scene, 'wisteria'));
 
-  expect([presences[0] > 0.95, presences.at(-1)]).toEqual([true, 0]);
+  expect(presences[0]).toBeGreaterThan(0.95);
+  expect(presences.at(-1)).toBe(0);
 });
 
-it('sends the ducks away during a session', () => {
+it('hides the ducks during a session', () => {
   const scene = createPond();
 
   changeSettings(scene, { mode: 'focus' });
-  simulate(scene, 1);
+  simulateScene(scene, 1);
 
   expect(getVisitorPresence(scene, null)).toBe(0);
 });

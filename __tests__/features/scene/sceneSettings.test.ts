@@ -9,7 +9,7 @@ import {
   changeSettings,
   createPond,
   PHONE_RING,
-  simulate,
+  simulateScene,
   WINDOW_SHAPE_CASES,
 } from '@/test/scene/pondFixtures';
 
@@ -56,11 +56,11 @@ describe.each(WINDOW_SHAPE_CASES)('in a %s window', (_name, shape) => {
   });
 });
 
-it('survives a window of no size', () => {
+it('keeps koi positions finite after a window size of 0', () => {
   const scene = createPond({ width: 0, height: 0, panelRect: null });
 
   changeSettings(scene, { width: 390, height: 844 });
-  simulate(scene, 1);
+  simulateScene(scene, 1);
 
   expect(scene.koi.map((koi) => Number.isFinite(koi.x + koi.y))).not.toContain(false);
 });
@@ -78,11 +78,19 @@ it('eases into the light of a session', () => {
   const scene = createPond();
 
   changeSettings(scene, { mode: 'sleep' });
-  const greens = simulate(scene, 1, () => getWaterColor(scene.lighting)[1]);
+  const greens = simulateScene(scene, 1, () => getWaterColor(scene.lighting)[1]);
 
   expect(Math.max(...greens.slice(1).map((green, index) => greens[index] - green))).toBeLessThan(
     0.03,
   );
+});
+
+it('reaches the light of a session within a second', () => {
+  const scene = createPond();
+
+  changeSettings(scene, { mode: 'sleep' });
+  simulateScene(scene, 1);
+
   expect(scene.lighting).toBe(selectLighting(scene.settings));
 });
 
@@ -91,13 +99,14 @@ it('moves the leaves gradually when the panel grows', () => {
   const startY = scene.leaves[0].y;
 
   changeSettings(scene, { panelRect: { x: 16, y: 590, width: 358, height: 220 } });
-  const rises = simulate(scene, 5, () => startY - scene.leaves[0].y);
+  const rises = simulateScene(scene, 5, () => startY - scene.leaves[0].y);
 
-  expect([rises[0] < 4, rises.at(-1)! > 30]).toEqual([true, true]);
+  expect(rises[0]).toBeLessThan(4);
+  expect(rises.at(-1)).toBeGreaterThan(30);
 });
 
 describe('under Reduce Motion', () => {
-  it('asks for no frame after the first', () => {
+  it('requests no frame after the first', () => {
     const scene = createPond({ isMotionReduced: true });
 
     expect([stepScene(scene, 0.1), stepScene(scene, 0.1)]).toEqual([true, false]);
@@ -118,7 +127,7 @@ describe('under Reduce Motion', () => {
     const scene = createPond({ isMotionReduced: true });
 
     addPellet(scene);
-    simulate(scene, 3);
+    simulateScene(scene, 3);
 
     expect(scene.pellets).toEqual([]);
   });

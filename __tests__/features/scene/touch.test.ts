@@ -1,12 +1,12 @@
 import { findNearest, getDistance, offsetPoint } from '@/features/scene/worklets/math';
 import { beginTouch, endTouch, moveTouch } from '@/features/scene/worklets/simulation/touch';
 import type { FloatingPlant, PondScene } from '@/features/scene/worklets/simulation/types';
-import { createPond, simulate, WINDOW_SHAPES } from '@/test/scene/pondFixtures';
+import { createPond, simulateScene, WINDOW_SHAPES } from '@/test/scene/pondFixtures';
 
 const OPEN_WATER = { x: 195, y: 380 };
 
 function measurePeakTwist(scene: PondScene, plant: FloatingPlant, durationSeconds = 0.3): number {
-  return Math.max(...simulate(scene, durationSeconds, () => Math.abs(plant.twist.value)));
+  return Math.max(...simulateScene(scene, durationSeconds, () => Math.abs(plant.twist.value)));
 }
 
 it('makes a ripple under the finger in a scaled window', () => {
@@ -50,6 +50,16 @@ it('sways the pink lotus when it is touched', () => {
   expect(measurePeakTwist(scene, lotus)).toBeGreaterThan(0.08);
 });
 
+it('treats the position of a flower that is not placed as open water', () => {
+  const scene = createPond({ placedItemIds: [] });
+  const lily = scene.flowers.find((flower) => flower.collectibleId === 'whiteWaterLily')!;
+  const touchPoint = { x: lily.x - 10, y: lily.y };
+
+  beginTouch(scene, touchPoint);
+
+  expect(scene.ripples).toMatchObject([touchPoint]);
+});
+
 it('rocks a farther leaf when the ripple reaches it', () => {
   const scene = createPond();
 
@@ -64,7 +74,7 @@ it('makes the frog jump when its leaf is touched', () => {
   const { leafIndex } = scene.frog;
 
   beginTouch(scene, scene.leaves[leafIndex]);
-  simulate(scene, 2);
+  simulateScene(scene, 2);
 
   expect(scene.frog.leafIndex).not.toBe(leafIndex);
 });
@@ -76,7 +86,7 @@ it('makes a koi dart from a splash', () => {
 
   beginTouch(scene, splash);
   endTouch(scene);
-  simulate(scene, 1);
+  simulateScene(scene, 1);
 
   expect(getDistance(koi, splash)).toBeGreaterThan(80);
 });
@@ -87,7 +97,7 @@ it('brings the koi to a resting finger', () => {
     Math.max(...scene.koi.slice(0, 4).map((koi) => getDistance(koi, OPEN_WATER)));
 
   beginTouch(scene, OPEN_WATER);
-  simulate(scene, 12);
+  simulateScene(scene, 12);
 
   expect(getFarthestDistance()).toBeLessThan(110);
 });

@@ -32,7 +32,7 @@ const SETTINGS_SEQUENCE = [
 ];
 
 /** Uses every entry point that the components call, and returns the final state. */
-async function playScenario(worklets: typeof WORKLETS, settingsSequence: typeof SETTINGS_SEQUENCE) {
+async function runScenario(worklets: typeof WORKLETS, settingsSequence: typeof SETTINGS_SEQUENCE) {
   const { images, waterEffects } = await createTestRenderer();
   const renderer = worklets.createPondRenderer(SKIA_BINDINGS, images, waterEffects);
   const canvas = Skia.PictureRecorder().beginRecording();
@@ -52,9 +52,9 @@ async function playScenario(worklets: typeof WORKLETS, settingsSequence: typeof 
 }
 
 it('behaves the same when compiled for the UI thread, with captured values as copies', async () => {
-  const uiState = await playScenario(copyToUiRuntime(WORKLETS), copyToUiRuntime(SETTINGS_SEQUENCE));
+  const uiState = await runScenario(copyToUiRuntime(WORKLETS), copyToUiRuntime(SETTINGS_SEQUENCE));
 
-  expect(uiState).toBe(await playScenario(WORKLETS, SETTINGS_SEQUENCE));
+  expect(uiState).toBe(await runScenario(WORKLETS, SETTINGS_SEQUENCE));
 });
 
 it('rejects a worklet that calls a function without the directive', () => {

@@ -2,7 +2,7 @@ import { formatRgbColor } from './formatRgbColor';
 import type { SceneSettings } from '../types';
 import { getWaterColor, selectLighting } from '../worklets/light';
 
-/** The plain color that stands in for the pond in the light of `settings`. */
+/** The placeholder color of the pond in the light of `settings`. */
 export function getWaterBackdropColor(settings: SceneSettings): string {
   return formatRgbColor(getWaterColor(selectLighting(settings)));
 }

@@ -1,7 +1,8 @@
 'worklet';
 
 import type { SceneLight, SceneMode, SceneSettings } from '../types';
-import { lerp } from './math';
+import { createColorMatrix, IDENTITY_MATRIX } from './colorMatrix';
+import { lerp, mixValues } from './math';
 
 /** How one light colors the pond. Matrices are Skia's 4x5 color matrices. */
 export interface Lighting {
@@ -19,15 +20,8 @@ export interface Lighting {
   nightLightBrightness: number;
 }
 
-/** The weights of red, green and blue in one output channel, then its offset. */
-type ChannelMix = [number, number, number, number];
-
-export function createColorMatrix(red: ChannelMix, green: ChannelMix, blue: ChannelMix): number[] {
-  const colorRows = [red, green, blue].flatMap((mix) => [mix[0], mix[1], mix[2], 0, mix[3]]);
-  return colorRows.concat([0, 0, 0, 1, 0]);
-}
-
-const IDENTITY_MATRIX = createColorMatrix([1, 0, 0, 0], [0, 1, 0, 0], [0, 0, 1, 0]);
+/** A session mode replaces the light of the hour. */
+export type LightingName = SceneLight | Exclude<SceneMode, 'pond'>;
 
 /** The grade of land and plants in each light of the day. */
 const LAND_MATRICES: Record<SceneLight, number[]> = {
@@ -41,30 +35,34 @@ const LAND_MATRICES: Record<SceneLight, number[]> = {
   ),
 };
 
-const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
+const NO_LIGHT_SOURCES = {
+  sunColor: [0, 0, 0],
+  glintOpacity: 0,
+  moonOpacity: 0,
+  fireflyOpacity: 0,
+  nightLightBrightness: 1,
+};
+
+const LIGHTINGS: Record<LightingName, Lighting> = {
   morning: {
+    ...NO_LIGHT_SOURCES,
     waterMatrix: createColorMatrix([0.96, 0.04, 0, 0.02], [0, 0.96, 0, 0.04], [0, 0, 0.92, 0.06]),
     landMatrix: LAND_MATRICES.morning,
     koiMatrix: LAND_MATRICES.morning,
     causticGain: [0.9, 0.32, 0.22],
     sunColor: [0.66, 0.62, 0.36],
     glintOpacity: 1,
-    moonOpacity: 0,
-    fireflyOpacity: 0,
-    nightLightBrightness: 1,
   },
   day: {
+    ...NO_LIGHT_SOURCES,
     waterMatrix: IDENTITY_MATRIX,
     landMatrix: IDENTITY_MATRIX,
     koiMatrix: IDENTITY_MATRIX,
     causticGain: [0.85, 0.34, 0.3],
-    sunColor: [0, 0, 0],
     glintOpacity: 0.8,
-    moonOpacity: 0,
-    fireflyOpacity: 0,
-    nightLightBrightness: 1,
   },
   dusk: {
+    ...NO_LIGHT_SOURCES,
     waterMatrix: createColorMatrix(
       [0.78, 0, 0, -0.04],
       [0.16, 0.66, 0, -0.05],
@@ -75,50 +73,37 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
     causticGain: [1.9, 0.36, 0.05],
     sunColor: [1, 0.5, 0.14],
     glintOpacity: 0.4,
-    moonOpacity: 0,
     fireflyOpacity: 0.5,
-    nightLightBrightness: 1,
   },
   night: {
+    ...NO_LIGHT_SOURCES,
     waterMatrix: createColorMatrix([0.3, 0, 0, 0], [0.14, 0.3, 0, 0.01], [0.16, 0.1, 0.3, 0.08]),
     landMatrix: LAND_MATRICES.night,
     koiMatrix: createColorMatrix([0.84, 0, 0, 0], [0.02, 0.82, 0, 0.02], [0.02, 0.02, 0.84, 0.07]),
     causticGain: [0.6, 0.4, 0.4],
-    sunColor: [0, 0, 0],
-    glintOpacity: 0,
     moonOpacity: 1,
     fireflyOpacity: 1,
-    nightLightBrightness: 1,
   },
   focus: {
+    ...NO_LIGHT_SOURCES,
     waterMatrix: createColorMatrix([0.46, 0, 0, -0.04], [0, 0.5, 0, 0.02], [0, 0, 0.46, 0.08]),
     landMatrix: createColorMatrix([0.56, 0, 0, 0], [0, 0.54, 0, 0.03], [0, 0, 0.52, 0.05]),
     koiMatrix: createColorMatrix([0.78, 0, 0, 0], [0, 0.78, 0, 0.01], [0, 0, 0.76, 0.02]),
     causticGain: [0.6, 0.26, 0.24],
-    sunColor: [0, 0, 0],
-    glintOpacity: 0,
-    moonOpacity: 0,
-    fireflyOpacity: 0,
-    nightLightBrightness: 1,
   },
   breathe: {
+    ...NO_LIGHT_SOURCES,
     waterMatrix: createColorMatrix([0.56, 0, 0, -0.05], [0, 0.62, 0, 0.02], [0, 0, 0.58, 0.05]),
     landMatrix: createColorMatrix([0.66, 0, 0, 0], [0, 0.66, 0, 0.02], [0, 0, 0.62, 0.03]),
     koiMatrix: createColorMatrix([0.94, 0, 0, 0], [0, 0.93, 0, 0], [0, 0, 0.9, 0]),
     causticGain: [0.7, 0.3, 0.26],
-    sunColor: [0, 0, 0],
-    glintOpacity: 0,
-    moonOpacity: 0,
-    fireflyOpacity: 0,
-    nightLightBrightness: 1,
   },
   sleep: {
+    ...NO_LIGHT_SOURCES,
     waterMatrix: createColorMatrix([0.16, 0, 0, 0], [0.1, 0.14, 0, 0.01], [0.14, 0.06, 0.16, 0.06]),
     landMatrix: createColorMatrix([0.24, 0, 0, 0], [0.06, 0.18, 0, 0.02], [0.1, 0.08, 0.18, 0.06]),
     koiMatrix: createColorMatrix([0.34, 0, 0, 0], [0.04, 0.32, 0, 0.02], [0.08, 0.06, 0.34, 0.07]),
     causticGain: [0.5, 0.35, 0.35],
-    sunColor: [0, 0, 0],
-    glintOpacity: 0,
     moonOpacity: 0.4,
     fireflyOpacity: 1,
     nightLightBrightness: 0.54,
@@ -128,8 +113,12 @@ const LIGHTINGS: Record<SceneLight | Exclude<SceneMode, 'pond'>, Lighting> = {
 /** The average RGB color of the painted bed. */
 const DAY_WATER_COLOR = [0.17, 0.52, 0.51];
 
+export function selectLightingName(settings: Pick<SceneSettings, 'mode' | 'light'>): LightingName {
+  return settings.mode === 'pond' ? settings.light : settings.mode;
+}
+
 export function selectLighting(settings: Pick<SceneSettings, 'mode' | 'light'>): Lighting {
-  return LIGHTINGS[settings.mode === 'pond' ? settings.light : settings.mode];
+  return LIGHTINGS[selectLightingName(settings)];
 }
 
 /** The average RGB color of the water in `lighting`, with channels from 0 to 1. */
@@ -142,10 +131,6 @@ export function getWaterColor(lighting: Lighting): number[] {
       matrix[row + 2] * DAY_WATER_COLOR[2] +
       matrix[row + 4],
   );
-}
-
-export function mixValues(from: number[], to: number[], fraction: number): number[] {
-  return from.map((value, index) => lerp(value, to[index], fraction));
 }
 
 export function mixLighting(from: Lighting, to: Lighting, fraction: number): Lighting {

@@ -15,6 +15,10 @@ export function lerp(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
+export function mixValues(from: number[], to: number[], fraction: number): number[] {
+  return from.map((value, index) => lerp(value, to[index], fraction));
+}
+
 /** 0 at `start`, 1 at `end`, and eased between them. `start` may be greater than `end`. */
 export function smoothstep(start: number, end: number, value: number): number {
   const fraction = clamp((value - start) / (end - start), 0, 1);
@@ -22,7 +26,7 @@ export function smoothstep(start: number, end: number, value: number): number {
 }
 
 /** Exponential approach that gives the same curve at every frame rate. */
-export function approach(
+export function approachTarget(
   value: number,
   target: number,
   ratePerSecond: number,
@@ -32,7 +36,7 @@ export function approach(
 }
 
 /** Linear approach that reaches `target` exactly. */
-export function moveToward(value: number, target: number, maxChange: number): number {
+export function moveTowardTarget(value: number, target: number, maxChange: number): number {
   const difference = target - value;
   return Math.abs(difference) <= maxChange ? target : value + Math.sign(difference) * maxChange;
 }
@@ -50,6 +54,17 @@ export function getBearing(from: Point, to: Point): number {
 /** The shortest signed rotation from angle `from` to angle `to`, in radians. */
 export function getAngleDifference(from: number, to: number): number {
   return to - from - FULL_TURN * Math.round((to - from) / FULL_TURN);
+}
+
+/** `approachTarget` for angles, along the shorter rotation. The result is not wrapped. */
+export function approachAngle(
+  angle: number,
+  targetAngle: number,
+  ratePerSecond: number,
+  stepSeconds: number,
+): number {
+  const nearestTarget = angle + getAngleDifference(angle, targetAngle);
+  return approachTarget(angle, nearestTarget, ratePerSecond, stepSeconds);
 }
 
 export function offsetPoint(origin: Point, angle: number, distance: number): Point {

@@ -1,10 +1,10 @@
-import { Skia } from '@shopify/react-native-skia';
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Profiler, type ComponentProps } from 'react';
 
 import { GardenCanvas } from '@/features/scene/components/GardenCanvas';
 import { ServicesContext } from '@/shared/services/ServicesContext';
 import { createFakeServices, type FakeServices } from '@/test/createFakeServices';
+import { advanceFrameLoop, countFrames, stopFrameLoop } from '@/test/scene/frameLoop';
 
 type GardenProps = Partial<ComponentProps<typeof GardenCanvas>>;
 
@@ -29,34 +29,16 @@ function createGarden(props: GardenProps) {
   );
 }
 
-function advanceTime(durationMs: number): Promise<void> {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** Every frame is recorded as one picture. */
-async function countFrames(durationMs: number, startAction?: () => Promise<void>): Promise<number> {
-  const createRecorder = jest.spyOn(Skia, 'PictureRecorder');
-  await startAction?.();
-  await advanceTime(durationMs);
-  const frameCount = createRecorder.mock.calls.length;
-  createRecorder.mockRestore();
-  return frameCount;
-}
-
 async function renderGarden(props: GardenProps = {}): Promise<void> {
   await render(createGarden(props));
-  await advanceTime(100);
+  await advanceFrameLoop(100);
 }
 
 beforeEach(async () => {
   services = await createFakeServices();
 });
 
-// Reanimated never requests another display frame if the timers are replaced while one is pending.
-afterEach(async () => {
-  await cleanup();
-  await jest.advanceTimersByTimeAsync(1000);
-});
+afterEach(stopFrameLoop);
 
 it.each([
   ['pond', 30],
@@ -89,7 +71,7 @@ it.each([
   expect(await countFrames(100)).toBeGreaterThan(0);
 
   await applyCondition();
-  await advanceTime(100);
+  await advanceFrameLoop(100);
 
   expect(await countFrames(1000)).toBe(0);
 });

@@ -5,13 +5,12 @@ import {
   LANTERN_X,
 } from '@/features/scene/worklets/garden/gardenLayout';
 import { selectGardenLighting } from '@/features/scene/worklets/garden/gardenLighting';
-
 import {
   GARDEN_SIZES,
   getMeanBrightness,
   getMeanDifference,
   renderGardenFrame,
-} from './renderGardenFrame';
+} from '@/test/scene/renderGardenFrame';
 
 const SMALL_SIZE = { width: 140, height: 100 };
 const LAYOUT = computeGardenLayout(412, 450);

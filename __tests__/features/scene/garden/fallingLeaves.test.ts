@@ -3,8 +3,7 @@ import {
   type FallingLeaf,
 } from '@/features/scene/worklets/garden/fallingLeaves';
 import { computeGardenLayout, OPEN_WATER_Y } from '@/features/scene/worklets/garden/gardenLayout';
-
-import { GARDEN_SIZES } from './renderGardenFrame';
+import { GARDEN_SIZES } from '@/test/scene/renderGardenFrame';
 
 const STEP_SECONDS = 0.1;
 const FRAME_COUNT = 6000;

@@ -4,8 +4,7 @@ import {
   LANTERN_X,
   locateSun,
 } from '@/features/scene/worklets/garden/gardenLayout';
-
-import { GARDEN_SIZES } from './renderGardenFrame';
+import { GARDEN_SIZES } from '@/test/scene/renderGardenFrame';
 
 describe.each(GARDEN_SIZES)('at $width x $height', ({ width, height }) => {
   const layout = computeGardenLayout(width, height);

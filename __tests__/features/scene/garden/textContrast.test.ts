@@ -1,8 +1,7 @@
 import { wcagContrast } from 'culori';
 
 import { PALETTES } from '@/shared/constants/palettes';
-
-import { GARDEN_SIZES, renderGardenFrame } from './renderGardenFrame';
+import { GARDEN_SIZES, renderGardenFrame } from '@/test/scene/renderGardenFrame';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const TEXT_AREA = { width: 220, height: 120 };

@@ -28,10 +28,18 @@ const SPECIES = {
 } as const;
 const NECK_OFFSET = 16;
 const WADDLE = { rate: 4.2, angle: 0.045, headBob: 1.3 };
-const DUCKLING = { scale: 0.78, waddleRate: 6.5, waddleAngle: 0.1, phaseStep: 2.1 };
+const DUCKLING = {
+  scale: 0.78,
+  waddleRate: 6.5,
+  waddleAngle: 0.1,
+  phaseStep: 2.1,
+  minEffort: 0.25,
+};
 /** Half of the glow sprite, stretched: bright at the breast and fading toward the end. */
 const WAKE_GRID = { columns: divideEvenly(0.5, 0.95, WAKE_SEGMENT_COUNT), rows: [0, 1] };
 const WAKE = { start: 17, startSpread: 6, endSpread: 36, startWidth: 7, endWidth: 20 };
+const WAKE_SPREAD_EXPONENT = 0.7;
+const WAKE_MIN_SPEED = 2;
 
 function getPaddleStroke(scene: PondScene, duck: Duck): number {
   return Math.sin(scene.timeSeconds * WADDLE.rate) * (duck.speed / DUCK_SPEED);
@@ -51,7 +59,7 @@ function poseDucklings(scene: PondScene): SpritePose[] {
   const opacity = getVisitorPresence(scene, 'duckFamily');
   return scene.ducklings.map(({ x, y, heading }, index) => {
     const waddle = Math.sin(scene.timeSeconds * DUCKLING.waddleRate + index * DUCKLING.phaseStep);
-    const effort = lerp(0.25, 1, scene.ducks[0].speed / DUCK_SPEED);
+    const effort = lerp(DUCKLING.minEffort, 1, scene.ducks[0].speed / DUCK_SPEED);
     const rotation = heading + waddle * effort * DUCKLING.waddleAngle;
     return { x, y, rotation, scale: DUCKLING.scale, opacity };
   });
@@ -94,8 +102,8 @@ function drawWakeArm(
     const forwardX = Math.cos(angle);
     const forwardY = Math.sin(angle);
     const fraction = column / WAKE_SEGMENT_COUNT;
-    const spread = WAKE.startSpread + (WAKE.endSpread - WAKE.startSpread) * fraction ** 0.7;
-    const width = WAKE.startWidth + (WAKE.endWidth - WAKE.startWidth) * fraction;
+    const spread = lerp(WAKE.startSpread, WAKE.endSpread, fraction ** WAKE_SPREAD_EXPONENT);
+    const width = lerp(WAKE.startWidth, WAKE.endWidth, fraction);
     for (let row = 0; row < 2; row++) {
       const across = side * (spread + row * width);
       const position = mesh.positions[2 * column + row];
@@ -109,10 +117,11 @@ function drawWakeArm(
 }
 
 export function drawWakes(canvas: SkCanvas, scene: PondScene, renderer: PondRenderer): void {
-  // The red weight of the creatures' light stands in for its brightness.
+  // The red weight of the creatures' light approximates its brightness.
   const brightness = Math.min(scene.lighting.koiMatrix[0], 1) ** 2;
   for (const duck of scene.ducks) {
-    const strength = smoothstep(2, DUCK_SPEED, duck.speed) * getDuckPresence(scene, duck);
+    const strength =
+      smoothstep(WAKE_MIN_SPEED, DUCK_SPEED, duck.speed) * getDuckPresence(scene, duck);
     if (strength === 0) continue;
     const opacity = strength * brightness * SPECIES[duck.species].wakeOpacity;
     drawWakeArm(canvas, renderer, duck, -1, opacity);

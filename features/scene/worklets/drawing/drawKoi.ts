@@ -126,7 +126,7 @@ export function drawKoi(canvas: SkCanvas, scene: PondScene, renderer: PondRender
 
   const waterColor = getWaterColor(scene.lighting);
   for (const posed of school) {
-    // A newly placed koi rises out of the deep.
+    // A newly placed koi fades in from the color of the water.
     const tint = lerp(1, posed.koi.depth * WATER_TINT_AT_BED, posed.presence);
     const matrix = createDepthMatrix(scene.lighting.koiMatrix, waterColor, tint);
     setColorMatrix(renderer.skia, renderer.paints.koiMesh, matrix);

@@ -3,7 +3,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { getDistance, lerp, smoothstep, type Point } from '../math';
-import { getRandomBetween } from '../random';
+import { getRandomInRange } from '../random';
 import { getPresence } from '../simulation/presence';
 import { getRippleSlope, listRefractingRipples } from '../simulation/ripples';
 import type { PondScene } from '../simulation/types';
@@ -12,8 +12,8 @@ import { addSprite } from './spriteBatch';
 import { divideEvenly, drawSpriteMesh, getSpriteMesh } from './spriteMesh';
 import type { PondRenderer, SpriteBatch } from './types';
 
-/** A point of light. Its position is a fraction of the window, and its motion a function of time. */
-interface Spark extends Point {
+/** A firefly or a glint. Its position is a fraction of the window, and its motion a function of time. */
+interface LightPoint extends Point {
   phase: number;
   rate: number;
 }
@@ -24,19 +24,33 @@ interface GlowStyle {
   tint: number[];
 }
 
-function createSparks(count: number, seed: number): Spark[] {
+/** Positions are fractions of the window. */
+const LIGHT_POINT_RANGES = {
+  x: { min: 0.06, max: 0.94 },
+  y: { min: 0.1, max: 0.85 },
+  phase: { min: 0, max: 100 },
+  rate: { min: 0.7, max: 1.3 },
+};
+/** Not a simple ratio, so that a path does not visibly repeat. */
+const VERTICAL_WANDER_FACTOR = 1.37;
+
+function createLightPoints(count: number, seed: number): LightPoint[] {
   const random = { seed };
   return Array.from({ length: count }, (_, index) => ({
-    x: getRandomBetween(random, 0.06, 0.94),
-    y: lerp(0.1, 0.85, (index + 0.5) / count),
-    phase: getRandomBetween(random, 0, 100),
-    rate: getRandomBetween(random, 0.7, 1.3),
+    x: getRandomInRange(random, LIGHT_POINT_RANGES.x),
+    y: lerp(LIGHT_POINT_RANGES.y.min, LIGHT_POINT_RANGES.y.max, (index + 0.5) / count),
+    phase: getRandomInRange(random, LIGHT_POINT_RANGES.phase),
+    rate: getRandomInRange(random, LIGHT_POINT_RANGES.rate),
   }));
 }
 
-const FIREFLIES = createSparks(11, 20_240);
+const FIREFLIES = createLightPoints(11, 20_240);
 const FIREFLY = { wanderRate: 0.17, wanderDistance: 46, blinkRate: 0.9 };
-const GLINTS = createSparks(9, 7_351);
+/** The values of the blink's sine between which a firefly brightens. */
+const BLINK_FADE = { start: -0.6, end: 0.7 };
+/** The distances from the ring's center, in radii, between which a firefly becomes visible. */
+const RING_FADE = { start: 0.8, end: 1.1 };
+const GLINTS = createLightPoints(9, 7_351);
 const GLINT = { twinkleRate: 0.8, threshold: 0.82, wanderRate: 0.05, wanderDistance: 60 };
 const GLOW_STYLES = {
   fireflyHalo: { scale: 0.62, opacity: 0.55, tint: [0.8, 0.95, 0.3] },
@@ -67,15 +81,17 @@ function dimGlow({ scale, opacity, tint }: GlowStyle, brightness: number): GlowS
   return { scale, opacity, tint: tint.map((channel) => channel * brightness) };
 }
 
-function locateSpark(
+function locateLightPoint(
   scene: PondScene,
-  spark: Spark,
+  light: LightPoint,
   motion: { wanderRate: number; wanderDistance: number },
 ): Point {
-  const phase = scene.timeSeconds * motion.wanderRate * spark.rate + spark.phase;
+  const phase = scene.timeSeconds * motion.wanderRate * light.rate + light.phase;
   return {
-    x: spark.x * scene.layout.width + Math.sin(phase) * motion.wanderDistance,
-    y: spark.y * scene.layout.height + Math.sin(phase * 1.37) * motion.wanderDistance,
+    x: light.x * scene.layout.width + Math.sin(phase) * motion.wanderDistance,
+    y:
+      light.y * scene.layout.height +
+      Math.sin(phase * VERTICAL_WANDER_FACTOR) * motion.wanderDistance,
   };
 }
 
@@ -92,7 +108,7 @@ export function addReflections(batch: SpriteBatch, scene: PondScene): void {
     const twinkle = Math.sin(scene.timeSeconds * GLINT.twinkleRate * glint.rate + glint.phase);
     if (twinkle <= GLINT.threshold) continue;
     const brightness = smoothstep(GLINT.threshold, 1, twinkle) * glintOpacity;
-    addGlow(batch, locateSpark(scene, glint, GLINT), GLOW_STYLES.glint, brightness);
+    addGlow(batch, locateLightPoint(scene, glint, GLINT), GLOW_STYLES.glint, brightness);
   }
 }
 
@@ -133,10 +149,13 @@ export function addNightLights(batch: SpriteBatch, scene: PondScene): void {
   }
   const { ring } = scene.layout;
   for (const firefly of FIREFLIES) {
-    const position = locateSpark(scene, firefly, FIREFLY);
+    const position = locateLightPoint(scene, firefly, FIREFLY);
     const blink = Math.sin(scene.timeSeconds * FIREFLY.blinkRate * firefly.rate + firefly.phase);
-    const ringFade = ring ? smoothstep(0.8, 1.1, getDistance(ring, position) / ring.radius) : 1;
-    const brightness = smoothstep(-0.6, 0.7, blink) * fireflyOpacity * ringFade;
+    const ringFade = ring
+      ? smoothstep(RING_FADE.start, RING_FADE.end, getDistance(ring, position) / ring.radius)
+      : 1;
+    const brightness =
+      smoothstep(BLINK_FADE.start, BLINK_FADE.end, blink) * fireflyOpacity * ringFade;
     addGlow(batch, position, halo, brightness);
     addGlow(batch, position, core, brightness);
   }

@@ -9,6 +9,7 @@ import { SPRITE_FRAMES, type SpriteName } from '../sprites';
 import { addShadow, SHADOW_STYLES, type ShadowStyle } from './shadows';
 import { addSprite, type SpritePose } from './spriteBatch';
 import type { SpriteBatch } from './types';
+import { listFloatingPlants } from '../simulation/floatingPlants';
 
 interface RootedPlant {
   anchorName: AnchorName;
@@ -57,14 +58,14 @@ function poseFloatingPlant(scene: PondScene, plant: FloatingPlant): SpritePose {
 export function addLeafShadows(batch: SpriteBatch, scene: PondScene): void {
   for (const { x, y, radius } of scene.leaves) {
     const scale = (2 * radius) / LEAF_SHADOW_DIAMETER;
-    // A small leaf's shadow spreads thin on its way down.
+    // A smaller leaf casts a fainter shadow.
     const pose = { x, y, rotation: 0, scale, opacity: Math.sqrt(scale) };
     addShadow(batch, SPRITE_FRAMES.leafShadow, pose, SHADOW_STYLES.bed);
   }
 }
 
 export function addFloatingPlants(batch: SpriteBatch, scene: PondScene): void {
-  for (const plant of scene.leaves.concat(scene.flowers)) {
+  for (const plant of listFloatingPlants(scene)) {
     const pose = poseFloatingPlant(scene, plant);
     const shadowSprite = FLOWER_SHADOWS[plant.sprite];
     if (shadowSprite) addShadow(batch, SPRITE_FRAMES[shadowSprite], pose, FLOWER_SHADOW_STYLE);

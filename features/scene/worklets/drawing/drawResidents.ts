@@ -19,6 +19,7 @@ const FLIPPERS = [
 const FROG = {
   scale: 0.92,
   crouchScale: 0.86,
+  crouchStartProgress: 0.4,
   peakScale: 1.25,
   peakLift: 16,
   peakShadowHeight: 1.3,
@@ -33,6 +34,7 @@ const DRAGONFLY = {
   hoverDistance: 2.5,
   wingRate: 37,
   wingAngle: 0.16,
+  wingOpacity: 0.6,
 };
 
 export function addTurtle(batch: SpriteBatch, scene: PondScene): void {
@@ -67,7 +69,11 @@ export function addFrog(batch: SpriteBatch, scene: PondScene): void {
   const pose = { x, y, rotation: heading, scale: FROG.scale, opacity: 1 };
   if (activity !== 'jumping') {
     const breath = Math.sin(scene.timeSeconds * FROG.breathRate) * FROG.breathScale;
-    pose.scale *= lerp(1 + breath, FROG.crouchScale, smoothstep(0.4, 1, progress));
+    pose.scale *= lerp(
+      1 + breath,
+      FROG.crouchScale,
+      smoothstep(FROG.crouchStartProgress, 1, progress),
+    );
     addShadow(batch, SPRITE_FRAMES.frogSittingShadow, pose, SHADOW_STYLES.contact);
     addSprite(batch, SPRITE_FRAMES.frogSitting, pose);
     return;
@@ -98,10 +104,14 @@ export function addDragonflies(batch: SpriteBatch, scene: PondScene): void {
     const shadowStyle = { ...SHADOW_STYLES.contact, height: shadowHeight };
     addShadow(batch, SPRITE_FRAMES.dragonflyBlueShadow, pose, shadowStyle);
 
-    // Two translucent copies of the wings, out of step, read as a blur.
+    // Two translucent copies of the wings, out of phase, simulate motion blur.
     const beat = Math.sin(scene.timeSeconds * DRAGONFLY.wingRate) * DRAGONFLY.wingAngle * altitude;
     for (const rotation of [heading - beat, heading + beat]) {
-      addSprite(batch, SPRITE_FRAMES.dragonflyWings, { ...pose, rotation, opacity: opacity * 0.6 });
+      addSprite(batch, SPRITE_FRAMES.dragonflyWings, {
+        ...pose,
+        rotation,
+        opacity: opacity * DRAGONFLY.wingOpacity,
+      });
     }
     addSprite(batch, SPRITE_FRAMES[sprite], pose);
   });

@@ -19,6 +19,8 @@ const RING_FADE_IN_SECONDS = 0.12;
 /** Beyond this radius the scaled sprite would blur, and the shader's highlight takes over. */
 const RING_FADE_OUT_RADIUS = { start: 60, end: 110 };
 const PELLET = { scale: 1.15, fallScale: 2.6, fallHeight: 36, bobRate: 5, bobScale: 0.06 };
+/** A falling pellet is opaque below this fraction of its height. */
+const PELLET_OPAQUE_HEIGHT = 0.8;
 const STILL_PELLET = { fadeSeconds: 0.7, ringRadii: [13, 24], ringOpacity: 0.7 };
 const FALLEN_LEAF = { fadeSeconds: 4, fallScale: 1.35, flutterRate: 3.4, flutterDistance: 9 };
 const FALLEN_LEAF_SPRITES = { maple: 'mapleLeaf', cherryBlossom: 'cherryPetal' } as const;
@@ -60,7 +62,7 @@ function addFloatingPellet(batch: SpriteBatch, pellet: Pellet): void {
     y: pellet.y + height * PELLET.fallHeight,
     rotation: 0,
     scale: lerp(PELLET.scale + bob, PELLET.fallScale, height),
-    opacity: smoothstep(1, 0.8, height),
+    opacity: smoothstep(1, PELLET_OPAQUE_HEIGHT, height),
   });
 }
 

@@ -11,7 +11,7 @@ export interface SpineJoint extends Point {
   forwardY: number;
 }
 
-/** A little over one wavelength on the body is what makes an S. */
+/** Slightly more than one wavelength per body length gives an S-curve. */
 const WAVE_PHASE_PER_SEGMENT = (1.15 * FULL_TURN) / SPINE_SEGMENT_COUNT;
 /** The largest angle between a segment and the path, at full effort. */
 const WAVE_AMPLITUDE = { head: 0.28, tail: 0.86 };
@@ -33,7 +33,7 @@ const JOINT_WAVES = Array.from({ length: SPINE_SEGMENT_COUNT + 1 }, (_, jointInd
   return { segment, phaseLag: segment * WAVE_PHASE_PER_SEGMENT, envelope };
 });
 
-/** A deep koi is farther from the eye. */
+/** A deep koi is farther from the viewer, so it is drawn smaller. */
 export function getDepthScale(koi: Koi): number {
   return 1 - SCALE_LOSS_AT_BED * koi.depth;
 }

@@ -46,7 +46,7 @@ export function addSprite(batch: SpriteBatch, frame: SpriteFrame, pose: SpritePo
   color[3] = Math.min(pose.opacity, 1);
 }
 
-/** Draws the waiting sprites in one call and empties the batch. */
+/** Draws the queued sprites in one call and empties the batch. */
 export function flushSprites(canvas: SkCanvas, batch: SpriteBatch, paint: SkPaint): void {
   const { frames, skia } = batch;
   if (frames.length === 0) return;

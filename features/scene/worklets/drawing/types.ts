@@ -20,7 +20,7 @@ import type { Lighting } from '../light';
 import type { Point } from '../math';
 import type { SpriteName } from '../sprites';
 
-/** Handed in, because the app gets these from React Native Skia and scripts from its Node build. */
+/** Injected, because the app gets these from React Native Skia and scripts from its Node build. */
 export interface SkiaBindings {
   Skia: typeof Skia;
   BlendMode: typeof BlendMode;
@@ -41,7 +41,7 @@ export interface WaterEffects {
   rippled: SkRuntimeEffect;
 }
 
-/** Sprites that wait for one `drawAtlas` call. Transforms and colors are reused between frames. */
+/** Sprites queued for one `drawAtlas` call. Transforms and colors are reused between frames. */
 export interface SpriteBatch {
   skia: SkiaBindings;
   image: SkImage;

@@ -38,6 +38,15 @@ const LANTERN_GLOWS = [
 ];
 const FLICKER = { depth: 0.06, slowRate: 1.3, fastRate: 3.1 };
 const GLITTER = { rowCount: 13, topY: 244, swellRate: 0.9, phasePerRow: 2.4, drift: 0.22 };
+/** How a row's width and opacity vary along its path and with the swell. */
+const GLITTER_ROW = {
+  topWidth: 0.6,
+  bottomWidth: 1.2,
+  topFadeProgress: 0.15,
+  troughWidth: 0.5,
+  troughOpacity: 0.4,
+  swellRateFactor: 0.7,
+};
 const SKY_GLITTER = { width: 46, opacity: 0.6 };
 /** The broad reflection of a low sun. */
 const SHEEN = { width: 520, flattening: 0.17, opacity: 0.45 };
@@ -51,13 +60,17 @@ function addGlitterPath(
   for (let row = 0; row < GLITTER.rowCount; row++) {
     const nearness = row / GLITTER.rowCount;
     const phase = timeSeconds * GLITTER.swellRate + row * GLITTER.phasePerRow;
-    const swell = (Math.sin(phase * 0.7 + row * row) + 1) / 2;
-    const width = path.width * layout.scale * lerp(0.6, 1.2, nearness);
+    const swell = (Math.sin(phase * GLITTER_ROW.swellRateFactor + row * row) + 1) / 2;
+    const width =
+      path.width * layout.scale * lerp(GLITTER_ROW.topWidth, GLITTER_ROW.bottomWidth, nearness);
     addSizedSprite(batch, GARDEN_FRAMES.glint, {
       x: path.x + Math.sin(phase) * GLITTER.drift * width,
       y: layout.top + lerp(path.topY, LANDSCAPE_HEIGHT, nearness) * layout.scale,
-      width: width * lerp(0.5, 1, swell),
-      opacity: path.opacity * lerp(0.4, 1, swell) * Math.sin(Math.PI * lerp(0.15, 1, nearness)),
+      width: width * lerp(GLITTER_ROW.troughWidth, 1, swell),
+      opacity:
+        path.opacity *
+        lerp(GLITTER_ROW.troughOpacity, 1, swell) *
+        Math.sin(Math.PI * lerp(GLITTER_ROW.topFadeProgress, 1, nearness)),
       tint: path.tint,
     });
   }

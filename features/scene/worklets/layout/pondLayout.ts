@@ -44,9 +44,9 @@ const SIDE_WIDTH = 150;
 const MIN_SIDE_HEIGHT = 230;
 /** From the bottom right corner, so that the leaves lie just off that bank. */
 const CORNER_CLUSTER_OFFSET = { x: 250, y: 30 };
-/** Plants whose anchor is closer than this to the ring withdraw toward their side. */
+/** Plants whose anchor is closer than this to the ring shift toward their side. */
 const RING_CLEARANCE = 130;
-const MAX_WITHDRAWAL = 70;
+const MAX_RING_OFFSET = 70;
 
 function getPointsPerUnit(width: number, height: number): number {
   const openArea = width * Math.max(height - TYPICAL_PANEL_HEIGHT_POINTS, 0);
@@ -64,9 +64,9 @@ function scaleCircle(circle: SceneCircle, factor: number): SceneCircle {
   return { x: circle.x * factor, y: circle.y * factor, radius: circle.radius * factor };
 }
 
-function getWithdrawal(anchor: Point, ring: SceneCircle | null): number {
+function getRingOffset(anchor: Point, ring: SceneCircle | null): number {
   if (!ring) return 0;
-  return clamp(ring.radius + RING_CLEARANCE - getDistance(anchor, ring), 0, MAX_WITHDRAWAL);
+  return clamp(ring.radius + RING_CLEARANCE - getDistance(anchor, ring), 0, MAX_RING_OFFSET);
 }
 
 function arrangeSide<Name extends string>(
@@ -83,8 +83,8 @@ function arrangeSide<Name extends string>(
     const { inset, heightFraction, rotation, scale } = anchors[name];
     const x = side.x + side.inwardSign * inset;
     const y = height * heightFraction;
-    const withdrawal = getWithdrawal({ x, y }, ring);
-    placedAnchors[name] = { x: x - side.inwardSign * withdrawal, y, rotation, scale };
+    const ringOffset = getRingOffset({ x, y }, ring);
+    placedAnchors[name] = { x: x - side.inwardSign * ringOffset, y, rotation, scale };
   }
   return placedAnchors;
 }

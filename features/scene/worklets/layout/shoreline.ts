@@ -47,11 +47,16 @@ export function createShoreline(width: number, height: number, bankScale: number
   ];
 }
 
+/** The signed distance from `edge` to `point`. Negative on land. */
+export function getEdgeDistance(edge: ShoreEdge, point: Point): number {
+  return edge.normalX * point.x + edge.normalY * point.y + edge.offset;
+}
+
 /** The distance from `point` to the nearest shore. Negative on land. */
 export function getShoreDistance(shoreline: ShoreEdge[], point: Point): number {
   let nearestDistance = Infinity;
   for (const edge of shoreline) {
-    const distance = edge.normalX * point.x + edge.normalY * point.y + edge.offset;
+    const distance = getEdgeDistance(edge, point);
     if (distance < nearestDistance) nearestDistance = distance;
   }
   return nearestDistance;
@@ -60,7 +65,7 @@ export function getShoreDistance(shoreline: ShoreEdge[], point: Point): number {
 /** Moves `point` out of every edge that it is within `margin` of. */
 export function confineToWater(shoreline: ShoreEdge[], point: Point, margin: number): void {
   for (const edge of shoreline) {
-    const overlap = margin - (edge.normalX * point.x + edge.normalY * point.y + edge.offset);
+    const overlap = margin - getEdgeDistance(edge, point);
     if (overlap <= 0) continue;
     point.x += edge.normalX * overlap;
     point.y += edge.normalY * overlap;

@@ -6,7 +6,7 @@ import { confineToWater } from '../layout/shoreline';
 import { selectLighting } from '../light';
 import type { Point } from '../math';
 import { composeScene } from './composeScene';
-import { stepFloatingPlants } from './floatingPlants';
+import { listFloatingPlants, stepFloatingPlants } from './floatingPlants';
 import { stepFrog } from './frog';
 import { createObstacles } from './obstacles';
 import type { PondScene, Swimmer } from './types';
@@ -19,7 +19,7 @@ function listSwimmers(scene: PondScene): Swimmer[] {
 }
 
 /** Keeps everything at the same fraction of the window, and in the water. */
-function fitToWindow(scene: PondScene, previous: PondLayout): void {
+function rescalePositions(scene: PondScene, previous: PondLayout): void {
   const { layout, turtle } = scene;
   const positions: Point[] = [
     ...listSwimmers(scene),
@@ -51,17 +51,17 @@ function applyLayout(scene: PondScene, layout: PondLayout): void {
   scene.anchorSeconds = ANCHOR_TRANSITION_SECONDS;
   for (const swimmer of listSwimmers(scene)) swimmer.waypointSeconds = 0;
   if (layout.width !== previous.width || layout.height !== previous.height) {
-    fitToWindow(scene, previous);
+    rescalePositions(scene, previous);
   }
 }
 
-/** Leaves out the light and the panel's exact size, which are no reason to rearrange a still. */
+/** Omits the light and the panel's exact size, which do not require a new composition. */
 function getCompositionKey(settings: SceneSettings): string {
   const { width, height, mode, ring, placedItemIds, panelRect, isMotionReduced } = settings;
   return JSON.stringify([width, height, mode, ring, placedItemIds, !panelRect, isMotionReduced]);
 }
 
-/** Hands new settings to a living pond. Lights, plants and collectibles then ease to them. */
+/** Applies `settings` to an existing `scene`. Lights, plants and collectibles then ease to them. */
 export function applySettings(scene: PondScene, settings: SceneSettings): void {
   const previous = scene.settings;
   if (selectLighting(settings) !== selectLighting(previous)) {
@@ -70,11 +70,11 @@ export function applySettings(scene: PondScene, settings: SceneSettings): void {
   scene.settings = settings;
   scene.needsRedraw = true;
   const layout = createPondLayout(settings);
-  const plants = scene.leaves.concat(scene.flowers);
+  const plants = listFloatingPlants(scene);
   scene.obstacles = createObstacles(layout, plants, settings.placedItemIds);
   if (JSON.stringify(layout) !== JSON.stringify(scene.layout)) applyLayout(scene, layout);
 
-  // Nothing in a still pond can swim out of the way, so it cuts to a new arrangement.
+  // Under Reduce Motion no swimmer steers around new obstacles, so the scene is composed again.
   if (settings.isMotionReduced && getCompositionKey(settings) !== getCompositionKey(previous)) {
     composeScene(scene);
   }

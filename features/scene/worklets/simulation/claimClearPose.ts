@@ -21,15 +21,15 @@ export interface FreeWater {
 
 const CANDIDATE_COUNT = 150;
 const MAX_BEND = 0.6;
-/** The head, the middle and the tail. A tail may come closer to things than the rest. */
+/** The head, the middle and the tail. A tail may come closer to obstacles than the rest. */
 const BODY_SAMPLES = [
   { fraction: 0.12, widthFactor: 1 },
   { fraction: 0.45, widthFactor: 1 },
   { fraction: 0.82, widthFactor: 0.5 },
 ];
-/** More room than this makes a pose no better, which leaves large gaps for later bodies. */
+/** Clearance above this does not raise the score, which leaves large gaps for later bodies. */
 const SUFFICIENT_CLEARANCE = 24;
-/** Among poses with enough room, those near the center win. */
+/** Among poses with sufficient clearance, those near the center score highest. */
 const PENALTY_PER_CENTER_DISTANCE = 0.03;
 
 function listBodyCircles(pose: BodyPose, size: BodySize): SceneCircle[] {
@@ -39,14 +39,14 @@ function listBodyCircles(pose: BodyPose, size: BodySize): SceneCircle[] {
   });
 }
 
-/** Stops early, with a low score, once the pose cannot beat `scoreToBeat`. */
-function scorePose(water: FreeWater, pose: BodyPose, size: BodySize, scoreToBeat: number): number {
+/** Stops early, with a low score, once the pose cannot exceed `bestScore`. */
+function scorePose(water: FreeWater, pose: BodyPose, size: BodySize, bestScore: number): number {
   const { width, height, panel } = water.layout;
   const center = { x: width / 2, y: (height + (panel?.y ?? height)) / 4 };
   const penalty = getDistance(pose, center) * PENALTY_PER_CENTER_DISTANCE;
   let score = SUFFICIENT_CLEARANCE - penalty;
   for (const circle of listBodyCircles(pose, size)) {
-    if (score <= scoreToBeat) break;
+    if (score <= bestScore) break;
     const clearance = getClearance(water.layout, circle, water.obstacles) - circle.radius;
     score = Math.min(score, clearance - penalty);
   }

@@ -26,7 +26,7 @@ const DUCK_FAMILY_SIZE = { length: 130, halfWidth: 17 };
 const DUCK_CENTER_OFFSET = 36;
 const DRAGONFLY_SIZE = { length: 1, halfWidth: 20 };
 
-function getKoiLook(koi: Koi, index: number): { depth: number; wavePhase: number } {
+function getKoiAppearance(koi: Koi, index: number): { depth: number; wavePhase: number } {
   return { depth: koi.maxDepth * KOI_DEPTH_FRACTION, wavePhase: S_CURVE_WAVE_PHASES[index % 2] };
 }
 
@@ -35,16 +35,20 @@ function stageKoiAroundRing(school: Koi[], ring: SceneCircle): void {
   school.forEach((koi, index) => {
     const angle = (FULL_TURN * (index + 0.5)) / school.length;
     const pose = { heading: angle + Math.PI / 2, bend: koi.length / radius };
-    stageKoi(koi, { ...offsetPoint(ring, angle, radius), ...pose, ...getKoiLook(koi, index) });
+    stageKoi(koi, {
+      ...offsetPoint(ring, angle, radius),
+      ...pose,
+      ...getKoiAppearance(koi, index),
+    });
   });
 }
 
 function stageKoiInOpenWater(school: Koi[], water: FreeWater): void {
-  // The longest koi choose first, while there is room for them.
+  // The longest koi are positioned first, while the largest gaps are free.
   const longestFirst = [...school].sort((first, second) => second.length - first.length);
   longestFirst.forEach((koi, index) => {
     const size = { length: koi.length, halfWidth: koi.length * KOI_HALF_WIDTH_PER_LENGTH };
-    stageKoi(koi, { ...claimClearPose(water, size), ...getKoiLook(koi, index) });
+    stageKoi(koi, { ...claimClearPose(water, size), ...getKoiAppearance(koi, index) });
   });
 }
 
@@ -56,7 +60,7 @@ function stageDuck(species: Duck['species'], water: FreeWater, size: typeof DUCK
 
 /**
  * Arranges every creature into a picture in which none hides another. It is the first frame of a
- * pond, and the lasting one under Reduce Motion.
+ * pond, and the only one under Reduce Motion.
  */
 export function composeScene(scene: PondScene): void {
   const { settings, layout } = scene;

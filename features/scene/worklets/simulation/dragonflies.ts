@@ -1,6 +1,6 @@
 'worklet';
 
-import { approach, getAngleDifference, getBearing, getDistance, type Point } from '../math';
+import { approachTarget, getAngleDifference, getBearing, getDistance, type Point } from '../math';
 import { getRandomBetween, getRandomInRange, pickRandomItem } from '../random';
 import { findOpenWater } from './openWater';
 import { getVisitorPresence } from './presence';
@@ -49,20 +49,25 @@ function chooseDestination(scene: PondScene, dragonfly: Dragonfly, perchIndices:
   });
 }
 
-function fly(scene: PondScene, dragonfly: Dragonfly, stepSeconds: number): void {
+function moveDragonfly(scene: PondScene, dragonfly: Dragonfly, stepSeconds: number): void {
   const { leafIndex } = dragonfly;
   const destination = leafIndex === null ? dragonfly.destination : scene.leaves[leafIndex];
   const hasArrived = getDistance(dragonfly, destination) < ARRIVAL_DISTANCE;
   const turn = hasArrived
     ? 0
     : getAngleDifference(dragonfly.heading, getBearing(dragonfly, destination));
-  dragonfly.heading += approach(0, turn, RESPONSE_RATES.turn, stepSeconds);
+  dragonfly.heading += approachTarget(0, turn, RESPONSE_RATES.turn, stepSeconds);
   // It turns first and darts once it faces the destination.
   const dartRate = RESPONSE_RATES.dart * Math.max(Math.cos(turn), 0);
-  dragonfly.x = approach(dragonfly.x, destination.x, dartRate, stepSeconds);
-  dragonfly.y = approach(dragonfly.y, destination.y, dartRate, stepSeconds);
+  dragonfly.x = approachTarget(dragonfly.x, destination.x, dartRate, stepSeconds);
+  dragonfly.y = approachTarget(dragonfly.y, destination.y, dartRate, stepSeconds);
   const altitude = hasArrived && leafIndex !== null ? 0 : 1;
-  dragonfly.altitude = approach(dragonfly.altitude, altitude, RESPONSE_RATES.altitude, stepSeconds);
+  dragonfly.altitude = approachTarget(
+    dragonfly.altitude,
+    altitude,
+    RESPONSE_RATES.altitude,
+    stepSeconds,
+  );
 }
 
 export function stepDragonflies(scene: PondScene, stepSeconds: number): void {
@@ -70,6 +75,6 @@ export function stepDragonflies(scene: PondScene, stepSeconds: number): void {
   scene.dragonflies.forEach((dragonfly, index) => {
     dragonfly.waitSeconds -= stepSeconds;
     if (dragonfly.waitSeconds <= 0) chooseDestination(scene, dragonfly, PERCH_LEAF_INDICES[index]);
-    fly(scene, dragonfly, stepSeconds);
+    moveDragonfly(scene, dragonfly, stepSeconds);
   });
 }

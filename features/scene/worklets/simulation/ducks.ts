@@ -1,7 +1,14 @@
 'worklet';
 
 import { confineToWater } from '../layout/shoreline';
-import { approach, getAngleDifference, getBearing, offsetPoint, type Point } from '../math';
+import {
+  approachTarget,
+  approachAngle,
+  getAngleDifference,
+  getBearing,
+  offsetPoint,
+  type Point,
+} from '../math';
 import { getRandomBetween, getRandomInRange } from '../random';
 import { getPresence, getVisitorPresence } from './presence';
 import { addRipple, RIPPLE_STRENGTHS } from './ripples';
@@ -25,7 +32,7 @@ const WAKE_MAX_JOINT_ANGLE = 0.22;
 const TURN_RADIUS = 34;
 const REST_PROBABILITY = 0.55;
 const REST_SECONDS = { min: 4, max: 11 };
-const RING_INTERVAL_SECONDS = { min: 2, max: 4 };
+const RIPPLE_INTERVAL_SECONDS = { min: 2, max: 4 };
 
 const SEPARATION = { range: 110, weight: 3 };
 const HEAD = { glanceAngle: 0.7, glanceRate: 0.9, anglePerTurnRate: 0.6, responseRate: 4 };
@@ -40,7 +47,7 @@ export function createDuck(species: Duck['species'], position: Point, heading: n
     restSeconds: 0,
     headAngle: 0,
     wakeAngles: new Array<number>(WAKE_SEGMENT_COUNT).fill(heading),
-    ringSeconds: 0,
+    rippleSeconds: 0,
   };
 }
 
@@ -55,7 +62,7 @@ export function getDuckPresence(scene: PondScene, duck: Duck): number {
   return getVisitorPresence(scene, duck.species === 'mandarinDuck' ? 'mandarinDuck' : null);
 }
 
-function paddle(scene: PondScene, duck: Duck, neighbors: Point[], stepSeconds: number): void {
+function moveDuck(scene: PondScene, duck: Duck, neighbors: Point[], stepSeconds: number): void {
   duck.restSeconds -= stepSeconds;
   const isResting = duck.restSeconds > 0;
   if (!isResting && renewWaypoint(scene, duck, scene.obstacles.overhead, stepSeconds)) {
@@ -73,7 +80,7 @@ function paddle(scene: PondScene, duck: Duck, neighbors: Point[], stepSeconds: n
 }
 
 function stepDuck(scene: PondScene, duck: Duck, neighbors: Point[], stepSeconds: number): void {
-  paddle(scene, duck, neighbors, stepSeconds);
+  moveDuck(scene, duck, neighbors, stepSeconds);
   const segmentsTraveled = (duck.speed * stepSeconds) / WAKE_SEGMENT_LENGTH;
   dragSegments(duck.wakeAngles, duck.heading, segmentsTraveled, WAKE_MAX_JOINT_ANGLE);
 
@@ -81,11 +88,11 @@ function stepDuck(scene: PondScene, duck: Duck, neighbors: Point[], stepSeconds:
     duck.restSeconds > 0
       ? Math.round(Math.sin(duck.restSeconds * HEAD.glanceRate)) * HEAD.glanceAngle
       : duck.turnRate * HEAD.anglePerTurnRate;
-  duck.headAngle = approach(duck.headAngle, headAngle, HEAD.responseRate, stepSeconds);
+  duck.headAngle = approachTarget(duck.headAngle, headAngle, HEAD.responseRate, stepSeconds);
 
-  duck.ringSeconds -= stepSeconds;
-  if (duck.ringSeconds > 0) return;
-  duck.ringSeconds = getRandomInRange(scene.random, RING_INTERVAL_SECONDS);
+  duck.rippleSeconds -= stepSeconds;
+  if (duck.rippleSeconds > 0) return;
+  duck.rippleSeconds = getRandomInRange(scene.random, RIPPLE_INTERVAL_SECONDS);
   addRipple(scene, duck, RIPPLE_STRENGTHS.duck);
 }
 
@@ -97,10 +104,9 @@ function stepDucklings(scene: PondScene, stepSeconds: number): void {
     // A pull toward the leader's tail keeps the line from cutting across a turn.
     const tailPull = getAngleDifference(bearing, leader.heading) * DUCKLING.tailPull;
     const goal = offsetPoint(leader, bearing + tailPull, -gap);
-    const heading = duckling.heading + getAngleDifference(duckling.heading, bearing);
-    duckling.x = approach(duckling.x, goal.x, DUCKLING.responseRate, stepSeconds);
-    duckling.y = approach(duckling.y, goal.y, DUCKLING.responseRate, stepSeconds);
-    duckling.heading = approach(duckling.heading, heading, DUCKLING.responseRate, stepSeconds);
+    duckling.x = approachTarget(duckling.x, goal.x, DUCKLING.responseRate, stepSeconds);
+    duckling.y = approachTarget(duckling.y, goal.y, DUCKLING.responseRate, stepSeconds);
+    duckling.heading = approachAngle(duckling.heading, bearing, DUCKLING.responseRate, stepSeconds);
     confineToWater(scene.layout.shoreline, duckling, DUCKLING.shoreMargin);
     leader = duckling;
     gap = DUCKLING.gap;

@@ -20,7 +20,7 @@ export function getFallenLeafPresence(scene: PondScene, leaf: FallenLeaf): numbe
   return getPresence(scene, leaf.source === 'cherryBlossom' ? 'cherryBlossom' : null);
 }
 
-function releaseLeaf(scene: PondScene, source: FallenLeaf['source']): FallenLeaf {
+function createFallenLeaf(scene: PondScene, source: FallenLeaf['source']): FallenLeaf {
   const { random, layout } = scene;
   const foliage = getFoliageCircle(layout, source);
   const position = offsetPoint(foliage, getRandomBetween(random, 0, FULL_TURN), foliage.radius / 2);
@@ -37,7 +37,7 @@ function releaseLeaf(scene: PondScene, source: FallenLeaf['source']): FallenLeaf
   };
 }
 
-function drift(leaf: FallenLeaf, stepSeconds: number): void {
+function moveLeaf(leaf: FallenLeaf, stepSeconds: number): void {
   const height = Math.max(1 - leaf.ageSeconds / LEAF_FALL_SECONDS, 0);
   const distance = (SPEEDS.floating + SPEEDS.falling * height) * stepSeconds;
   leaf.x += Math.cos(leaf.driftAngle) * distance;
@@ -50,9 +50,9 @@ function drift(leaf: FallenLeaf, stepSeconds: number): void {
 export function createFallenLeaves(scene: PondScene): FallenLeaf[] {
   return (['maple', 'cherryBlossom'] as const).flatMap((source) =>
     Array.from({ length: COUNTS[source] }, (_, index) => {
-      const leaf = releaseLeaf(scene, source);
+      const leaf = createFallenLeaf(scene, source);
       leaf.ageSeconds = LEAF_FALL_SECONDS;
-      drift(leaf, (LIFETIME_SECONDS.min * index) / COUNTS[source]);
+      moveLeaf(leaf, (LIFETIME_SECONDS.min * index) / COUNTS[source]);
       return leaf;
     }),
   );
@@ -62,12 +62,12 @@ export function stepFallenLeaves(scene: PondScene, stepSeconds: number): void {
   scene.fallenLeaves.forEach((leaf, index) => {
     if (getFallenLeafPresence(scene, leaf) === 0) return;
     const wasFalling = leaf.ageSeconds < LEAF_FALL_SECONDS;
-    drift(leaf, stepSeconds);
+    moveLeaf(leaf, stepSeconds);
     if (wasFalling && leaf.ageSeconds >= LEAF_FALL_SECONDS) {
       addRipple(scene, leaf, RIPPLE_STRENGTHS.leaf);
     }
     if (leaf.ageSeconds > leaf.lifetimeSeconds) {
-      scene.fallenLeaves[index] = releaseLeaf(scene, leaf.source);
+      scene.fallenLeaves[index] = createFallenLeaf(scene, leaf.source);
     }
   });
 }

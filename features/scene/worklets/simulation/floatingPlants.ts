@@ -40,7 +40,13 @@ export const FLOWER_SPECS: PlantSpec[] = [
 
 const SPRING = { stiffness: 70, damping: 7 };
 const SWAY_SPRING = { stiffness: 16, damping: 2.6 };
-const IDLE_DRIFT = { distance: 2.2, angle: 0.045, rate: 0.45 };
+const IDLE_DRIFT = {
+  distance: 2.2,
+  angle: 0.045,
+  rate: 0.45,
+  rateFactorY: 0.8,
+  rateFactorAngle: 0.7,
+};
 /** The velocities that a wobble of strength 1 adds. */
 const WOBBLE = { sway: 34, twist: 1.5, dip: 1.1 };
 /** Wobble strength per second while a full ripple passes under a plant. */
@@ -54,6 +60,11 @@ function stepSpring(spring: Spring, config: typeof SPRING, stepSeconds: number):
   const acceleration = -config.stiffness * spring.value - config.damping * spring.velocity;
   spring.velocity += acceleration * stepSeconds;
   spring.value += spring.velocity * stepSeconds;
+}
+
+/** In drawing order. */
+export function listFloatingPlants(scene: PondScene): FloatingPlant[] {
+  return scene.leaves.concat(scene.flowers);
 }
 
 export function getRestPosition(plant: FloatingPlant, anchor: Anchor): Point {
@@ -90,7 +101,7 @@ export function wobblePlant(plant: FloatingPlant, source: Point, strength: numbe
   plant.dip.velocity += WOBBLE.dip * strength;
 }
 
-function rockWithRipples(plant: FloatingPlant, ripples: Ripple[], stepSeconds: number): void {
+function applyRippleWobble(plant: FloatingPlant, ripples: Ripple[], stepSeconds: number): void {
   for (const ripple of ripples) {
     if (Math.abs(ripple.y - plant.y) > ripple.radius + plant.radius) continue;
     const frontDistance = Math.abs(getDistance(ripple, plant) - ripple.radius);
@@ -105,9 +116,10 @@ function posePlant(scene: PondScene, plant: FloatingPlant): void {
   const rest = getRestPosition(plant, anchor);
   const frame = SPRITE_FRAMES[plant.sprite];
   const phase = scene.timeSeconds * IDLE_DRIFT.rate + plant.restRotation * 2;
-  const driftAngle = Math.sin(phase * 0.7) * IDLE_DRIFT.angle;
+  const driftAngle = Math.sin(phase * IDLE_DRIFT.rateFactorAngle) * IDLE_DRIFT.angle;
   plant.x = rest.x + plant.swayX.value + Math.sin(phase) * IDLE_DRIFT.distance;
-  plant.y = rest.y + plant.swayY.value + Math.cos(phase * 0.8) * IDLE_DRIFT.distance;
+  plant.y =
+    rest.y + plant.swayY.value + Math.cos(phase * IDLE_DRIFT.rateFactorY) * IDLE_DRIFT.distance;
   plant.rotation = plant.restRotation + plant.twist.value + driftAngle;
   plant.radius = (plant.diameter / 2) * anchor.scale * (1 - plant.dip.value);
   plant.scale = (2 * plant.radius * frame.pixelsPerPoint) / frame.width;
@@ -115,8 +127,8 @@ function posePlant(scene: PondScene, plant: FloatingPlant): void {
 
 export function stepFloatingPlants(scene: PondScene, stepSeconds: number): void {
   const ripples = listRefractingRipples(scene);
-  for (const plant of scene.leaves.concat(scene.flowers)) {
-    rockWithRipples(plant, ripples, stepSeconds);
+  for (const plant of listFloatingPlants(scene)) {
+    applyRippleWobble(plant, ripples, stepSeconds);
     stepSpring(plant.swayX, SWAY_SPRING, stepSeconds);
     stepSpring(plant.swayY, SWAY_SPRING, stepSeconds);
     stepSpring(plant.twist, SPRING, stepSeconds);

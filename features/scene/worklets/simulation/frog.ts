@@ -1,6 +1,6 @@
 'worklet';
 
-import { approach, getAngleDifference, getBearing, lerp } from '../math';
+import { approachAngle, getBearing, lerp } from '../math';
 import { getRandomInRange, pickRandomItem } from '../random';
 import { wobblePlant } from './floatingPlants';
 import { addRipple, RIPPLE_STRENGTHS } from './ripples';
@@ -8,6 +8,7 @@ import type { Frog, PondScene } from './types';
 
 /** The medium leaf of the lily cluster. */
 const FIRST_LEAF_INDEX = 4;
+const FIRST_HEADING = -2.6;
 const FIRST_SIT_SECONDS = 14;
 const SIT_SECONDS = { min: 9, max: 26 };
 const CROUCH_SECONDS = 0.8;
@@ -22,14 +23,14 @@ export function createFrog(): Frog {
     y: 0,
     activity: 'sitting',
     activitySeconds: FIRST_SIT_SECONDS,
-    heading: -2.6,
+    heading: FIRST_HEADING,
     leafIndex: FIRST_LEAF_INDEX,
     targetLeafIndex: FIRST_LEAF_INDEX,
     progress: 0,
   };
 }
 
-/** Starts a jump to another leaf, unless one is under way. */
+/** Starts a jump to another leaf, unless one is in progress. */
 export function startFrogJump(scene: PondScene): void {
   const { frog, leaves } = scene;
   if (frog.activity !== 'sitting') return;
@@ -45,10 +46,14 @@ export function startFrogJump(scene: PondScene): void {
   frog.progress = 0;
 }
 
-function crouch(scene: PondScene, frog: Frog, stepSeconds: number): void {
+function stepCrouch(scene: PondScene, frog: Frog, stepSeconds: number): void {
   const target = scene.leaves[frog.targetLeafIndex];
-  const heading = frog.heading + getAngleDifference(frog.heading, getBearing(frog, target));
-  frog.heading = approach(frog.heading, heading, TURN_RESPONSE_RATE, stepSeconds);
+  frog.heading = approachAngle(
+    frog.heading,
+    getBearing(frog, target),
+    TURN_RESPONSE_RATE,
+    stepSeconds,
+  );
   frog.progress += stepSeconds / CROUCH_SECONDS;
   if (frog.progress < 1) return;
   frog.activity = 'jumping';
@@ -56,7 +61,7 @@ function crouch(scene: PondScene, frog: Frog, stepSeconds: number): void {
   wobblePlant(scene.leaves[frog.leafIndex], target, TAKEOFF_WOBBLE);
 }
 
-function jump(scene: PondScene, frog: Frog, stepSeconds: number): void {
+function stepJump(scene: PondScene, frog: Frog, stepSeconds: number): void {
   frog.progress += stepSeconds / JUMP_SECONDS;
   if (frog.progress < 1) return;
   const target = scene.leaves[frog.targetLeafIndex];
@@ -70,8 +75,8 @@ function jump(scene: PondScene, frog: Frog, stepSeconds: number): void {
 
 export function stepFrog(scene: PondScene, stepSeconds: number): void {
   const { frog, leaves } = scene;
-  if (frog.activity === 'crouching') crouch(scene, frog, stepSeconds);
-  else if (frog.activity === 'jumping') jump(scene, frog, stepSeconds);
+  if (frog.activity === 'crouching') stepCrouch(scene, frog, stepSeconds);
+  else if (frog.activity === 'jumping') stepJump(scene, frog, stepSeconds);
   else if (scene.settings.mode === 'pond') frog.activitySeconds -= stepSeconds;
   if (frog.activitySeconds <= 0) startFrogJump(scene);
 

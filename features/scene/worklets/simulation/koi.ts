@@ -2,7 +2,7 @@
 
 import type { CollectibleId } from '../../types';
 import {
-  approach,
+  approachTarget,
   findNearest,
   FULL_TURN,
   getBearing,
@@ -40,7 +40,7 @@ export const CENTER_LENGTH_FRACTION = 0.33;
 const STROKE_CYCLE_SECONDS = 5.5;
 const EFFORT_RESPONSE_RATE = 2.5;
 /** Above this speed a koi pushes without gliding. */
-const HURRYING_SPEED = 60;
+const MAX_GLIDE_SPEED = 60;
 const WAVE_RATE = { resting: 1.3, perSpeed: 0.055, perEffort: 0.9 };
 const DEPTH_RESPONSE_RATE = { cruising: 0.5, rising: 1.4 };
 /** Favors shallow water, where the colors show. */
@@ -49,7 +49,7 @@ const VISITING_DEPTH_FRACTION = 0.3;
 const STARTLE = { range: 130, seconds: 0.7, escapeDistance: 220, depth: 0.7 };
 const FINGER_REST_SECONDS = 0.9;
 
-/** The koi have no place yet; `stageKoi` gives each one. */
+/** Every position is the origin until `stageKoi` sets it. */
 export function createKoiSchool(random: RandomState): Koi[] {
   return VARIETIES.map((variety) => {
     const frame = SPRITE_FRAMES[variety.sprite];
@@ -85,7 +85,7 @@ export function startleKoi(scene: PondScene, splash: Point): void {
   }
 }
 
-/** Gives each pellet, oldest first, to the nearest koi that has none. */
+/** Assigns each pellet, oldest first, to the nearest koi that has none. */
 function assignPellets(school: Koi[], pellets: Pellet[]): Map<Koi, Pellet> {
   const assignments = new Map<Koi, Pellet>();
   for (const pellet of pellets.slice(0, school.length)) {
@@ -102,31 +102,31 @@ function findAttraction(scene: PondScene, koi: Koi): Point | null {
   return findNearest(scene.pellets, koi);
 }
 
-function swim(scene: PondScene, koi: Koi, course: Course, stepSeconds: number): void {
+function moveKoi(scene: PondScene, koi: Koi, course: Course, stepSeconds: number): void {
   followCourse(scene, koi, course, stepSeconds);
   const segmentsTraveled = (koi.speed * stepSeconds * SPINE_SEGMENT_COUNT) / koi.length;
   dragSegments(koi.segmentAngles, koi.heading, segmentsTraveled, MAX_JOINT_ANGLE);
   koi.center = offsetPoint(koi, koi.segmentAngles[2], -koi.length * CENTER_LENGTH_FRACTION);
 
-  // Smaller koi beat faster, which also keeps the school out of step.
+  // Smaller koi beat faster, which also keeps their strokes out of phase.
   koi.strokePhase += (FULL_TURN * stepSeconds) / (STROKE_CYCLE_SECONDS * koi.scale);
-  const isPushing = course.speed > HURRYING_SPEED || Math.sin(koi.strokePhase) > 0;
-  koi.effort = approach(koi.effort, isPushing ? 1 : 0, EFFORT_RESPONSE_RATE, stepSeconds);
+  const isPushing = course.speed > MAX_GLIDE_SPEED || Math.sin(koi.strokePhase) > 0;
+  koi.effort = approachTarget(koi.effort, isPushing ? 1 : 0, EFFORT_RESPONSE_RATE, stepSeconds);
   const waveRate =
     WAVE_RATE.resting + WAVE_RATE.perSpeed * koi.speed + WAVE_RATE.perEffort * koi.effort;
   koi.wavePhase += (waveRate * stepSeconds) / Math.sqrt(koi.scale);
   koi.startledSeconds = Math.max(koi.startledSeconds - stepSeconds, 0);
 }
 
-function cruise(scene: PondScene, school: Koi[], koi: Koi, stepSeconds: number): void {
+function stepCruise(scene: PondScene, school: Koi[], koi: Koi, stepSeconds: number): void {
   if (renewWaypoint(scene, koi, scene.obstacles.overhead, stepSeconds)) {
     koi.cruisingDepth = getRandomBetween(scene.random, 0, 1) ** DEPTH_EXPONENT;
   }
   const depth = koi.cruisingDepth * koi.maxDepth;
-  koi.depth = approach(koi.depth, depth, DEPTH_RESPONSE_RATE.cruising, stepSeconds);
+  koi.depth = approachTarget(koi.depth, depth, DEPTH_RESPONSE_RATE.cruising, stepSeconds);
   const { ring } = scene.layout;
   const minRingDistance = ring ? Math.min(getDistance(ring, koi), ring.radius) : 0;
-  swim(scene, koi, planCruise(scene, school, koi), stepSeconds);
+  moveKoi(scene, koi, planCruise(scene, school, koi), stepSeconds);
   // A U-turn beside the ring would cut through the digits, so the head slides along it.
   if (ring && getDistance(ring, koi) < minRingDistance) {
     Object.assign(koi, offsetPoint(ring, getBearing(ring, koi), minRingDistance));
@@ -146,13 +146,13 @@ export function stepKoi(scene: PondScene, stepSeconds: number): void {
     else if (orbitRing) course = planOrbit(scene, school, koi, orbitRing);
     else if (attraction) course = planVisit(scene, school, koi, attraction);
     else {
-      cruise(scene, school, koi, stepSeconds);
+      stepCruise(scene, school, koi, stepSeconds);
       continue;
     }
     const depth = pellet ? 0 : koi.maxDepth * VISITING_DEPTH_FRACTION;
-    koi.depth = approach(koi.depth, depth, DEPTH_RESPONSE_RATE.rising, stepSeconds);
+    koi.depth = approachTarget(koi.depth, depth, DEPTH_RESPONSE_RATE.rising, stepSeconds);
     // An interrupted koi picks a new waypoint afterward, which disperses the school.
     koi.waypointSeconds = 0;
-    swim(scene, koi, course, stepSeconds);
+    moveKoi(scene, koi, course, stepSeconds);
   }
 }

@@ -3,6 +3,7 @@
 import type { SceneCircle, SceneMode } from '../../types';
 import {
   clamp,
+  FULL_TURN,
   getAngleDifference,
   getBearing,
   getDistance,
@@ -30,11 +31,11 @@ const RING_EXIT = { radiusFraction: 0.85, speed: 52 };
 const STARTLED = { speed: 170, turnRadius: 44 };
 /** The turn is tighter than the reach of a koi's suction, so no pellet is orbited. */
 const CHASE = { speed: 150, arrivalSpeed: 40, brakingDistance: 190, turnRadius: 26 };
-const CURIOSITY = { speed: 78, arrivalSpeed: 9, brakingDistance: 170, turnRadius: 40 };
-/** Weak, so that koi favor open water and still pass under a leaf now and then. */
+const VISIT = { speed: 78, arrivalSpeed: 9, brakingDistance: 170, turnRadius: 40 };
+/** Weak, so that koi favor open water and still sometimes pass under a leaf. */
 const COVER_AVOIDANCE = { lookAhead: 30, weight: 0.6 };
 
-const FINGER_KEEP_AWAY_DISTANCE = 30;
+const MIN_VISIT_DISTANCE = 30;
 const SEPARATION = {
   range: 150,
   weight: 2.4,
@@ -47,17 +48,19 @@ const VISIT_SEPARATION = { range: 46, weight: 2 };
 const PASSING_DEPTH = 0.8;
 /** The Breathe ring's radius with the breath out, as a fraction of its full radius. */
 const EXHALED_RING_FRACTION = 0.6;
-/** The two lanes merge as the circle grows and has room for every koi. */
+/** The two lanes merge as the circle grows and has space for every koi. */
 const LANE_NARROWING = 0.7;
 const INHALATION_LEAD = 2.5;
 export const ORBIT_GAP = 36;
 const ORBIT = { laneWidth: 26, speed: 44, turnRadius: 36, correctionDistance: 34 };
+/** Speed factors: a koi speeds up to close a gap, and to return to its radius. */
+const ORBIT_SPEED_FACTORS = { minSpacing: 0.55, maxSpacing: 1.5, base: 0.8, perInwardAngle: 0.7 };
 
 /**
  * Veers sideways around `neighbor`, and slows when it is straight ahead. A plain repulsion would
  * send two koi into U-turns. Returns how crowded they are, from 0 to 1.
  */
-function giveWay(koi: Koi, neighbor: Point, course: Course, weight: number): number {
+function avoidNeighbor(koi: Koi, neighbor: Point, course: Course, weight: number): number {
   const deltaX = neighbor.x - koi.center.x;
   const deltaY = neighbor.y - koi.center.y;
   const distance = Math.sqrt(deltaX * deltaX + deltaY * deltaY) + 1;
@@ -78,12 +81,12 @@ function giveWay(koi: Koi, neighbor: Point, course: Course, weight: number): num
 function avoidNeighbors(scene: PondScene, school: Koi[], koi: Koi, course: Course): void {
   for (const other of school) {
     if (other === koi) continue;
-    const crowding = giveWay(koi, other.center, course, 1);
+    const crowding = avoidNeighbor(koi, other.center, course, 1);
     // Two koi that cross anyway do so one well below the other.
     if (crowding < SEPARATION.layeringCrowding) continue;
     if (koi.depth > other.depth) koi.cruisingDepth = Math.max(koi.cruisingDepth, PASSING_DEPTH);
   }
-  for (const duck of scene.ducks) giveWay(koi, duck, course, getDuckPresence(scene, duck));
+  for (const duck of scene.ducks) avoidNeighbor(koi, duck, course, getDuckPresence(scene, duck));
 }
 
 export function planCruise(scene: PondScene, school: Koi[], koi: Koi): Course {
@@ -105,11 +108,15 @@ export function planCruise(scene: PondScene, school: Koi[], koi: Koi): Course {
   return course;
 }
 
-function planArrival(koi: Koi, goal: Point, pace: typeof CHASE): Course {
+function planArrival(koi: Koi, goal: Point, profile: typeof CHASE): Course {
   const distance = getDistance(koi, goal);
   const bearing = getBearing(koi, goal);
-  const speed = lerp(pace.arrivalSpeed, pace.speed, smoothstep(0, pace.brakingDistance, distance));
-  return createCourse(bearing, speed, pace.turnRadius);
+  const speed = lerp(
+    profile.arrivalSpeed,
+    profile.speed,
+    smoothstep(0, profile.brakingDistance, distance),
+  );
+  return createCourse(bearing, speed, profile.turnRadius);
 }
 
 export function planChase(koi: Koi, pellet: Point): Course {
@@ -118,8 +125,8 @@ export function planChase(koi: Koi, pellet: Point): Course {
 
 /** Comes close to a finger, or to a pellet that another koi will take. */
 export function planVisit(scene: PondScene, school: Koi[], koi: Koi, goal: Point): Course {
-  const course = planArrival(koi, goal, CURIOSITY);
-  repelFromPoint(course, koi, goal, FINGER_KEEP_AWAY_DISTANCE, VISIT_SEPARATION.weight);
+  const course = planArrival(koi, goal, VISIT);
+  repelFromPoint(course, koi, goal, MIN_VISIT_DISTANCE, VISIT_SEPARATION.weight);
   for (const other of school) {
     if (other !== koi)
       repelFromPoint(course, koi, other, VISIT_SEPARATION.range, VISIT_SEPARATION.weight);
@@ -129,15 +136,15 @@ export function planVisit(scene: PondScene, school: Koi[], koi: Koi, goal: Point
 }
 
 /** The clockwise angle around `ring` from `koi` to the next koi, as a multiple of an even share. */
-function getOrbitHeadway(school: Koi[], koi: Koi, ring: SceneCircle): number {
+function getOrbitGapRatio(school: Koi[], koi: Koi, ring: SceneCircle): number {
   const angle = getBearing(ring, koi);
-  let smallestGap = 2 * Math.PI;
+  let smallestGap = FULL_TURN;
   for (const other of school) {
     if (other === koi) continue;
     const gap = getAngleDifference(angle + Math.PI, getBearing(ring, other)) + Math.PI;
     smallestGap = Math.min(smallestGap, gap);
   }
-  return (smallestGap * school.length) / (2 * Math.PI);
+  return (smallestGap * school.length) / FULL_TURN;
 }
 
 /** Circles the Breathe ring clockwise, evenly spaced, at a radius that follows the breath. */
@@ -153,8 +160,9 @@ export function planOrbit(scene: PondScene, school: Koi[], koi: Koi, ring: Scene
   const inwardAngle = Math.atan((distance - radius) / ORBIT.correctionDistance);
   // Steering lags by the turn that a circle needs, so the course leads by that much.
   const leadAngle = koi.speed / radius / 2;
-  const spacingFactor = clamp(getOrbitHeadway(school, koi, ring), 0.55, 1.5);
-  const speed = ORBIT.speed * spacingFactor * (0.8 + Math.abs(inwardAngle) * 0.7);
+  const { minSpacing, maxSpacing, base, perInwardAngle } = ORBIT_SPEED_FACTORS;
+  const spacingFactor = clamp(getOrbitGapRatio(school, koi, ring), minSpacing, maxSpacing);
+  const speed = ORBIT.speed * spacingFactor * (base + Math.abs(inwardAngle) * perInwardAngle);
   const tangent = getBearing(ring, koi) + Math.PI / 2;
   return createCourse(tangent + inwardAngle + leadAngle, speed, ORBIT.turnRadius);
 }

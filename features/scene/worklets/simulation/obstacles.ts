@@ -23,6 +23,7 @@ type FoliageName = keyof typeof FOLIAGE;
 /** The height of the status bar and the round buttons, in points. */
 const TOP_CONTROLS_HEIGHT_POINTS = 110;
 const TOP_CONTROLS_HEIGHT_FRACTION = 0.16;
+const TOP_CONTROLS_RADIUS_PER_WIDTH = 100;
 
 export function getFoliageCircle(layout: PondLayout, name: FoliageName): SceneCircle {
   const anchor = layout.anchors[name];
@@ -33,7 +34,7 @@ export function getFoliageCircle(layout: PondLayout, name: FoliageName): SceneCi
 
 /** A circle so large that its lower edge is the straight line under the top controls. */
 function getTopControlsCircle(layout: PondLayout): SceneCircle {
-  const radius = 100 * layout.width;
+  const radius = TOP_CONTROLS_RADIUS_PER_WIDTH * layout.width;
   const bottom = Math.min(
     TOP_CONTROLS_HEIGHT_POINTS / layout.pointsPerUnit,
     TOP_CONTROLS_HEIGHT_FRACTION * layout.height,

@@ -8,7 +8,7 @@ import { getRandomBetween, type RandomState } from '../random';
 import type { PondScene } from './types';
 
 const CANDIDATE_COUNT = 14;
-/** Clearance beyond this makes a point no better. */
+/** Clearance above this does not raise the score. */
 const SUFFICIENT_CLEARANCE = 60;
 /** Keeps points out of the overscan and off the edge of the window. */
 const SHORE_MARGIN = 30;

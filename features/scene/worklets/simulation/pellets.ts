@@ -1,6 +1,6 @@
 'worklet';
 
-import { approach, findNearest, getDistance, offsetPoint, type Point } from '../math';
+import { approachTarget, findNearest, getDistance, offsetPoint, type Point } from '../math';
 import { getRandomBetween } from '../random';
 import { listPresentKoi } from './koi';
 import { findOpenWater, getClearance } from './openWater';
@@ -49,13 +49,13 @@ export function addPellet(scene: PondScene): void {
   scene.pellets.push({ x, y, ageSeconds: 0 });
 }
 
-/** Draws `pellet` toward a mouth that is within reach. Returns whether it has been swallowed. */
-function suckPellet(school: Koi[], pellet: Pellet, stepSeconds: number): boolean {
+/** Moves `pellet` toward a mouth that is within reach. Returns whether it has been swallowed. */
+function applySuction(school: Koi[], pellet: Pellet, stepSeconds: number): boolean {
   const koi = findNearest(school, pellet);
   if (!koi || pellet.ageSeconds < MIN_FLOAT_SECONDS) return false;
   if (getDistance(koi, pellet) > SUCTION.reach) return false;
-  pellet.x = approach(pellet.x, koi.x, SUCTION.responseRate, stepSeconds);
-  pellet.y = approach(pellet.y, koi.y, SUCTION.responseRate, stepSeconds);
+  pellet.x = approachTarget(pellet.x, koi.x, SUCTION.responseRate, stepSeconds);
+  pellet.y = approachTarget(pellet.y, koi.y, SUCTION.responseRate, stepSeconds);
   return getDistance(koi, pellet) < BITE_DISTANCE;
 }
 
@@ -68,7 +68,7 @@ export function stepPellets(scene: PondScene, stepSeconds: number): void {
     if (wasFalling && pellet.ageSeconds >= PELLET_FALL_SECONDS) {
       addRipple(scene, pellet, RIPPLE_STRENGTHS.pellet);
     }
-    const isEaten = suckPellet(school, pellet, stepSeconds);
+    const isEaten = applySuction(school, pellet, stepSeconds);
     if (isEaten) addRipple(scene, pellet, RIPPLE_STRENGTHS.gulp);
     return !isEaten;
   });

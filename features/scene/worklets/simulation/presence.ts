@@ -1,7 +1,7 @@
 'worklet';
 
 import type { CollectibleId } from '../../types';
-import { moveToward } from '../math';
+import { moveTowardTarget } from '../math';
 import type { PondScene } from './types';
 
 const FADE_SECONDS = 2.2;
@@ -12,7 +12,7 @@ export function getPresence(scene: PondScene, collectibleId: CollectibleId | nul
   return collectibleId === null ? 1 : (scene.presence[collectibleId] ?? 0);
 }
 
-/** The presence of a duck or a dragonfly. They stay away during a session. */
+/** The presence of a duck or a dragonfly. It is 0 during a session. */
 export function getVisitorPresence(scene: PondScene, collectibleId: CollectibleId | null): number {
   return scene.visitorPresence * getPresence(scene, collectibleId);
 }
@@ -21,7 +21,7 @@ function stepVisitorPresence(scene: PondScene, stepSeconds: number): void {
   const target = scene.settings.mode === 'pond' ? 1 : 0;
   if (scene.visitorPresence === target) return;
   const maxChange = stepSeconds / VISITOR_FADE_SECONDS;
-  scene.visitorPresence = moveToward(scene.visitorPresence, target, maxChange);
+  scene.visitorPresence = moveTowardTarget(scene.visitorPresence, target, maxChange);
   scene.needsRedraw = true;
 }
 
@@ -33,7 +33,7 @@ export function stepPresence(scene: PondScene, stepSeconds: number): void {
     const current = presence[id] ?? 0;
     const target = settings.placedItemIds.includes(id) ? 1 : 0;
     if (current === target) continue;
-    presence[id] = moveToward(current, target, stepSeconds / FADE_SECONDS);
+    presence[id] = moveTowardTarget(current, target, stepSeconds / FADE_SECONDS);
     scene.needsRedraw = true;
   }
 }

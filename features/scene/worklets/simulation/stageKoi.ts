@@ -24,7 +24,7 @@ export function locateOnBody(pose: BodyPose, length: number, fraction: number): 
   return offsetPoint(pose, pose.heading - (pose.bend * fraction) / 2, -length * fraction);
 }
 
-/** Puts `koi` into a swimming pose at once. */
+/** Sets the pose of `koi` without a transition. */
 export function stageKoi(koi: Koi, staging: KoiStaging): void {
   const { x, y, heading, bend, depth, wavePhase } = staging;
   Object.assign(koi, {

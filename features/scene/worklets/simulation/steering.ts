@@ -1,9 +1,9 @@
 'worklet';
 
 import type { SceneCircle } from '../../types';
-import { confineToWater, getPanelDistance } from '../layout/shoreline';
+import { confineToWater, getEdgeDistance, getPanelDistance } from '../layout/shoreline';
 import {
-  approach,
+  approachTarget,
   clamp,
   getAngleDifference,
   getBearing,
@@ -14,12 +14,12 @@ import {
 import { findOpenWater } from './openWater';
 import type { PondScene, Swimmer } from './types';
 
-/** How one swimmer wants to move during one step. */
+/** The target motion of one swimmer during one step. */
 export interface Course {
   /** The sum of every attraction and repulsion. Only its angle matters. */
   direction: Point;
   speed: number;
-  /** The tightest allowed arc, which is why nothing spins on the spot. */
+  /** The minimum radius of a turn, which prevents rotation without forward motion. */
   turnRadius: number;
 }
 
@@ -36,9 +36,15 @@ const SPEED_RESPONSE_RATE = 2;
 const WAYPOINT_ARRIVAL_DISTANCE = 56;
 const WAYPOINT_TIMEOUT_SECONDS = 16;
 const PREFERRED_WAYPOINT_DISTANCE = 300;
-/** The way to a point farther around the ring than this would lead through it. */
+/** The path to a point farther around the ring than this would lead through it. */
 const MAX_ANGLE_AROUND_RING = 1.7;
 const RING_CROSSING_PREFERENCE = -0.95;
+/** The share of a waypoint's preference that depends on its alignment with the heading. */
+const ALIGNMENT_WEIGHT = 0.25;
+/** A goal with a larger heading error counts as behind the swimmer. */
+const REAR_HEADING_ERROR = 0.8 * Math.PI;
+/** Limits the push on a swimmer that is far under the panel, in avoidance ranges. */
+const MAX_PANEL_OVERLAP = 2;
 
 export function createSwimmer(position: Point, heading: number): Swimmer {
   const { x, y } = position;
@@ -55,7 +61,7 @@ function isAcrossRing({ layout: { ring } }: PondScene, from: Point, to: Point): 
   return Math.abs(angle) > MAX_ANGLE_AROUND_RING;
 }
 
-/** Picks a new waypoint when the current one is reached or overdue. Returns whether it did. */
+/** Picks a new waypoint when the current one is reached or has timed out. Returns whether it did. */
 export function renewWaypoint(
   scene: PondScene,
   swimmer: Swimmer,
@@ -70,8 +76,8 @@ export function renewWaypoint(
   swimmer.waypoint = findOpenWater(scene, obstacles, (point) => {
     if (isAcrossRing(scene, swimmer, point)) return RING_CROSSING_PREFERENCE;
     const alignment = Math.cos(getBearing(swimmer, point) - swimmer.heading);
-    const reach = Math.min(getDistance(swimmer, point) / PREFERRED_WAYPOINT_DISTANCE, 1);
-    return reach * (0.75 + 0.25 * alignment);
+    const distanceScore = Math.min(getDistance(swimmer, point) / PREFERRED_WAYPOINT_DISTANCE, 1);
+    return distanceScore * (1 - ALIGNMENT_WEIGHT + ALIGNMENT_WEIGHT * alignment);
   });
   return true;
 }
@@ -116,7 +122,7 @@ export function avoidObstacles(
   const { shoreline, panel } = scene.layout;
   const probe = offsetPoint(swimmer, swimmer.heading, LOOK_AHEAD_DISTANCE);
   for (const edge of shoreline) {
-    const distance = edge.normalX * probe.x + edge.normalY * probe.y + edge.offset;
+    const distance = getEdgeDistance(edge, probe);
     if (distance >= SHORE_AVOIDANCE_RANGE) continue;
     const push = AVOIDANCE_WEIGHT * (1 - distance / SHORE_AVOIDANCE_RANGE);
     course.direction.x += edge.normalX * push;
@@ -124,7 +130,7 @@ export function avoidObstacles(
   }
   if (panel) {
     const overlap = 1 - getPanelDistance(panel, probe) / PANEL_AVOIDANCE_RANGE;
-    course.direction.y -= AVOIDANCE_WEIGHT * clamp(overlap, 0, 2);
+    course.direction.y -= AVOIDANCE_WEIGHT * clamp(overlap, 0, MAX_PANEL_OVERLAP);
   }
   repelFromCircles(course, probe, obstacles, AVOIDANCE_WEIGHT);
 }
@@ -137,14 +143,14 @@ export function followCourse(
 ): void {
   const desiredHeading = Math.atan2(course.direction.y, course.direction.x);
   let headingError = getAngleDifference(swimmer.heading, desiredHeading);
-  // With the goal behind it, a swimmer finishes the turn it has begun and does not dither.
-  const isGoalBehind = Math.abs(headingError) > 0.8 * Math.PI;
+  // With the goal behind it, a swimmer keeps its turn direction, or it would oscillate.
+  const isGoalBehind = Math.abs(headingError) > REAR_HEADING_ERROR;
   if (isGoalBehind && headingError * swimmer.turnRate < 0) headingError = -headingError;
 
-  swimmer.speed = approach(swimmer.speed, course.speed, SPEED_RESPONSE_RATE, stepSeconds);
+  swimmer.speed = approachTarget(swimmer.speed, course.speed, SPEED_RESPONSE_RATE, stepSeconds);
   const maxTurnRate = swimmer.speed / course.turnRadius;
   const turnRate = clamp(headingError * TURN_GAIN, -maxTurnRate, maxTurnRate);
-  swimmer.turnRate = approach(swimmer.turnRate, turnRate, TURN_RESPONSE_RATE, stepSeconds);
+  swimmer.turnRate = approachTarget(swimmer.turnRate, turnRate, TURN_RESPONSE_RATE, stepSeconds);
   swimmer.heading += swimmer.turnRate * stepSeconds;
   swimmer.x += Math.cos(swimmer.heading) * swimmer.speed * stepSeconds;
   swimmer.y += Math.sin(swimmer.heading) * swimmer.speed * stepSeconds;

@@ -3,7 +3,7 @@
 import { MAX_STEP_SECONDS } from '../frameRate';
 import type { AnchorName } from '../layout/pondLayout';
 import { mixLighting, selectLighting } from '../light';
-import { approach, clamp, smoothstep } from '../math';
+import { approachTarget, clamp, smoothstep } from '../math';
 import { stepDragonflies } from './dragonflies';
 import { stepDucks } from './ducks';
 import { stepFallenLeaves } from './fallenLeaves';
@@ -40,7 +40,7 @@ function stepAnchors(scene: PondScene, stepSeconds: number): void {
     const anchor = scene.anchors[name];
     const target = scene.layout.anchors[name];
     for (const key of ['x', 'y', 'rotation', 'scale'] as const) {
-      anchor[key] = approach(anchor[key], target[key], ANCHOR_RESPONSE_RATE, stepSeconds);
+      anchor[key] = approachTarget(anchor[key], target[key], ANCHOR_RESPONSE_RATE, stepSeconds);
     }
   }
 }
@@ -48,7 +48,7 @@ function stepAnchors(scene: PondScene, stepSeconds: number): void {
 function stepMotion(scene: PondScene, stepSeconds: number): void {
   scene.timeSeconds += stepSeconds;
   if (scene.finger) scene.finger.restSeconds += stepSeconds;
-  scene.laggedBreathLevel = approach(
+  scene.laggedBreathLevel = approachTarget(
     scene.laggedBreathLevel,
     scene.breathLevel,
     BREATH_LAG_RATE,

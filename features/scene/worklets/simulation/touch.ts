@@ -2,9 +2,10 @@
 
 import { getShoreDistance } from '../layout/shoreline';
 import { findNearest, getDistance, type Point } from '../math';
-import { wobblePlant } from './floatingPlants';
+import { listFloatingPlants, wobblePlant } from './floatingPlants';
 import { startFrogJump } from './frog';
 import { startleKoi } from './koi';
+import { getPresence } from './presence';
 import { addRipple, RIPPLE_STRENGTHS } from './ripples';
 import type { PondScene } from './types';
 
@@ -21,9 +22,10 @@ function convertToSceneUnits(scene: PondScene, touchPoint: Point): Point {
 export function beginTouch(scene: PondScene, touchPoint: Point): void {
   if (scene.settings.isMotionReduced) return;
   const point = convertToSceneUnits(scene, touchPoint);
-  const touchedPlants = scene.leaves
-    .concat(scene.flowers)
-    .filter((plant) => getDistance(plant, point) <= plant.radius);
+  const touchedPlants = listFloatingPlants(scene).filter(
+    (plant) =>
+      getPresence(scene, plant.collectibleId) > 0 && getDistance(plant, point) <= plant.radius,
+  );
 
   if (touchedPlants.length > 0) {
     for (const plant of touchedPlants) wobblePlant(plant, point, 1);

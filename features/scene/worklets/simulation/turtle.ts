@@ -1,6 +1,6 @@
 'worklet';
 
-import { approach, getBearing, getDistance, moveToward, type Point } from '../math';
+import { approachTarget, getBearing, getDistance, moveTowardTarget, type Point } from '../math';
 import { getRandomInRange } from '../random';
 import { getPresence } from './presence';
 import { addRipple, RIPPLE_STRENGTHS } from './ripples';
@@ -13,6 +13,7 @@ import {
 } from './steering';
 import type { PondScene, Turtle } from './types';
 
+const FIRST_HEADING = -0.7;
 const SPEED = 15;
 /** Each stroke adds and then takes away this fraction of the speed. */
 const STROKE_SURGE = 0.5;
@@ -24,7 +25,7 @@ const CLIMB = { distance: 48, responseRate: 0.9, seconds: 2 };
 
 export function createTurtle(stone: Point): Turtle {
   return {
-    ...createSwimmer(stone, -0.7),
+    ...createSwimmer(stone, FIRST_HEADING),
     activity: 'basking',
     activitySeconds: BASK_SECONDS.max,
     submersion: 0,
@@ -32,10 +33,10 @@ export function createTurtle(stone: Point): Turtle {
   };
 }
 
-function bask(scene: PondScene, turtle: Turtle, stepSeconds: number): void {
+function stepBasking(scene: PondScene, turtle: Turtle, stepSeconds: number): void {
   const stone = scene.anchors.baskingStone;
-  turtle.x = approach(turtle.x, stone.x, CLIMB.responseRate, stepSeconds);
-  turtle.y = approach(turtle.y, stone.y, CLIMB.responseRate, stepSeconds);
+  turtle.x = approachTarget(turtle.x, stone.x, CLIMB.responseRate, stepSeconds);
+  turtle.y = approachTarget(turtle.y, stone.y, CLIMB.responseRate, stepSeconds);
   turtle.speed = 0;
   turtle.strokePhase += STROKE_RATE * turtle.submersion * stepSeconds;
   if (turtle.activitySeconds > 0) return;
@@ -44,7 +45,7 @@ function bask(scene: PondScene, turtle: Turtle, stepSeconds: number): void {
   addRipple(scene, turtle, RIPPLE_STRENGTHS.gulp);
 }
 
-function paddleToward(scene: PondScene, turtle: Turtle, goal: Point, stepSeconds: number): void {
+function moveTurtle(scene: PondScene, turtle: Turtle, goal: Point, stepSeconds: number): void {
   turtle.strokePhase += STROKE_RATE * stepSeconds;
   const speed = SPEED * (1 + STROKE_SURGE * Math.cos(turtle.strokePhase));
   const course = createCourse(getBearing(turtle, goal), speed, TURN_RADIUS);
@@ -62,18 +63,22 @@ export function stepTurtle(scene: PondScene, stepSeconds: number): void {
   turtle.activitySeconds -= stepSeconds;
 
   if (turtle.activity === 'basking') {
-    bask(scene, turtle, stepSeconds);
+    stepBasking(scene, turtle, stepSeconds);
   } else if (turtle.activity === 'swimming') {
     renewWaypoint(scene, turtle, scene.obstacles.surface, stepSeconds);
-    paddleToward(scene, turtle, turtle.waypoint, stepSeconds);
+    moveTurtle(scene, turtle, turtle.waypoint, stepSeconds);
     if (turtle.activitySeconds <= 0) turtle.activity = 'returning';
   } else if (isAtStone) {
     turtle.activity = 'basking';
     turtle.activitySeconds = getRandomInRange(scene.random, BASK_SECONDS);
   } else {
-    paddleToward(scene, turtle, stone, stepSeconds);
+    moveTurtle(scene, turtle, stone, stepSeconds);
   }
 
   const isOnStone = turtle.activity === 'basking' || (isAtStone && turtle.submersion < 1);
-  turtle.submersion = moveToward(turtle.submersion, isOnStone ? 0 : 1, stepSeconds / CLIMB.seconds);
+  turtle.submersion = moveTowardTarget(
+    turtle.submersion,
+    isOnStone ? 0 : 1,
+    stepSeconds / CLIMB.seconds,
+  );
 }

@@ -42,7 +42,7 @@ export interface Koi extends Swimmer {
   depth: number;
   /** Low for the bright varieties, whose colors deep water would dull. */
   maxDepth: number;
-  /** The depth that it heads for, as a fraction of `maxDepth`. */
+  /** The target depth, as a fraction of `maxDepth`. */
   cruisingDepth: number;
   startledSeconds: number;
 }
@@ -52,7 +52,8 @@ export interface Duck extends Swimmer {
   restSeconds: number;
   headAngle: number;
   wakeAngles: number[];
-  ringSeconds: number;
+  /** The time until its next ripple. */
+  rippleSeconds: number;
 }
 
 export interface Duckling extends Point {
@@ -156,7 +157,7 @@ export interface PondScene {
   /** How much longer the anchors may still be moving. */
   anchorSeconds: number;
   random: RandomState;
-  /** Stands still under Reduce Motion. */
+  /** Does not advance under Reduce Motion. */
   timeSeconds: number;
   lighting: Lighting;
   lightTransition: LightTransition | null;
@@ -166,7 +167,7 @@ export interface PondScene {
   visitorPresence: number;
   /** 0 when the breath is out, 1 when it is in. */
   breathLevel: number;
-  /** Trails `breathLevel`, which tells In from Out. */
+  /** Lags `breathLevel`, so their difference is positive during an inhalation. */
   laggedBreathLevel: number;
   /** Whether the still pond of Reduce Motion has to be drawn again. */
   needsRedraw: boolean;
