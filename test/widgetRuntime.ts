@@ -1,10 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import vm from 'node:vm';
 
 import { version as uiVersion } from '@expo/ui/package.json';
 import { version as widgetsVersion } from 'expo-widgets/package.json';
+
+import { runOfflineScript } from '@/scripts/bundles/runOfflineScript';
 
 type Modifier = { $type: string } & Record<string, unknown>;
 
@@ -20,11 +21,11 @@ function readRuntimeScript(platform: 'ios' | 'android') {
   if (!fs.existsSync(scriptPath)) {
     // Test files run in parallel, so each writes its own file and then renames it.
     const outputPath = `${scriptPath}.${process.pid}.js`;
-    const builderPath = require.resolve('expo-widgets/scripts/build-bundle.mjs');
-    execFileSync(process.execPath, [builderPath, process.cwd(), platform, outputPath], {
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      stdio: 'pipe',
-    });
+    runOfflineScript(
+      'expo-widgets/scripts/build-bundle.mjs',
+      [process.cwd(), platform, outputPath],
+      { env: { NODE_ENV: 'production' } },
+    );
     fs.renameSync(outputPath, scriptPath);
   }
   return fs.readFileSync(scriptPath, 'utf8');

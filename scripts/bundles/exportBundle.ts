@@ -1,13 +1,14 @@
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+
+import { runOfflineScript } from './runOfflineScript';
 
 export const BYTECODE_BUDGET_MB = 6.5;
 
 export const PHONE_PLATFORMS = ['ios', 'android'] as const;
 
-export type PhonePlatform = (typeof PHONE_PLATFORMS)[number];
+type PhonePlatform = (typeof PHONE_PLATFORMS)[number];
 
 interface ExportedBundle {
   bytecodeBytes: number;
@@ -30,14 +31,7 @@ export function exportBundle(platform: PhonePlatform): ExportedBundle {
     outputDirectory,
   ];
   try {
-    execFileSync(
-      process.execPath,
-      [require.resolve('expo/bin/cli'), 'export', ...exportArguments],
-      {
-        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-        stdio: ['ignore', 'ignore', 'inherit'],
-      },
-    );
+    runOfflineScript('expo/bin/cli', ['export', ...exportArguments]);
     const { fileMetadata } = readJson<{ fileMetadata: Record<PhonePlatform, { bundle: string }> }>(
       path.join(outputDirectory, 'metadata.json'),
     );

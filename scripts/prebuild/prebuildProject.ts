@@ -1,9 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
 import type { AppVariantName } from '@/shared/constants/appVariants';
+
+import { runOfflineScript } from '../bundles/runOfflineScript';
 
 /** Everything that app.config.ts and its plugins read. */
 const PREBUILD_INPUTS = [
@@ -20,16 +21,6 @@ interface LayoutRegistry {
   widgets: Record<string, { layout: string; initialProps: object }>;
 }
 
-/** Runs a Node script offline, and returns its standard output. */
-function runScript(script: string, scriptArguments: string[], cwd: string, env = {}): string {
-  return execFileSync(process.execPath, [require.resolve(script), ...scriptArguments], {
-    cwd,
-    encoding: 'utf8',
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-    stdio: 'pipe',
-  });
-}
-
 /** Prebuild can edit package.json, so it runs on a copy. Returns the copy's directory. */
 export function copyProject(): string {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'stillpond-prebuild-'));
@@ -44,22 +35,26 @@ export function copyProject(): string {
 export function runPrebuild(directory: string, variantName: AppVariantName): void {
   const template = require.resolve('expo/template.tgz');
   const prebuildArguments = ['prebuild', '--clean', '--no-install', '--template', template];
-  runScript('expo/bin/cli', prebuildArguments, directory, { APP_VARIANT: variantName });
+  runOfflineScript('expo/bin/cli', prebuildArguments, {
+    cwd: directory,
+    env: { CI: '1', APP_VARIANT: variantName },
+  });
 }
 
 /** The JSON from which Gradle learns the modules and their classes. */
 export function resolveAndroidModules(): string {
   const autolinkingArguments = ['resolve', '--platform', 'android', '--json'];
-  return runScript('expo/bin/autolinking', autolinkingArguments, process.cwd());
+  return runOfflineScript('expo/bin/autolinking', autolinkingArguments);
 }
 
 /** Runs the step of the native build that embeds the layouts shown before the first launch. */
 export function buildLayoutRegistry(platform: string, configPath: string): LayoutRegistry {
   const outputPath = `${configPath}.registry.json`;
-  runScript(
-    'expo-widgets/scripts/build-layout-registry.mjs',
-    [process.cwd(), platform, outputPath, configPath],
+  runOfflineScript('expo-widgets/scripts/build-layout-registry.mjs', [
     process.cwd(),
-  );
+    platform,
+    outputPath,
+    configPath,
+  ]);
   return JSON.parse(fs.readFileSync(outputPath, 'utf8')) as LayoutRegistry;
 }
