@@ -32,7 +32,7 @@ export async function startSoundSession(
 }
 
 /** Runs `action`, then lets its status events arrive and its ramps finish. */
-export async function runAndSettle(action: () => void) {
+export async function runAudioAction(action: () => void) {
   action();
   await flushAudioEvents();
   await jest.advanceTimersByTimeAsync(SETTLE_MS);

@@ -1,12 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { loadSampleData } from '@/dev/sampleData/loadSampleData';
 import type { Runtime } from '@/features/startup';
-import { openDatabase } from '@/shared/database/openDatabase';
 import type { Database } from '@/shared/services/Database';
 
-import { createFakeServices } from './createFakeServices';
+import { createServicesWithPond } from './createServicesWithPond';
 import type { TestRuntime } from './launchRuntime';
 
 /** Longer than the delay that lets the busy indicator appear. */
@@ -17,15 +15,8 @@ export function readFixture(fileName: string) {
 }
 
 /** A phone with a short history, three unlocked items and one feeding left to the fourth. */
-export async function createServicesWithHistory() {
-  const services = await createFakeServices();
-  loadSampleData(openDatabase(services.databaseFile), {
-    clock: services.clock,
-    totalFed: 15,
-    food: 4,
-    placedItemIds: ['pinkLotus'],
-  });
-  return services;
+export function createServicesWithHistory() {
+  return createServicesWithPond({ totalFed: 15, food: 4, placedItemIds: ['pinkLotus'] });
 }
 
 export function readAllTables(database: Database) {

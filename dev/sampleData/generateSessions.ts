@@ -1,10 +1,11 @@
+import { randomExponential, randomLcg } from 'd3-random';
+
 import type { FinishedSession } from '@/features/backup/backupSchema';
 import { calculateFoodAward } from '@/features/session';
 import type { SessionKind } from '@/shared/constants/sessionKinds';
 import { HOUR_MINUTES, MINUTE_MS, MINUTE_SECONDS, SECOND_MS } from '@/shared/constants/time';
 import type { LocaleSettings } from '@/shared/services/Clock';
 import { getLocalDate } from '@/shared/utils/localTime';
-import { randomExponential, randomLcg } from 'd3-random';
 
 const DAY_MS = 24 * HOUR_MINUTES * MINUTE_MS;
 const ABANDONED_PROBABILITY = 0.08;
@@ -25,7 +26,7 @@ const SESSION_PLANS: [SessionKind, number][] = [
 ];
 const ONE_FOOD_PLAN: [SessionKind, number] = ['focus', 5];
 
-export interface HistoryOptions {
+interface HistoryOptions {
   /** The newest session ends at this time. */
   nowMs: number;
   locale: LocaleSettings;

@@ -11,7 +11,7 @@ const DEFAULT_SEED = 7;
 const DEFAULT_SESSIONS_PER_DAY = 4;
 
 /** The history always earns exactly `food + totalFed`, so give `totalFed` or `sessionCount`. */
-export type SampleDataOptions = ({ totalFed: number } | { sessionCount: number }) & {
+type SampleDataOptions = ({ totalFed: number } | { sessionCount: number }) & {
   clock: Clock;
   food?: number;
   /** Defaults to every unlocked item. Locked items are ignored. */

@@ -16,7 +16,7 @@ import { sumFoodAwarded } from './findInconsistency';
 
 /**
  * Reads the database into a backup that `parseBackupText` always accepts. An intact database is copied
- * exactly. From a damaged one, invalid sessions are omitted and the pond follows from the others.
+ * exactly. From a damaged one, invalid sessions are omitted and the pond is derived from the rest.
  */
 export function createBackup(
   database: Database,

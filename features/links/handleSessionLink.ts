@@ -45,7 +45,7 @@ function startLinkedSession(
   }
 }
 
-/** Does what `url` asks, and returns the screen to open. */
+/** Runs the action of `url`, and returns the screen to open. */
 export function handleSessionLink(url: string, dependencies: LinkDependencies): LinkDestination {
   const { sessionStore, soundController } = dependencies;
   const link = parseSessionLink(url);

@@ -11,7 +11,7 @@ import {
 /** The same URL within this time is one link that the system delivered twice. */
 const DUPLICATE_WINDOW_MS = 1000;
 
-/** The screen that the last link asked for, until the navigator has opened it. */
+/** The destination of the last link, until the navigator has opened it. */
 export type LinkDestinationStore = StoreApi<LinkDestination | null>;
 
 export function createLinkDestinationStore(): LinkDestinationStore {

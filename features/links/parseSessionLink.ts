@@ -1,6 +1,6 @@
 import { LINK_PATHS, type LinkName } from '@/shared/constants/links';
 
-export interface SessionLink {
+interface SessionLink {
   name: LinkName;
   /** Null when `min` is missing or not a number. The session's rules round and clamp it. */
   minutes: number | null;

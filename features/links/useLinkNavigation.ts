@@ -9,7 +9,7 @@ import type { LinkDestinationStore } from './linkHandling';
 export const LinkDestinationContext = createContext<LinkDestinationStore | null>(null);
 LinkDestinationContext.displayName = 'LinkDestinationContext';
 
-/** Opens the screen that a handled link asks for. The root layout calls it. */
+/** Opens the destination of a handled link. The root layout calls it. */
 export function useLinkNavigation(): void {
   const destinationStore = useRequiredContext(LinkDestinationContext);
   const destination = useStore(destinationStore);

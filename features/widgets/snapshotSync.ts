@@ -20,13 +20,13 @@ function getSnapshotFileName({ totalFed, placedItemIds }: PondRecord): string | 
   return `pond-${totalFed}-${placedFlags}.jpg`;
 }
 
-/** Keeps the widgets' image in line with the pond. After a failure, the previous image stays. */
+/** Keeps the widgets' image in sync with the pond. After a failure, the previous image stays. */
 export function startSnapshotSync(
   { services, database }: StoreDependencies,
   pondStore: PondStore,
 ): () => void {
   const { appState, clock, imageLoader, widgetHost, logError } = services;
-  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+  let debounceTimeoutId: ReturnType<typeof setTimeout> | undefined;
   let shownFileName: string | null = null;
 
   /** Shows the stored snapshot if its file exists, and only then deletes the other files. */
@@ -60,13 +60,13 @@ export function startSnapshotSync(
   }
 
   function flushSnapshot(): void {
-    clearTimeout(debounceTimer);
+    clearTimeout(debounceTimeoutId);
     saveSnapshot().catch(logError);
   }
 
   function scheduleSnapshot(): void {
-    clearTimeout(debounceTimer);
-    if (getMissingFileName()) debounceTimer = setTimeout(flushSnapshot, SNAPSHOT_DEBOUNCE_MS);
+    clearTimeout(debounceTimeoutId);
+    if (getMissingFileName()) debounceTimeoutId = setTimeout(flushSnapshot, SNAPSHOT_DEBOUNCE_MS);
   }
 
   const unsubscribeFromPond = pondStore.subscribe((pond, previousPond) => {
@@ -87,6 +87,6 @@ export function startSnapshotSync(
   return () => {
     unsubscribeFromPond();
     unsubscribeFromAppState();
-    clearTimeout(debounceTimer);
+    clearTimeout(debounceTimeoutId);
   };
 }

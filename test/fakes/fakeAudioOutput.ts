@@ -16,7 +16,7 @@ export async function flushAudioEvents() {
   await setImmediate();
 }
 
-/** A phone's audio system, with the things that a user or a call can do to it. */
+/** A phone's audio system, with the interruptions that a user or a call can cause. */
 export function createFakeAudioOutput(appState: ReadonlyStore<AppStatus>) {
   const system: FakeAudioSystem = {
     failingSoundIds: new Set(),

@@ -171,13 +171,18 @@ describe('erase', () => {
     expect(listToastTexts(app)).toEqual(['All data erased']);
   });
 
-  test('the last exported file and archived databases are deleted', async () => {
+  test('the last exported file is deleted', async () => {
     const app = await launchWithHistory();
-    app.services.databaseFile.archives.push(new Uint8Array());
     await exportBackupText(app);
     await app.backupStore.getState().eraseAllData();
     expect(app.services.backupFiles.sharedFile).toBeNull();
-    expect(app.services.databaseFile.archives).toEqual([]);
+  });
+
+  test('archived databases are deleted', async () => {
+    const { backupStore, services } = await launchWithHistory();
+    services.databaseFile.archives.push(new Uint8Array());
+    await backupStore.getState().eraseAllData();
+    expect(services.databaseFile.archives).toEqual([]);
   });
 
   test('no erased row remains in the free pages of the file', async () => {

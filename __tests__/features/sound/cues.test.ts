@@ -1,6 +1,6 @@
 import { flushAudioEvents } from '@/test/fakes/fakeAudioOutput';
 import { launchRuntime } from '@/test/launchRuntime';
-import { runAndSettle, startSoundSession } from '@/test/soundSession';
+import { runAudioAction, startSoundSession } from '@/test/soundSession';
 
 async function launchAndPlayCue() {
   const { soundController, services } = await launchRuntime();
@@ -30,7 +30,7 @@ test('a new cue replaces the previous one', async () => {
 
 test('a cue that a call interrupts does not resume', async () => {
   const { audio } = await launchAndPlayCue();
-  await runAndSettle(audio.startCall);
+  await runAudioAction(audio.startCall);
   audio.endCall();
   expect(audio.getAudibleVolumes()).toEqual({});
 });
@@ -38,7 +38,7 @@ test('a cue that a call interrupts does not resume', async () => {
 test('a cue does not change the audio mode while a loop fades out', async () => {
   const { audio, services, sessionStore, soundController } = await startSoundSession();
   sessionStore.getState().abandonSession();
-  await runAndSettle(() => soundController.playCue('breatheIn'));
+  await runAudioAction(() => soundController.playCue('breatheIn'));
   expect(audio.players.at(-1)?.source.id).toBe('breatheIn');
   expect(services.logError).not.toHaveBeenCalled();
 });

@@ -1,9 +1,9 @@
-import { runAndSettle, startSoundSession } from '@/test/soundSession';
+import { runAudioAction, startSoundSession } from '@/test/soundSession';
 
 const startFocusSession = (soundId: string | null = 'garden-stream') =>
   startSoundSession({ kind: 'focus', minutes: 2, soundId });
 
-test("Focus without a sound leaves the user's own music alone", async () => {
+test("Focus without a sound does not interrupt the user's own music", async () => {
   const { audio } = await startFocusSession(null);
   expect(audio.players).toEqual([]);
   expect(audio.modeChanges).toEqual([]);
@@ -11,9 +11,9 @@ test("Focus without a sound leaves the user's own music alone", async () => {
 
 test('the sound pauses and resumes with the timer', async () => {
   const { audio, sessionStore } = await startFocusSession();
-  await runAndSettle(sessionStore.getState().pauseSession);
+  await runAudioAction(sessionStore.getState().pauseSession);
   expect(audio.getAudibleVolumes()).toEqual({});
-  await runAndSettle(sessionStore.getState().resumeSession);
+  await runAudioAction(sessionStore.getState().resumeSession);
   expect(audio.getAudibleVolumes()).toEqual({ 'garden-stream': 1 });
 });
 
@@ -40,28 +40,28 @@ test('an end on a locked phone leaves the notification to fire', async () => {
 
 test("the lock screen's Pause silences only the sound", async () => {
   const { audio, sessionStore } = await startFocusSession();
-  await runAndSettle(audio.pressLockScreenPause);
+  await runAudioAction(audio.pressLockScreenPause);
   expect(audio.getAudibleVolumes()).toEqual({});
   expect(sessionStore.getState().activeSession?.state).toBe('running');
 });
 
 test("the lock screen's Play does nothing while the timer is paused", async () => {
   const { audio, sessionStore } = await startFocusSession();
-  await runAndSettle(sessionStore.getState().pauseSession);
-  await runAndSettle(audio.pressLockScreenPlay);
+  await runAudioAction(sessionStore.getState().pauseSession);
+  await runAudioAction(audio.pressLockScreenPlay);
   expect(audio.players).toMatchObject([{ isRunning: false, volume: 0 }]);
   expect(sessionStore.getState().activeSession?.state).toBe('paused');
 });
 
 test('choosing no sound during the session stops it', async () => {
   const { audio, sessionStore } = await startFocusSession();
-  await runAndSettle(() => sessionStore.getState().updateSessionSound({ soundId: null }));
+  await runAudioAction(() => sessionStore.getState().updateSessionSound({ soundId: null }));
   expect(audio.getLivePlayers()).toEqual([]);
 });
 
-test('the next-sound action leaves a Focus session alone', async () => {
+test('the next-sound action has no effect on a Focus session', async () => {
   const { audio, soundController } = await startFocusSession();
-  await runAndSettle(soundController.selectNextSleepSound);
+  await runAudioAction(soundController.selectNextSleepSound);
   expect(audio.getAudibleVolumes()).toEqual({ 'garden-stream': 1 });
 });
 

@@ -1,11 +1,11 @@
 import { flushAudioEvents } from '@/test/fakes/fakeAudioOutput';
 import { launchRuntime } from '@/test/launchRuntime';
-import { runAndSettle, startSoundSession } from '@/test/soundSession';
+import { runAudioAction, startSoundSession } from '@/test/soundSession';
 
 describe('Pause', () => {
   test('silences the sound and keeps the timer running', async () => {
     const { audio, soundController, sessionStore, endTimeMs } = await startSoundSession();
-    await runAndSettle(soundController.toggleSoundPause);
+    await runAudioAction(soundController.toggleSoundPause);
     expect(audio.getAudibleVolumes()).toEqual({});
     expect(sessionStore.getState().activeSession).toMatchObject({
       state: 'running',
@@ -28,14 +28,14 @@ describe('Pause', () => {
 describe('a call', () => {
   test('shows the sound as paused', async () => {
     const { audio, getStatus } = await startSoundSession();
-    await runAndSettle(audio.startCall);
+    await runAudioAction(audio.startCall);
     expect(getStatus()).toBe('paused');
   });
 
   test('is followed by the same sound', async () => {
     const { audio, getStatus } = await startSoundSession();
-    await runAndSettle(audio.startCall);
-    await runAndSettle(audio.endCall);
+    await runAudioAction(audio.startCall);
+    await runAudioAction(audio.endCall);
     expect(audio.getAudibleVolumes()).toEqual({ 'rain-on-leaves': 1 });
     expect(getStatus()).toBe('playing');
   });
@@ -52,17 +52,17 @@ describe('a call', () => {
 
   test('does not resume a sound that the user had paused', async () => {
     const { audio, soundController } = await startSoundSession();
-    await runAndSettle(soundController.toggleSoundPause);
-    await runAndSettle(audio.startCall);
-    await runAndSettle(audio.endCall);
+    await runAudioAction(soundController.toggleSoundPause);
+    await runAudioAction(audio.startCall);
+    await runAudioAction(audio.endCall);
     expect(audio.getAudibleVolumes()).toEqual({});
   });
 
   test('does not resume a sound that the user paused during it', async () => {
     const { audio, sessionStore } = await startSoundSession();
-    await runAndSettle(audio.startCall);
+    await runAudioAction(audio.startCall);
     sessionStore.getState().updateSessionSound({ isSoundPaused: true });
-    await runAndSettle(audio.endCall);
+    await runAudioAction(audio.endCall);
     expect(audio.getAudibleVolumes()).toEqual({});
   });
 
@@ -75,11 +75,16 @@ describe('a call', () => {
 });
 
 describe('the lock screen', () => {
-  test('Pause shows the sound as paused, and one tap in the app resumes it', async () => {
-    const { audio, soundController, getStatus } = await startSoundSession();
-    await runAndSettle(audio.pressLockScreenPause);
+  test('Pause shows the sound as paused', async () => {
+    const { audio, getStatus } = await startSoundSession();
+    await runAudioAction(audio.pressLockScreenPause);
     expect(getStatus()).toBe('paused');
-    await runAndSettle(soundController.toggleSoundPause);
+  });
+
+  test('Pause is undone by one tap in the app', async () => {
+    const { audio, soundController } = await startSoundSession();
+    await runAudioAction(audio.pressLockScreenPause);
+    await runAudioAction(soundController.toggleSoundPause);
     expect(audio.getAudibleVolumes()).toEqual({ 'rain-on-leaves': 1 });
   });
 
@@ -94,8 +99,8 @@ describe('the lock screen', () => {
 
   test('Play resumes a sound that was paused in the app', async () => {
     const { audio, soundController, getStatus } = await startSoundSession();
-    await runAndSettle(soundController.toggleSoundPause);
-    await runAndSettle(audio.pressLockScreenPlay);
+    await runAudioAction(soundController.toggleSoundPause);
+    await runAudioAction(audio.pressLockScreenPlay);
     expect(audio.getAudibleVolumes()).toEqual({ 'rain-on-leaves': 1 });
     expect(getStatus()).toBe('playing');
   });
@@ -118,8 +123,8 @@ test.each([
 test('removing headphones pauses, and unlocking does not resume', async () => {
   const { audio, lockPhone, unlockPhone } = await startSoundSession();
   lockPhone();
-  await runAndSettle(audio.removeHeadphones);
-  await runAndSettle(unlockPhone);
+  await runAudioAction(audio.removeHeadphones);
+  await runAudioAction(unlockPhone);
   expect(audio.getAudibleVolumes()).toEqual({});
 });
 
@@ -153,7 +158,7 @@ describe('a relaunch', () => {
     lockPhone();
     await launchRuntime(services);
     expect(audio.getLivePlayers()).toEqual([]);
-    await runAndSettle(unlockPhone);
+    await runAudioAction(unlockPhone);
     expect(audio.getAudibleVolumes()).toEqual({ 'rain-on-leaves': 1 });
   });
 });

@@ -1,6 +1,7 @@
 import { getSound, SOUND_CATALOGUE } from '@/features/sound/catalogue';
-import { launchRuntime, type TestRuntime } from '@/test/launchRuntime';
-import { runAndSettle, startSoundSession } from '@/test/soundSession';
+import { launchRuntime } from '@/test/launchRuntime';
+import { runAudioAction, startSoundSession } from '@/test/soundSession';
+import { listToastTexts } from '@/test/userData';
 
 const ALL_SOUND_IDS = SOUND_CATALOGUE.map(({ id }) => id);
 
@@ -10,19 +11,15 @@ async function launchWithFailures(soundIds: string[]) {
   return runtime;
 }
 
-function getToastTexts({ toastStore }: TestRuntime) {
-  return toastStore.getState().queue.map(({ text }) => text);
-}
-
 test('a sound that fails to load is skipped, with a message', async () => {
   const app = await startSoundSession({}, await launchWithFailures(['rain-on-leaves']));
   expect(app.audio.getAudibleVolumes()).toEqual({ 'slow-waves': 1 });
-  expect(getToastTexts(app)).toEqual(["Rain on leaves couldn't be played, so it was skipped."]);
+  expect(listToastTexts(app)).toEqual(["Rain on leaves couldn't be played, so it was skipped."]);
 });
 
 test('a skip does not change the preferred sound', async () => {
   const app = await startSoundSession({}, await launchWithFailures(['slow-waves']));
-  await runAndSettle(() => app.soundController.selectSleepSound('slow-waves'));
+  await runAudioAction(() => app.soundController.selectSleepSound('slow-waves'));
   expect(app.sessionStore.getState().activeSession?.soundId).toBe('garden-stream');
   expect(app.preferencesStore.getState().lastSoundId).toBe('slow-waves');
 });
@@ -48,13 +45,13 @@ describe('when every sound fails', () => {
     const app = await startFailingSession();
     expect(app.sessionStore.getState().activeSession?.state).toBe('running');
     expect(app.audio.getLivePlayers()).toEqual([]);
-    expect(getToastTexts(app).at(-1)).toBe('No sound could be played. The timer keeps running.');
+    expect(listToastTexts(app).at(-1)).toBe('No sound could be played. The timer keeps running.');
   });
 
   test('Play tries again', async () => {
     const { audio, soundController, getStatus } = await startFailingSession();
     audio.failingSoundIds.clear();
-    await runAndSettle(soundController.toggleSoundPause);
+    await runAudioAction(soundController.toggleSoundPause);
     expect(Object.values(audio.getAudibleVolumes())).toEqual([1]);
     expect(getStatus()).toBe('playing');
   });
@@ -62,16 +59,16 @@ describe('when every sound fails', () => {
   test('choosing a sound tries again', async () => {
     const { audio, soundController } = await startFailingSession();
     audio.failingSoundIds.clear();
-    await runAndSettle(() => soundController.selectSleepSound('summer-night'));
+    await runAudioAction(() => soundController.selectSleepSound('summer-night'));
     expect(audio.getAudibleVolumes()).toEqual({ 'summer-night': 1 });
   });
 });
 
 test('a preview that fails to load stops, with a message', async () => {
   const app = await launchWithFailures(['koto-garden']);
-  await runAndSettle(() => app.soundController.setPreviewSound(getSound('koto-garden')));
+  await runAudioAction(() => app.soundController.setPreviewSound(getSound('koto-garden')));
   expect(app.services.audioOutput.getLivePlayers()).toEqual([]);
-  expect(getToastTexts(app)).toEqual(["Koto garden couldn't be played. Try another sound."]);
+  expect(listToastTexts(app)).toEqual(["Koto garden couldn't be played. Try another sound."]);
 });
 
 test('the sound still plays when the audio mode cannot be set', async () => {

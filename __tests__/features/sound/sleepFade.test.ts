@@ -1,6 +1,6 @@
 import { readActiveSession } from '@/features/session';
 import { MINUTE_MS } from '@/shared/constants/time';
-import { runAndSettle, startSoundSession } from '@/test/soundSession';
+import { runAudioAction, startSoundSession } from '@/test/soundSession';
 
 describe('a 60-minute session on a locked phone, with timers frozen', () => {
   async function runLockedSession() {
@@ -61,13 +61,19 @@ test('the end clears the lock screen controls', async () => {
   expect(audio.getLockScreenTitle()).toBeNull();
 });
 
-test('the end plays no cue or haptic and leaves the audio mode alone', async () => {
+test('the end plays no cue or haptic', async () => {
   const { audio, services, advanceToRemaining } = await startSoundSession();
   await advanceToRemaining(1000);
   await jest.advanceTimersByTimeAsync(5000);
   expect(audio.players.map(({ source }) => source.id)).toEqual(['rain-on-leaves']);
-  expect(audio.modeChanges).toEqual(['exclusive']);
   expect(services.haptics.playHaptic).not.toHaveBeenCalled();
+});
+
+test('the end does not change the audio mode', async () => {
+  const { audio, advanceToRemaining } = await startSoundSession();
+  await advanceToRemaining(1000);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(audio.modeChanges).toEqual(['exclusive']);
 });
 
 test('a failed completion write stops the audio and leaves the session recoverable', async () => {
@@ -106,7 +112,7 @@ test('the early fade finishes when the phone is locked during it', async () => {
 
 test('ending early while paused releases the player at once', async () => {
   const { audio, sessionStore, soundController } = await startSoundSession();
-  await runAndSettle(soundController.toggleSoundPause);
+  await runAudioAction(soundController.toggleSoundPause);
   sessionStore.getState().abandonSession();
   expect(audio.getLivePlayers()).toEqual([]);
 });
@@ -114,6 +120,6 @@ test('ending early while paused releases the player at once', async () => {
 test('reloading after the sessions are deleted silences everything', async () => {
   const { audio, database, sessionStore } = await startSoundSession();
   database.runStatement('DELETE FROM sessions');
-  await runAndSettle(sessionStore.getState().refreshSession);
+  await runAudioAction(sessionStore.getState().refreshSession);
   expect(audio.getLivePlayers()).toEqual([]);
 });

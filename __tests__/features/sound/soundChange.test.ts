@@ -1,7 +1,7 @@
 import { getSound } from '@/features/sound';
 import { flushAudioEvents } from '@/test/fakes/fakeAudioOutput';
 import { launchRuntime } from '@/test/launchRuntime';
-import { runAndSettle, startSoundSession } from '@/test/soundSession';
+import { runAudioAction, startSoundSession } from '@/test/soundSession';
 
 test('a change crossfades with equal power', async () => {
   const { audio, soundController } = await startSoundSession();
@@ -15,7 +15,7 @@ test('a change crossfades with equal power', async () => {
 
 test('a crossfade moves in steps of at most 2% while timers run', async () => {
   const { audio, soundController } = await startSoundSession();
-  await runAndSettle(() => soundController.selectSleepSound('slow-waves'));
+  await runAudioAction(() => soundController.selectSleepSound('slow-waves'));
   const volumes = audio.players[1].volumeChanges.map(({ volume }) => volume);
   const steps = volumes.slice(1).map((volume, index) => volume - volumes[index]);
   expect(Math.max(...steps)).toBeLessThanOrEqual(0.02);
@@ -31,7 +31,7 @@ test('a crossfade finishes when the phone is locked during it', async () => {
 
 test('the lock screen controls move to the new sound', async () => {
   const { audio, soundController } = await startSoundSession();
-  await runAndSettle(() => soundController.selectSleepSound('slow-waves'));
+  await runAudioAction(() => soundController.selectSleepSound('slow-waves'));
   expect(audio.getLockScreenTitle()).toBe('Slow waves');
 });
 
@@ -54,23 +54,23 @@ test('a change in the background keeps the player that owns the lock screen cont
 
 test('a change while paused stays silent until Play', async () => {
   const { audio, soundController } = await startSoundSession();
-  await runAndSettle(soundController.toggleSoundPause);
-  await runAndSettle(() => soundController.selectSleepSound('koto-garden'));
+  await runAudioAction(soundController.toggleSoundPause);
+  await runAudioAction(() => soundController.selectSleepSound('koto-garden'));
   expect(audio.getAudibleVolumes()).toEqual({});
-  await runAndSettle(soundController.toggleSoundPause);
+  await runAudioAction(soundController.toggleSoundPause);
   expect(audio.getAudibleVolumes()).toEqual({ 'koto-garden': 1 });
 });
 
 test('the next sound is saved as the preferred one', async () => {
   const { soundController, preferencesStore } = await startSoundSession();
-  await runAndSettle(soundController.selectNextSleepSound);
+  await runAudioAction(soundController.selectNextSleepSound);
   expect(preferencesStore.getState().lastSoundId).toBe('slow-waves');
 });
 
 test('a change that cannot be written keeps the old sound', async () => {
   const { audio, services, soundController, preferencesStore } = await startSoundSession();
   services.databaseFile.failWritesAfter(0);
-  await runAndSettle(soundController.selectNextSleepSound);
+  await runAudioAction(soundController.selectNextSleepSound);
   expect(audio.getAudibleVolumes()).toEqual({ 'rain-on-leaves': 1 });
   expect(preferencesStore.getState().lastSoundId).toBeNull();
 });
@@ -79,7 +79,7 @@ describe('a preview', () => {
   async function startPreview() {
     const runtime = await launchRuntime();
     const { setPreviewSound } = runtime.soundController;
-    await runAndSettle(() => setPreviewSound(getSound('rain-on-leaves')));
+    await runAudioAction(() => setPreviewSound(getSound('rain-on-leaves')));
     return runtime;
   }
 
@@ -104,7 +104,7 @@ describe('a preview', () => {
 
   test('does not return after the session', async () => {
     const { audio, sessionStore } = await startSoundSession({}, await startPreview());
-    await runAndSettle(sessionStore.getState().abandonSession);
+    await runAudioAction(sessionStore.getState().abandonSession);
     expect(audio.getLivePlayers()).toEqual([]);
   });
 

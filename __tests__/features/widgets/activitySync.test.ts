@@ -1,6 +1,6 @@
 import type { SessionKind } from '@/shared/constants/sessionKinds';
 import { createFakeServices, type FakeServices } from '@/test/createFakeServices';
-import { launchRuntime } from '@/test/launchRuntime';
+import { launchRuntime, type TestRuntime } from '@/test/launchRuntime';
 import { PAUSED_FOCUS, RUNNING_FOCUS, RUNNING_SLEEP } from '@/test/sampleActivities';
 import { finishOperation } from '@/test/userData';
 
@@ -48,12 +48,14 @@ test('a resumed session shows its new end time', async () => {
   expect(activityHost.activity?.status).toBe('Ends at 10:35');
 });
 
-test('time passing, a sound change and a return to the app send nothing', async () => {
-  const { activityHost, services, soundController } = await startSession('sleep');
-  await jest.advanceTimersByTimeAsync(5000);
-  soundController.selectNextSleepSound();
-  reopenApp(services);
-  expect(activityHost.showActivity).toHaveBeenCalledTimes(1);
+test.each<[string, (runtime: TestRuntime) => unknown]>([
+  ['elapsed time', () => jest.advanceTimersByTimeAsync(5000)],
+  ['a sound change', ({ soundController }) => soundController.selectNextSleepSound()],
+  ['a return to the app', ({ services }) => reopenApp(services)],
+])('%s sends no update', async (_name, runAction) => {
+  const runtime = await startSession('sleep');
+  await runAction(runtime);
+  expect(runtime.activityHost.showActivity).toHaveBeenCalledTimes(1);
 });
 
 test('a time zone change updates the end time on return', async () => {

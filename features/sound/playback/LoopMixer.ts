@@ -15,7 +15,7 @@ interface MixerListener {
   onLoadError(sound: Sound, error: string): void;
 }
 
-/** Keeps one current track in line with a `PlaybackRequest`, and ramps out the ones it replaced. */
+/** Keeps one current track in sync with a `PlaybackRequest`, and ramps out the ones it replaced. */
 export class LoopMixer {
   private currentTrack: LoopTrack | null = null;
   private readonly outgoingTracks = new Set<LoopTrack>();

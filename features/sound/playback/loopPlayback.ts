@@ -20,7 +20,7 @@ export interface LoopPlaybackState {
   previewSound: Sound | null;
 }
 
-export interface LoopPlayback {
+interface LoopPlayback {
   playbackStore: ReadonlyStore<LoopPlaybackState>;
   hasTracks: () => boolean;
   setPreviewSound: (sound: Sound | null) => void;
