@@ -79,6 +79,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-background-task',
+    // Otherwise Android draws a near-white scrim behind three-button navigation, also in Sleep.
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-dev-client', { addGeneratedScheme: !isRelease }],
     [
       'expo-audio',

@@ -18,7 +18,7 @@ const projectConfig = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     '<rootDir>/test/loadCanvasKit.js',
-    '<rootDir>/test/mockSafeArea.js',
+    '<rootDir>/test/mockNativeModules.js',
     '@shopify/react-native-skia/jestSetup.js',
     '@shopify/flash-list/jestSetup',
     'react-native-gesture-handler/jestSetup',

@@ -1,6 +1,7 @@
-import { createApp } from '@/App';
 import type { ComponentType } from 'react';
 import type { SqlJsStatic } from 'sql.js';
+
+import { createApp } from '@/App';
 
 import { mountDevPanel } from './mountDevPanel';
 import { createPreviewControls } from './previewControls';

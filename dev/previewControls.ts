@@ -1,15 +1,11 @@
-import type { CollectibleId } from '@/features/pond';
-import { openDatabase } from '@/shared/database/openDatabase';
-import type { Services } from '@/shared/services/Services';
 import { keys, set } from 'idb-keyval';
 
-import { previewSettings, type PreviewSettings } from './previewSettings';
-import { loadSampleData } from './sampleData/loadSampleData';
-import { DATABASE_STORAGE_KEY } from './services/databaseFile';
+import { openDatabase } from '@/shared/database/openDatabase';
+import type { Services } from '@/shared/services/Services';
 
-export type SampleDataOptions = { food?: number; placedItemIds?: CollectibleId[] } & (
-  { totalFed: number } | { sessionCount: number }
-);
+import { previewSettings, type PreviewSettings } from './previewSettings';
+import { loadSampleData, type SampleData } from './sampleData/loadSampleData';
+import { DATABASE_STORAGE_KEY } from './services/databaseFile';
 
 /** What the dev panel and the browser tests can do to the simulated phone. */
 export interface PreviewControls {
@@ -18,7 +14,7 @@ export interface PreviewControls {
   /** Overwrites the stored database with bytes that SQLite cannot open. */
   corruptDatabase(): Promise<void>;
   /** Replaces the stored data. The app reads it at the next reload. */
-  storeSampleData(options: SampleDataOptions): Promise<void>;
+  storeSampleData(options: SampleData): Promise<void>;
 }
 
 declare global {

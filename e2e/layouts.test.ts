@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { PREVIEW_DEVICES, type PreviewDevice } from '@/scripts/preview/devices';
 import { clickControls, waitUntilStable } from '@/scripts/preview/pageActions';
-import { SCREEN_TOUR, TOUR_SAMPLE_DATA } from '@/scripts/preview/screenTour';
+import { SCREEN_SEQUENCE, SCREEN_SAMPLE_DATA } from '@/scripts/preview/screenSequence';
 
 import { findLayoutFaults } from './findLayoutFaults';
 import { openTestPage } from './openTestPage';
@@ -18,20 +18,20 @@ function calculateUsableArea({ width, height, insets, isFolded }: PreviewDevice)
 
 for (const [deviceName, device] of Object.entries(PREVIEW_DEVICES)) {
   test(`no screen has an overflowing, overlapping or unreachable control on ${deviceName}`, async (context) => {
-    const { page, problems } = await openTestPage(context, {
+    const { page, errorMessages } = await openTestPage(context, {
       device,
-      sampleData: TOUR_SAMPLE_DATA,
+      sampleData: SCREEN_SAMPLE_DATA,
     });
 
-    for (const step of SCREEN_TOUR) {
+    for (const step of SCREEN_SEQUENCE) {
       await step.run(page);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await waitUntilStable(page);
       const faults = await page.evaluate(findLayoutFaults, calculateUsableArea(device));
-      problems.push(...faults.map((fault) => `${step.name}: ${fault}`));
+      errorMessages.push(...faults.map((fault) => `${step.name}: ${fault}`));
     }
 
-    assert.deepEqual(problems, []);
+    assert.deepEqual(errorMessages, []);
   });
 }
 

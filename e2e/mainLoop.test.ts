@@ -8,6 +8,9 @@ import { clickControls } from '@/scripts/preview/pageActions';
 
 import { openTestPage } from './openTestPage';
 
+/** Longer than the pond's fade-in and its first composition. */
+const POND_SETTLE_MS = 4000;
+
 /** Drags the knob counterclockwise from 25 minutes to beyond 12 o'clock. */
 async function dragDialToMinimum(page: Page) {
   const dial = page.getByRole('slider', { name: 'Focus length' });
@@ -26,7 +29,7 @@ async function dragDialToMinimum(page: Page) {
 }
 
 test('a real minute of Focus earns food that feeds the koi and survives a reload', async (context) => {
-  const { page, problems } = await openTestPage(context, {
+  const { page, errorMessages } = await openTestPage(context, {
     context: { reducedMotion: 'no-preference' },
   });
 
@@ -43,7 +46,36 @@ test('a real minute of Focus earns food that feeds the koi and survives a reload
   await clickControls(page, 'Stats');
 
   assert.equal(await page.getByRole('slider').getAttribute('aria-valuetext'), 'Today, 1 minute');
-  assert.deepEqual(problems, []);
+  assert.deepEqual(errorMessages, []);
+});
+
+test('Feed drops a pellet into the pond', async (context) => {
+  const { page } = await openTestPage(context, { sampleData: { totalFed: 0, food: 1 } });
+  const captureWater = () => page.screenshot({ clip: { x: 0, y: 120, width: 390, height: 480 } });
+  await page.waitForTimeout(POND_SETTLE_MS);
+  const stillWater = await captureWater();
+  assert.ok(stillWater.equals(await captureWater()), 'The pond changed before feeding.');
+
+  await clickControls(page, 'Feed');
+
+  assert.ok(!stillWater.equals(await captureWater()), 'The pond did not change after feeding.');
+});
+
+test('the breathing ring grows on In', async (context) => {
+  const { page } = await openTestPage(context, {
+    path: '/session/breathe',
+    context: { reducedMotion: 'no-preference' },
+  });
+  const measureRing = async (cue: string) =>
+    (await page.getByRole('img', { name: cue, exact: true }).locator('svg').boundingBox())!.width;
+
+  const contractedWidth = await measureRing('In');
+  const expandedWidth = await measureRing('Out');
+
+  assert.ok(
+    expandedWidth > contractedWidth,
+    `Ring width went from ${contractedWidth} to ${expandedWidth}.`,
+  );
 });
 
 test('a session link works as a URL', async (context) => {

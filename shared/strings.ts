@@ -6,8 +6,9 @@ export const sharedStrings = {
   errorTitle: 'Something went wrong',
   errorMessage: 'Your pond, your history and any running timer are safe.',
   retry: 'Try again',
-  minuteUnit: (minutes: number): string => (minutes === 1 ? 'minute' : 'minutes'),
-  minutes: (minutes: number): string => `${minutes} ${sharedStrings.minuteUnit(minutes)}`,
-  shortMinutes: (minutes: number): string => `${minutes} min`,
+  formatMinuteUnit: (minutes: number): string => (minutes === 1 ? 'minute' : 'minutes'),
+  formatMinutes: (minutes: number): string =>
+    `${minutes} ${sharedStrings.formatMinuteUnit(minutes)}`,
+  formatShortMinutes: (minutes: number): string => `${minutes} min`,
   sessionKinds: { focus: 'Focus', breathe: 'Breathe', sleep: 'Sleep' },
 } as const;

@@ -4,7 +4,7 @@ import { createFakeServices, type FakeServices } from './createFakeServices';
 
 let currentRuntime: Runtime | undefined;
 
-/** Stops the previous runtime, as killing its process would, and tracks `runtime` in its stead. */
+/** Stops the previous runtime, as killing its process would, and tracks `runtime` instead. */
 export function replaceRuntime(runtime?: Runtime) {
   currentRuntime?.stopSubscriptions();
   currentRuntime = runtime;

@@ -9,14 +9,14 @@ export async function openSleepSetup(services?: FakeServices) {
   return app;
 }
 
-export async function pressRepeatedly(name: string, pressCount: number) {
+export async function pressControlRepeatedly(name: string, pressCount: number) {
   for (let index = 0; index < pressCount; index++) await pressControl(name);
 }
 
 /** Starts 15 minutes of the first sound from the Pond of a fresh install. */
 export async function startShortestSleepSession(services?: FakeServices) {
   const app = await openSleepSetup(services);
-  await pressRepeatedly('5 minutes shorter', 3);
+  await pressControlRepeatedly('5 minutes shorter', 3);
   await pressControl('Start');
   return app;
 }

@@ -9,7 +9,7 @@ async function eraseAllData() {
   await pressControl('Erase everything');
 }
 
-test('12: after Erase all data, history and unlocks are gone and food is 0', async () => {
+test('check 12: after Erase all data, history and unlocks are gone and food is 0', async () => {
   const { database } = await renderApp(await createServicesWithHistory());
   expect(screen.getByLabelText('4 food')).toBeOnTheScreen();
 

@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { Dimensions, StyleSheet } from 'react-native';
 
 import { advanceTime, pressControl, renderApp } from '@/test/renderApp';
-import { startFocusFromPond } from '@/test/sessionActions';
+import { startBreatheFromPond, startFocusFromPond } from '@/test/sessionActions';
 
 const HINGE = { orientation: 'horizontal', top: 453, bottom: 461 } as const;
 const LAPTOP_POSTURE = { isHalfOpened: true, fold: HINGE };
@@ -38,4 +38,22 @@ test('folding during a session keeps its countdown', async () => {
   await act(async () => services.posture.setState(LAPTOP_POSTURE));
 
   expect(screen.getByText('24:50')).toBeOnTheScreen();
+});
+
+test('folding keeps the sound playing in the same player', async () => {
+  const { services } = await renderApp();
+  await pressControl(/^Sleep, /);
+  await pressControl('Start');
+  await advanceTime(5000);
+
+  await act(async () => services.posture.setState(LAPTOP_POSTURE));
+
+  expect(services.audioOutput.players).toMatchObject([{ volume: 1 }]);
+});
+
+test('folding does not pause Breathe', async () => {
+  const { services, sessionStore } = await renderApp();
+  await startBreatheFromPond();
+  await act(async () => services.posture.setState(LAPTOP_POSTURE));
+  expect(sessionStore.getState().activeSession?.state).toBe('running');
 });

@@ -11,8 +11,7 @@ const DEFAULT_SEED = 7;
 const DEFAULT_SESSIONS_PER_DAY = 4;
 
 /** The history always earns exactly `food + totalFed`, so give `totalFed` or `sessionCount`. */
-type SampleDataOptions = ({ totalFed: number } | { sessionCount: number }) & {
-  clock: Clock;
+export type SampleData = ({ totalFed: number } | { sessionCount: number }) & {
   food?: number;
   /** Defaults to every unlocked item. Locked items are ignored. */
   placedItemIds?: CollectibleId[];
@@ -21,7 +20,7 @@ type SampleDataOptions = ({ totalFed: number } | { sessionCount: number }) & {
 };
 
 /** Replaces the sessions, pond and unlocks, and keeps the preferences. Reload the stores after it. */
-export function loadSampleData(database: Database, options: SampleDataOptions): void {
+export function loadSampleData(database: Database, options: SampleData & { clock: Clock }): void {
   const { clock, food = 0, placedItemIds } = options;
   const nowMs = clock.getTimeMs();
   const sessions = generateSessions({

@@ -1,5 +1,6 @@
-import type { BackupFiles } from '@/shared/services/BackupFiles';
 import { getDocumentAsync } from 'expo-document-picker';
+
+import type { BackupFiles } from '@/shared/services/BackupFiles';
 
 /** A download stands in for the share sheet. */
 export function createPreviewBackupFiles(): BackupFiles {

@@ -1,10 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import type { SqlJsStatic } from 'sql.js';
+
 import { createDeviceAppState } from '@/shared/services/device/appState';
 import { deviceClock } from '@/shared/services/device/clock';
 import { deviceImageLoader } from '@/shared/services/device/imageLoader';
 import type { Services } from '@/shared/services/Services';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
-import type { SqlJsStatic } from 'sql.js';
 
 import { previewSettings } from '../previewSettings';
 import { createPreviewAccessibility } from './accessibility';

@@ -1,6 +1,7 @@
-import type { Database, DatabaseFile } from '@/shared/services/Database';
 import { delMany, get, keys, set } from 'idb-keyval';
 import type { SqlJsStatic } from 'sql.js';
+
+import type { Database, DatabaseFile } from '@/shared/services/Database';
 
 import { wrapSqlJsDatabase } from './wrapSqlJsDatabase';
 

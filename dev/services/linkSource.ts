@@ -3,7 +3,7 @@ import type { LinkSource } from '@/shared/services/LinkSource';
 
 const listeners = new Set<(url: string) => void>();
 
-function toLinkUrl(path: string): string {
+function buildPreviewLinkUrl(path: string): string {
   return `${APP_VARIANTS.release.schemes[0]}://${path}`;
 }
 
@@ -11,18 +11,18 @@ function toLinkUrl(path: string): string {
  * A page opened at `/session/...` is a cold start from that link. As on a phone, the router must
  * not see the path, so this module has to be evaluated before expo-router reads the location.
  */
-function takeLaunchUrl(): string | null {
+function consumeLaunchUrl(): string | null {
   if (!location.pathname.startsWith('/session/')) return null;
-  const url = toLinkUrl(location.pathname.slice(1) + location.search);
+  const url = buildPreviewLinkUrl(location.pathname.slice(1) + location.search);
   history.replaceState(null, '', '/');
   return url;
 }
 
-const launchUrl = takeLaunchUrl();
+const launchUrl = consumeLaunchUrl();
 
 /** Delivers a link to the running app. `path` has no scheme, like the values of `LINK_PATHS`. */
 export function openPreviewLink(path: string): void {
-  listeners.forEach((listener) => listener(toLinkUrl(path)));
+  listeners.forEach((listener) => listener(buildPreviewLinkUrl(path)));
 }
 
 export const previewLinkSource: LinkSource = {

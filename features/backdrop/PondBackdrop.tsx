@@ -17,26 +17,25 @@ import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 import { useServices } from '@/shared/services/ServicesContext';
 import { getLocalHour } from '@/shared/utils/localTime';
 
-import { useSceneRegions } from './regionStore';
+import { useSceneComposition } from './useSceneComposition';
 
 /** The share of the top inset that reaches below the status bar's text. */
 const STATUS_TEXT_HEIGHT_RATIO = 0.65;
 
 interface PondBackdropProps {
-  mode: SceneMode;
+  routeMode: SceneMode;
   /** True while an opaque screen hides the pond. */
   isCovered: boolean;
 }
 
 /** The pond behind every screen, with the garden above it in laptop pose. */
-export function PondBackdrop({ mode, isCovered }: PondBackdropProps): ReactElement {
+export function PondBackdrop({ routeMode, isCovered }: PondBackdropProps): ReactElement {
   const palette = usePalette();
   const { systemUi } = useServices();
   const { top, width, height, gardenHeight, statusBarHeight } = useScreenLayout();
   const { isMotionReduced } = useAccessibilitySettings();
   const placedItemIds = usePond((state) => state.placedItemIds);
-  const panel = useSceneRegions((state) => state.panel);
-  const ring = useSceneRegions((state) => (mode === 'pond' ? null : state.ring));
+  const { mode, panel, ring } = useSceneComposition(routeMode);
   const light = useClockValue((clock) =>
     selectSceneLight(getLocalHour(clock.getTimeMs(), clock.getLocaleSettings())),
   );

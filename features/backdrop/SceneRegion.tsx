@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { View, type HostInstance, type ViewProps } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
+import { DURATION_MS } from '@/shared/constants/tokens';
 import { useRequiredContext } from '@/shared/hooks/useRequiredContext';
 import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 
@@ -28,8 +29,13 @@ export function SceneRegion({
     });
   }, [isFocused, name, regionStore]);
 
-  // `onLayout` does not fire when only an ancestor moves.
-  useEffect(reportRegion, [reportRegion, top, areaWidth, areaHeight]);
+  // `onLayout` does not fire when only an ancestor moves, and a native screen resizes after the
+  // window does, so the view is measured again once a rotation or fold has finished.
+  useEffect(() => {
+    reportRegion();
+    const timeoutId = setTimeout(reportRegion, DURATION_MS.scene);
+    return () => clearTimeout(timeoutId);
+  }, [reportRegion, top, areaWidth, areaHeight]);
 
   return <View {...viewProps} ref={elementRef} collapsable={false} onLayout={reportRegion} />;
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { PondStore } from '@/features/pond';
 import type { PreferencesStore } from '@/features/preferences';
-import type { SessionStore } from '@/features/session';
+import type { ActiveSessionStore } from '@/features/session';
 import { createStoreContext } from '@/shared/store/createStoreContext';
 import type { StoreDependencies } from '@/shared/store/StoreDependencies';
 import { getLocalDate } from '@/shared/utils/localTime';
@@ -22,7 +22,7 @@ type Operation = 'export' | 'select' | 'restore' | 'erase';
 interface BackupDependencies extends StoreDependencies {
   preferencesStore: PreferencesStore;
   pondStore: PondStore;
-  sessionStore: SessionStore;
+  sessionStore: ActiveSessionStore;
 }
 
 /** One operation runs at a time. A call made while another is in progress does nothing. */
@@ -66,7 +66,8 @@ export function createBackupStore(dependencies: BackupDependencies): BackupStore
     const { lastSoundId } = preferencesStore.getState();
     const { backup, omittedSessionCount } = createBackup(database, lastSoundId, nowMs);
     await services.backupFiles.shareFile(fileName, JSON.stringify(backup));
-    if (omittedSessionCount > 0) showToast(backupStrings.sessionsOmitted(omittedSessionCount));
+    if (omittedSessionCount > 0)
+      showToast(backupStrings.formatSessionsOmitted(omittedSessionCount));
   }
 
   /** Returns false, with nothing changed, when the transaction failed. */

@@ -31,11 +31,11 @@ export const backupStrings = {
     restore: "The restore didn't finish. Try again.",
     erase: "Some data couldn't be erased. Try again.",
   },
-  sessionsOmitted: (count: number): string =>
+  formatSessionsOmitted: (count: number): string =>
     `${count} damaged ${count === 1 ? 'session was' : 'sessions were'} left out of the backup.`,
 
   restoreTitle: 'Restore this backup?',
-  restoreMessage: (date: string): string =>
+  formatRestoreMessage: (date: string): string =>
     `The backup from ${date} replaces the history, pond and settings on this phone. This can't be undone.`,
   restoreAction: 'Replace and restore',
   restored: 'Backup restored',
@@ -50,7 +50,7 @@ export const backupStrings = {
   },
 
   refusalTitle: "Can't restore",
-  refusalMessage: (refusal: Refusal): string => {
+  formatRefusalMessage: (refusal: Refusal): string => {
     const message =
       refusal.cause === 'invalidField'
         ? `This backup is damaged: “${refusal.fieldPath}” is missing or isn't valid.`
@@ -60,7 +60,7 @@ export const backupStrings = {
   acknowledge: 'OK',
 
   eraseTitle: 'Erase all data?',
-  eraseMessage: (hasActiveSession: boolean): string =>
+  formatEraseMessage: (hasActiveSession: boolean): string =>
     `${hasActiveSession ? 'Your current session ends. ' : ''}Your history, food, collection and settings are deleted from this phone. This can't be undone.`,
   eraseAction: 'Erase everything',
   erased: 'All data erased',

@@ -7,7 +7,8 @@ export const breatheStrings = {
   cues: { settle: 'Settle in', in: 'In', hold: 'Hold', out: 'Out' },
   length: 'Length',
   pattern: 'Breathing pattern',
-  preview: (description: string): string => `Pattern preview: ${description}`,
+  formatPreviewLabel: (description: string): string => `Pattern preview: ${description}`,
   chime: 'Chime',
-  pausedMessage: (timeLeft: string): string => `${timeLeft} left. Ending early earns no food.`,
+  formatPausedMessage: (timeLeft: string): string =>
+    `${timeLeft} left. Ending early earns no food.`,
 } as const;

@@ -4,7 +4,7 @@ import { clampNumber } from '@/shared/utils/clampNumber';
 const { min: MIN_MINUTES, max: MINUTES_PER_TURN } = SESSION_MINUTE_LIMITS.focus;
 const FULL_TURN_RADIANS = 2 * Math.PI;
 
-export interface DialPoint {
+interface DialPoint {
   x: number;
   y: number;
 }

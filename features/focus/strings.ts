@@ -1,11 +1,11 @@
 export const focusStrings = {
   length: 'Focus length',
   presets: 'Common lengths',
-  until: (time: string): string => `until ${time}`,
+  formatUntilLabel: (time: string): string => `until ${time}`,
   showMinutesHint: 'Shows whole minutes',
   showSecondsHint: 'Shows minutes and seconds',
   sound: 'Sound',
   noSound: 'No sound',
-  soundLabel: (title: string): string => `Sound, ${title}`,
-  soundPaused: (title: string): string => `${title} (paused)`,
+  formatSoundLabel: (title: string): string => `Sound, ${title}`,
+  formatSoundPaused: (title: string): string => `${title} (paused)`,
 } as const;

@@ -1,15 +1,15 @@
 export const homeStrings = {
-  pondDescription: (names: readonly string[]): string =>
+  formatPondDescription: (names: readonly string[]): string =>
     `A painted pond where koi swim among lotus leaves, with ${['a duck', 'a frog', ...names].join(', ')}.`,
-  food: (food: number): string => `${food} food`,
+  formatFoodCount: (food: number): string => `${food} food`,
   stats: 'Stats',
   collection: 'Collection',
   settings: 'Settings',
   feed: 'Feed',
   noFoodHint: 'Finish a timer to earn food.',
-  fed: (food: number): string => `Fed the koi. ${food} food left.`,
-  nextUnlock: (name: string, feedCount: number): string =>
+  formatFedAnnouncement: (food: number): string => `Fed the koi. ${food} food left.`,
+  formatNextUnlock: (name: string, feedCount: number): string =>
     `${name} in ${feedCount} ${feedCount === 1 ? 'feed' : 'feeds'}`,
   allUnlocked: 'Your pond is complete',
-  returnToSession: (kind: string, status: string): string => `Return to ${kind}, ${status}`,
+  formatSessionPillLabel: (kind: string, status: string): string => `Return to ${kind}, ${status}`,
 } as const;

@@ -1,5 +1,5 @@
 import type { PreferencesStore } from '@/features/preferences';
-import type { SessionRequest, SessionStore } from '@/features/session';
+import type { SessionRequest, ActiveSessionStore } from '@/features/session';
 import { sessionScreenStrings } from '@/features/sessionScreens';
 import { getSound, type SoundController } from '@/features/sound';
 import type { SessionKind } from '@/shared/constants/sessionKinds';
@@ -11,7 +11,7 @@ export type LinkDestination = 'pond' | 'running';
 
 export interface LinkDependencies {
   preferencesStore: PreferencesStore;
-  sessionStore: SessionStore;
+  sessionStore: ActiveSessionStore;
   soundController: SoundController;
   toastStore: ToastStore;
 }

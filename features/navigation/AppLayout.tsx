@@ -2,8 +2,8 @@ import { useEffect, type ReactElement } from 'react';
 
 import { BackdropProvider } from '@/features/backdrop';
 import { useLinkNavigation } from '@/features/links';
-import { SessionContext, useSession } from '@/features/session';
-import { ResultDialog, useSessionNavigation } from '@/features/sessionScreens';
+import { SessionContext } from '@/features/session';
+import { PendingResult, useSessionNavigation } from '@/features/sessionScreens';
 import { OverlayHost } from '@/shared/components/overlay/OverlayHost';
 import { ToastHost } from '@/shared/components/ToastHost';
 import { PaletteContext } from '@/shared/hooks/usePalette';
@@ -34,12 +34,6 @@ export function AppLayout(): ReactElement {
       <RouteToasts />
     </BackdropProvider>
   );
-}
-
-/** A result waits while another session is active. */
-function PendingResult(): ReactElement | null {
-  const result = useSession((state) => (state.activeSession ? null : state.pendingResult));
-  return result && <ResultDialog key={result.id} result={result} />;
 }
 
 function RouteToasts(): ReactElement {

@@ -20,6 +20,8 @@ export function RouteStack(): ReactElement {
         screenOptions={({ route }) => ({
           headerShown: false,
           animation: PAGE_ROUTE_NAMES.includes(route.name) && !isMotionReduced ? 'default' : 'fade',
+          animationMatchesGesture: true,
+          animationTypeForReplace: 'pop',
           animationDuration: DURATION_MS.normal,
           // From iOS 26 a swipe anywhere goes back, which would take drags from the dial and chart.
           fullScreenGestureEnabled: false,

@@ -5,7 +5,7 @@ import {
   calculateFoodAward,
   getEndTimeMs,
   type Session,
-  type SessionStore,
+  type ActiveSessionStore,
 } from '@/features/session';
 import type { SessionNotification } from '@/shared/services/Notifier';
 import type { Services } from '@/shared/services/Services';
@@ -14,7 +14,7 @@ import type { PermissionStore } from './permissionStore';
 import { notificationStrings } from './strings';
 
 interface NotificationStores {
-  sessionStore: SessionStore;
+  sessionStore: ActiveSessionStore;
   preferencesStore: PreferencesStore;
   permissionStore: PermissionStore;
 }
@@ -27,7 +27,7 @@ function buildNotification(session: Session | null): SessionNotification | null 
     kind: session.kind,
     endAtMs,
     title: notificationStrings.titles[session.kind],
-    body: notificationStrings.body(calculateFoodAward(session.plannedSeconds)),
+    body: notificationStrings.formatBody(calculateFoodAward(session.plannedSeconds)),
   };
 }
 
@@ -38,33 +38,33 @@ export function startNotificationSync(
 ): () => void {
   const initialState = sessionStore.getState();
   // An earlier process can have scheduled a notification for the stored session.
-  let scheduled: { sessionId: string } | null = null;
+  let scheduledNotification: { sessionId: string } | null = null;
   const storedSession = initialState.activeSession ?? initialState.pendingResult;
-  if (storedSession) scheduled = { sessionId: storedSession.id };
+  if (storedSession) scheduledNotification = { sessionId: storedSession.id };
 
   async function syncNotification(): Promise<void> {
     const { activeSession, pendingResult } = sessionStore.getState();
     const isEnabled =
       preferencesStore.getState().preferences.notifyOnEnd &&
       permissionStore.getState().permission === 'granted';
-    const expected = isEnabled ? buildNotification(activeSession) : null;
-    if (shallow(expected, scheduled)) return;
+    const expectedNotification = isEnabled ? buildNotification(activeSession) : null;
+    if (shallow(expectedNotification, scheduledNotification)) return;
 
-    const hasCompleted = !activeSession && pendingResult?.id === scheduled?.sessionId;
+    const hasCompleted = !activeSession && pendingResult?.id === scheduledNotification?.sessionId;
     if (hasCompleted && appState.getState() === 'background') return;
 
-    if (scheduled) await notifier.cancelNotification(scheduled.sessionId);
-    scheduled = null;
-    if (!expected) return;
-    await notifier.scheduleNotification(expected);
-    scheduled = expected;
+    if (scheduledNotification) await notifier.cancelNotification(scheduledNotification.sessionId);
+    scheduledNotification = null;
+    if (!expectedNotification) return;
+    await notifier.scheduleNotification(expectedNotification);
+    scheduledNotification = expectedNotification;
     permissionStore.setState({ hasSchedulingFailed: false });
   }
 
-  // Notifier calls are asynchronous. The chain runs them in order, after the permission is known.
-  let chain = permissionStore.getState().refreshPermission();
+  // Notifier calls are asynchronous. The queue runs them in order, after the permission is known.
+  let syncQueue = permissionStore.getState().refreshPermission();
   function enqueueSync(): void {
-    chain = chain.then(syncNotification).catch((error: unknown) => {
+    syncQueue = syncQueue.then(syncNotification).catch((error: unknown) => {
       logError(error);
       permissionStore.setState({ hasSchedulingFailed: true });
     });
@@ -77,7 +77,10 @@ export function startNotificationSync(
       if (permission !== previousState.permission) enqueueSync();
     }),
     appState.subscribe((status) => {
-      if (status === 'active') void permissionStore.getState().refreshPermission();
+      if (status !== 'active') return;
+      if (!sessionStore.getState().activeSession)
+        permissionStore.setState({ hasSchedulingFailed: false });
+      void permissionStore.getState().refreshPermission();
     }),
   ];
   enqueueSync();

@@ -1,11 +1,11 @@
 import type { PreferencesStore } from '@/features/preferences';
-import type { SessionStore } from '@/features/session';
+import type { ActiveSessionStore } from '@/features/session';
 
 import type { PermissionStore } from './permissionStore';
 
 /** Asks for the permission once a Focus timer has begun. Breathe and Sleep never ask. */
 export function startPermissionPrompts(
-  sessionStore: SessionStore,
+  sessionStore: ActiveSessionStore,
   preferencesStore: PreferencesStore,
   permissionStore: PermissionStore,
 ): () => void {

@@ -1,4 +1,4 @@
 export const notificationStrings = {
   titles: { focus: 'Focus complete', sleep: 'Sleep timer finished' },
-  body: (food: number): string => `You earned ${food} food for the koi.`,
+  formatBody: (food: number): string => `You earned ${food} food for the koi.`,
 } as const;

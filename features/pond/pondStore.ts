@@ -35,7 +35,7 @@ export function createPondStore({
       const unlocked = COLLECTIBLES.find(({ unlockFed }) => unlockFed === totalFed);
       if (unlocked) {
         toastStore.getState().enqueueToast({
-          text: pondStrings.unlocked(unlocked.name),
+          text: pondStrings.formatUnlockMessage(unlocked.name),
           action: {
             label: pondStrings.place,
             onPress: () => get().setItemPlaced(unlocked.id, true),

@@ -1,12 +1,12 @@
 import type { PreferencesStore } from '@/features/preferences';
 import type { Services } from '@/shared/services/Services';
 
-import type { SessionStore } from './sessionStore';
+import type { ActiveSessionStore } from './sessionStore';
 
 /** Keeps the screen on while Breathe runs, and while Focus runs if the setting asks for it. */
 export function startKeepAwakeSync(
   { systemUi, logError }: Services,
-  sessionStore: SessionStore,
+  sessionStore: ActiveSessionStore,
   preferencesStore: PreferencesStore,
 ): () => void {
   let isKeptAwake = false;

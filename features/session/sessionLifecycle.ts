@@ -3,13 +3,13 @@ import type { Services } from '@/shared/services/Services';
 import { subscribeToTicks } from '@/shared/utils/subscribeToTicks';
 
 import { getEndTimeMs, hasInvalidEndTime, hasSessionExpired, type Session } from './sessionRules';
-import type { SessionStore } from './sessionStore';
+import type { ActiveSessionStore } from './sessionStore';
 
 /** A completion discovered later than this happened while the user was away. */
 const LIVE_COMPLETION_WINDOW_MS = 2000;
 
 /** Calls `listener` whenever the session's whole seconds remaining change. */
-export function subscribeToSessionTicks(
+function subscribeToSessionTicks(
   services: Services,
   session: Session,
   listener: () => void,
@@ -26,7 +26,7 @@ export function isLiveCompletion(result: Session, { appState, clock }: Services)
 /** Calls `listener` when the active session completes while the app is visible. */
 export function subscribeToLiveCompletions(
   services: Services,
-  sessionStore: SessionStore,
+  sessionStore: ActiveSessionStore,
   listener: (result: Session) => void,
 ): () => void {
   return sessionStore.subscribe(({ pendingResult }, { activeSession: previousSession }) => {
@@ -36,7 +36,10 @@ export function subscribeToLiveCompletions(
 }
 
 /** Reconciles at the end time and on foreground, and pauses Breathe in the background. */
-export function startSessionLifecycle(services: Services, sessionStore: SessionStore): () => void {
+export function startSessionLifecycle(
+  services: Services,
+  sessionStore: ActiveSessionStore,
+): () => void {
   const { refreshSession, pauseBreathing } = sessionStore.getState();
   let unsubscribeFromTicks: (() => void) | undefined;
 

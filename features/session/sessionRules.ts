@@ -81,7 +81,7 @@ export function calculateRemainingMs(session: Session, nowMs: number): number {
   return clampNumber(remainingMs, 0, plannedMs);
 }
 
-export function calculateElapsedMs(session: Session, nowMs: number): number {
+function calculateElapsedMs(session: Session, nowMs: number): number {
   return session.plannedSeconds * SECOND_MS - calculateRemainingMs(session, nowMs);
 }
 

@@ -42,21 +42,21 @@ interface SessionState {
   dismissResult: () => void;
 }
 
-export type SessionStore = StoreApi<SessionState>;
+export type ActiveSessionStore = StoreApi<SessionState>;
 
-function keepIfEqual(previous: Session | null, next: Session | null): Session | null {
+function reuseEqualSession(previous: Session | null, next: Session | null): Session | null {
   return shallow(previous, next) ? previous : next;
 }
 
 export function createSessionStore(
   { services: { clock, createUuid }, database, tryWrite }: StoreDependencies,
   pondStore: PondStore,
-): SessionStore {
+): ActiveSessionStore {
   return createStore<SessionState>((set, get) => {
     function reloadSessions(): void {
       set({
-        activeSession: keepIfEqual(get().activeSession, readActiveSession(database)),
-        pendingResult: keepIfEqual(get().pendingResult, readPendingResult(database)),
+        activeSession: reuseEqualSession(get().activeSession, readActiveSession(database)),
+        pendingResult: reuseEqualSession(get().pendingResult, readPendingResult(database)),
       });
     }
 

@@ -1,12 +1,12 @@
 export * from './components/ControlButton';
 export * from './components/EndSessionDialog';
-export * from './components/ResultDialog';
+export * from './components/PendingResult';
 export * from './components/SessionScreenFrame';
 export * from './components/StartButton';
 export * from './components/TimerControls';
 export * from './formatCountdown';
 export * from './hooks/useEndTimeText';
-export { useRecedingStyle } from './hooks/useRecedingControls';
+export { useAutoHideStyle } from './hooks/useAutoHideControls';
 export * from './hooks/useRemainingSeconds';
 export * from './hooks/useSessionNavigation';
 export * from './hooks/useStartSession';

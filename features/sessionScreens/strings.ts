@@ -2,8 +2,10 @@ import type { SessionKind } from '@/shared/constants/sessionKinds';
 import { sharedStrings } from '@/shared/strings';
 
 const RESULT_MESSAGES: Record<SessionKind, (minutes: number) => string> = {
-  focus: (minutes) => `${minutes} quiet ${sharedStrings.minuteUnit(minutes)}. The koi noticed.`,
-  breathe: (minutes) => `${sharedStrings.minutes(minutes)} of slow breathing. Carry it with you.`,
+  focus: (minutes) =>
+    `${minutes} quiet ${sharedStrings.formatMinuteUnit(minutes)}. The koi noticed.`,
+  breathe: (minutes) =>
+    `${sharedStrings.formatMinutes(minutes)} of slow breathing. Carry it with you.`,
   sleep: () => 'Your sleep timer faded out. The koi kept you company.',
 };
 
@@ -15,9 +17,9 @@ export const sessionScreenStrings = {
   paused: 'Paused',
   end: 'End',
   showPond: 'Show the pond',
-  endsAt: (time: string): string => `Ends at ${time}`,
-  startSummary: (endText: string, food: number): string => `${endText} · earns ${food} food`,
-  minutesLeft: (minutes: number): string => `${sharedStrings.minutes(minutes)} left`,
+  formatEndTime: (time: string): string => `Ends at ${time}`,
+  formatStartSummary: (endText: string, food: number): string => `${endText} · earns ${food} food`,
+  formatMinutesLeft: (minutes: number): string => `${sharedStrings.formatMinutes(minutes)} left`,
   endTitle: 'End this session?',
   endMessages: {
     focus: "It will earn no food and won't count in your stats.",
@@ -26,8 +28,9 @@ export const sessionScreenStrings = {
   },
   endConfirm: 'End session',
   endCancel: 'Keep going',
-  resultTitle: (food: number): string => `+${food} food`,
+  formatResultTitle: (food: number): string => `+${food} food`,
   resultMessages: RESULT_MESSAGES,
+  formatEarlierResult: (food: number): string => `Your last session earned ${food} food.`,
   backToPond: 'Back to the pond',
   showResult: 'Sleep timer finished. Show the result',
 } as const;

@@ -17,7 +17,7 @@ export const settingsStrings = {
 
 export const aboutStrings = {
   appName: 'Stillpond',
-  version: (version: string): string => `Version ${version}`,
+  formatVersion: (version: string): string => `Version ${version}`,
   privacy: 'Privacy',
   privacyParagraphs: [
     'Stillpond has no account, no ads and no tracking, and it never uses the network.',

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
 import type { PreferencesStore } from '@/features/preferences';
-import type { SessionStore } from '@/features/session';
+import type { ActiveSessionStore } from '@/features/session';
 import { useRequiredContext } from '@/shared/hooks/useRequiredContext';
 import type { ReadonlyStore } from '@/shared/store/ReadonlyStore';
 import type { StoreDependencies } from '@/shared/store/StoreDependencies';
@@ -12,7 +12,7 @@ import { CuePlayer, type SoundCueName } from './playback/CuePlayer';
 import { startLoopPlayback, type LoopPlaybackState } from './playback/loopPlayback';
 
 interface SoundDependencies extends StoreDependencies {
-  sessionStore: SessionStore;
+  sessionStore: ActiveSessionStore;
   preferencesStore: PreferencesStore;
 }
 

@@ -22,7 +22,7 @@ import {
   startKeepAwakeSync,
   startSessionLifecycle,
   subscribeToLiveCompletions,
-  type SessionStore,
+  type ActiveSessionStore,
 } from '@/features/session';
 import { createSoundController, type SoundController } from '@/features/sound';
 import { startActivitySync, startSnapshotSync } from '@/features/widgets';
@@ -37,7 +37,7 @@ import { createToastStore } from '@/shared/store/toastStore';
 export interface Runtime extends StoreDependencies {
   preferencesStore: PreferencesStore;
   pondStore: PondStore;
-  sessionStore: SessionStore;
+  sessionStore: ActiveSessionStore;
   permissionStore: PermissionStore;
   backupStore: BackupStore;
   linkDestinationStore: LinkDestinationStore;

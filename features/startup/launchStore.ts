@@ -9,7 +9,7 @@ interface LaunchState {
   /** Why the last launch failed. */
   error: unknown;
   isLaunching: boolean;
-  /** Does nothing once a runtime exists: Android can mount the app again in a living process. */
+  /** Does nothing once a runtime exists: Android can mount the app again in a running process. */
   launchApp: () => Promise<void>;
 }
 

@@ -4,21 +4,24 @@ import { sharedStrings } from '@/shared/strings';
 export const statsStrings = {
   title: 'Stats',
   range: 'Range',
-  days: (dayCount: number): string => `${dayCount} days`,
+  formatDayCount: (dayCount: number): string => `${dayCount} days`,
   today: 'Today',
   chart: 'Focus time by day',
-  dayValue: (day: string, minutes: number): string => `${day}, ${sharedStrings.minutes(minutes)}`,
+  formatDayValue: (day: string, minutes: number): string =>
+    `${day}, ${sharedStrings.formatMinutes(minutes)}`,
   total: 'Total',
   dailyAverage: 'Daily average',
   sessions: 'Sessions',
   noSessions: 'No focus sessions yet.',
-  noSessionsInRange: (dayCount: number): string =>
+  formatNoSessionsInRange: (dayCount: number): string =>
     `No focus sessions in the last ${dayCount} days.`,
   startFocus: 'Start focusing',
-  duration: (minutes: number): string => {
-    if (minutes < HOUR_MINUTES) return sharedStrings.shortMinutes(minutes);
+  formatDuration: (minutes: number): string => {
+    if (minutes < HOUR_MINUTES) return sharedStrings.formatShortMinutes(minutes);
     const hours = `${Math.floor(minutes / HOUR_MINUTES)} h`;
     const extraMinutes = minutes % HOUR_MINUTES;
-    return extraMinutes === 0 ? hours : `${hours} ${sharedStrings.shortMinutes(extraMinutes)}`;
+    return extraMinutes === 0
+      ? hours
+      : `${hours} ${sharedStrings.formatShortMinutes(extraMinutes)}`;
   },
 } as const;

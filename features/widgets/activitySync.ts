@@ -1,11 +1,11 @@
 import type { PermissionStore } from '@/features/notifications';
-import type { SessionStore } from '@/features/session';
+import type { ActiveSessionStore } from '@/features/session';
 import type { Services } from '@/shared/services/Services';
 
 import { buildSessionActivity } from './buildSessionActivity';
 
 interface ActivityStores {
-  sessionStore: SessionStore;
+  sessionStore: ActiveSessionStore;
   permissionStore: PermissionStore;
 }
 

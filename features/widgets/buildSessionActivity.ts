@@ -15,7 +15,7 @@ import { formatClockTime } from '@/shared/utils/localTime';
 function describeTimer(session: Session, clock: Clock): Pick<SessionActivity, 'status' | 'timer'> {
   const endTimeMs = getEndTimeMs(session);
   if (endTimeMs !== null) {
-    const status = sessionScreenStrings.endsAt(
+    const status = sessionScreenStrings.formatEndTime(
       formatClockTime(endTimeMs, clock.getLocaleSettings()),
     );
     return { status, timer: { isPaused: false, endTimeMs } };
@@ -38,7 +38,7 @@ export function buildSessionActivity(
     kind: session.kind,
     title: sharedStrings.sessionKinds[session.kind],
     finishedTitle: notificationStrings.titles[session.kind],
-    finishedStatus: notificationStrings.body(calculateFoodAward(session.plannedSeconds)),
+    finishedStatus: notificationStrings.formatBody(calculateFoodAward(session.plannedSeconds)),
     plannedMs: session.plannedSeconds * SECOND_MS,
     ...describeTimer(session, clock),
   };

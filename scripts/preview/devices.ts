@@ -16,5 +16,3 @@ export const PREVIEW_DEVICES = {
   flipLaptop: { width: 412, height: 915, insets: { top: 32, bottom: 16 }, isFolded: true },
   bookLaptop: { width: 840, height: 750, insets: { top: 32, bottom: 16 }, isFolded: true },
 } satisfies Record<string, PreviewDevice>;
-
-export type PreviewDeviceName = keyof typeof PREVIEW_DEVICES;

@@ -1,7 +1,7 @@
 import type { BrowserContextOptions, Page } from 'playwright-core';
 
-import type { SampleDataOptions } from '@/dev/previewControls';
 import type { PreviewSettings } from '@/dev/previewSettings';
+import type { SampleData } from '@/dev/sampleData/loadSampleData';
 
 import { PREVIEW_DEVICES, type PreviewDevice } from './devices';
 import type { PreviewBrowser } from './startBrowser';
@@ -15,14 +15,14 @@ export interface PreviewOptions {
   /** ISO 8601. The page's time zone is UTC. */
   startTime?: string;
   settings?: Partial<PreviewSettings>;
-  sampleData?: SampleDataOptions;
+  sampleData?: SampleData;
   context?: BrowserContextOptions;
 }
 
-export interface PreviewPage {
+interface PreviewPage {
   page: Page;
   /** Console errors, uncaught errors and requests to other hosts. */
-  problems: string[];
+  errorMessages: string[];
 }
 
 export async function waitUntilReady(page: Page): Promise<void> {
@@ -58,14 +58,17 @@ export async function openPreview(
   const cdpSession = await page.context().newCDPSession(page);
   await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
-  const problems: string[] = [];
-  page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.stack ?? error.message}`));
+  const errorMessages: string[] = [];
+  page.on('pageerror', (error) =>
+    errorMessages.push(`Uncaught error: ${error.stack ?? error.message}`),
+  );
   page.on('console', (message) => {
-    if (message.type() === 'error') problems.push(`Console error: ${message.text()}`);
+    if (message.type() === 'error') errorMessages.push(`Console error: ${message.text()}`);
   });
   page.on('request', (request) => {
     const { protocol, origin } = new URL(request.url());
-    if (protocol !== 'data:' && origin !== baseUrl) problems.push(`Request to ${request.url()}`);
+    if (protocol !== 'data:' && origin !== baseUrl)
+      errorMessages.push(`Request to ${request.url()}`);
   });
 
   if (options.sampleData) {
@@ -78,5 +81,5 @@ export async function openPreview(
   }
   await page.goto(baseUrl + path);
   await waitUntilReady(page);
-  return { page, problems };
+  return { page, errorMessages };
 }

@@ -22,7 +22,7 @@ export interface PreviewBrowser {
 export async function startBrowser(): Promise<PreviewBrowser> {
   const executablePath = process.env.CHROMIUM_PATH ?? (await which('chromium'));
   const browser = await chromium.launch({ executablePath });
-  const { PREVIEW_URL: baseUrl } = process.env;
+  const baseUrl = process.env.PREVIEW_URL;
   if (baseUrl) return { browser, baseUrl, stopBrowser: () => browser.close() };
 
   const server = createServer(sirv(EXPORT_DIRECTORY, { single: true, dev: true })).listen(

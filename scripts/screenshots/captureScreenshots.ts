@@ -1,11 +1,11 @@
 import path from 'node:path';
 
+import { EDGE_CASE_SEQUENCES } from './edgeCaseSequences';
 import { PREVIEW_DEVICES } from '../preview/devices';
 import { openPreview } from '../preview/openPreview';
 import { waitUntilStable } from '../preview/pageActions';
-import { SCREEN_TOUR, TOUR_SAMPLE_DATA } from '../preview/screenTour';
+import { SCREEN_SEQUENCE, SCREEN_SAMPLE_DATA } from '../preview/screenSequence';
 import { startBrowser } from '../preview/startBrowser';
-import { SPECIAL_STATES } from './specialStates';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const COLOR_SCHEMES = ['light', 'dark'] as const;
@@ -14,7 +14,7 @@ const DEVICE_SCALE_FACTOR = 2;
 /** Long enough for the countdown to tick and the pond to ease to a new light. */
 const TRANSITION_MS = 1200;
 
-const TOUR = { options: { sampleData: TOUR_SAMPLE_DATA }, steps: SCREEN_TOUR };
+const MAIN_SEQUENCE = { options: { sampleData: SCREEN_SAMPLE_DATA }, steps: SCREEN_SEQUENCE };
 
 /** Each set is one output directory, such as `phone-light` or `states-dark`. */
 const SCREENSHOT_SETS = COLOR_SCHEMES.flatMap((colorScheme) => [
@@ -22,13 +22,13 @@ const SCREENSHOT_SETS = COLOR_SCHEMES.flatMap((colorScheme) => [
     name: `${name}-${colorScheme}`,
     colorScheme,
     device,
-    sequences: [TOUR],
+    sequences: [MAIN_SEQUENCE],
   })),
   {
     name: `states-${colorScheme}`,
     colorScheme,
     device: PREVIEW_DEVICES.phone,
-    sequences: SPECIAL_STATES,
+    sequences: EDGE_CASE_SEQUENCES,
   },
 ]);
 

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { use, useEffect, type ComponentProps, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -7,12 +6,14 @@ import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 import { useServices } from '@/shared/services/ServicesContext';
 
 import { EmptyState } from './EmptyState';
+import { SystemBars } from './SystemBars';
 
 /** Replaces the whole app. It can be the first screen, so it also hides the splash screen. */
 export function ErrorScreen(props: ComponentProps<typeof EmptyState>): ReactElement {
   const palette = usePalette();
   const { systemUi } = useServices();
   const { top, padding } = useScreenLayout();
+  const isLight = use(PaletteContext) === 'light';
   useEffect(() => systemUi.hideSplashScreen(), [systemUi]);
 
   return (
@@ -28,7 +29,7 @@ export function ErrorScreen(props: ComponentProps<typeof EmptyState>): ReactElem
         },
       ]}
     >
-      <StatusBar style={use(PaletteContext) === 'light' ? 'dark' : 'light'} />
+      <SystemBars isTopLight={isLight} isBottomLight={isLight} />
       <EmptyState {...props} />
     </ScrollView>
   );

@@ -37,6 +37,7 @@ export function SegmentedPicker<Value extends string | number>({
   return (
     <View
       role="radiogroup"
+      collapsable={false}
       aria-label={label}
       style={isTrack ? [styles.track, { backgroundColor: palette.track }] : styles.chips}
     >

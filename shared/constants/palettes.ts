@@ -100,7 +100,7 @@ const sleep: Palette = {
 /** The two appearances, and one palette per session kind. Session screens are always dark. */
 export const PALETTES = { light, dark, focus, breathe, sleep };
 
-/** The water behind Collection art, from top to bottom, in both appearances. */
-export const WATER_GRADIENT = ['#62AE9A', '#2B8583'] as const;
+/** The water behind Collection art, in both appearances. */
+export const WATER_GRADIENT = 'radial-gradient(circle farthest-corner, #6DB8A4, #2B8583)';
 
 export type PaletteName = keyof typeof PALETTES;

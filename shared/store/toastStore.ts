@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { createStoreContext } from './createStoreContext';
 
-export interface ToastMessage {
+interface ToastMessage {
   text: string;
   action?: { label: string; onPress: () => void };
 }

@@ -2,7 +2,7 @@ import type { Posture } from '@/shared/services/Posture';
 
 export type LayoutMode = 'portrait' | 'landscape' | 'wide' | 'laptop';
 
-export interface WindowSize {
+interface WindowSize {
   width: number;
   height: number;
 }

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { advanceTime, pressControl, renderApp, runInBackground } from '@/test/renderApp';
 import { startFocusFromPond } from '@/test/sessionActions';
@@ -50,7 +50,24 @@ describe('countdown', () => {
   });
 });
 
+test('the Focus sound is remembered apart from the Sleep sound', async () => {
+  const { preferencesStore } = await renderRunningFocus();
+  await pressControl(/^Sound, /);
+  await pressControl(/^Slow waves/, 'radio');
+  expect(preferencesStore.getState()).toMatchObject({
+    preferences: { focusSoundId: 'slow-waves' },
+    lastSoundId: null,
+  });
+});
+
 describe('End confirmation', () => {
+  test('the second tap of a double tap on End leaves it open', async () => {
+    await renderRunningFocus();
+    await pressControl('End');
+    await fireEvent.press(screen.getByTestId('backdrop', { includeHiddenElements: true }));
+    expect(screen.getAllByText('End this session?')).toHaveLength(1);
+  });
+
   test('it says that the session earns no food and does not count', async () => {
     await renderRunningFocus();
     await pressControl('End');

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { version } from '@/package.json';
 import { PALETTES } from '@/shared/constants/palettes';
 import { createFakeServices } from '@/test/createFakeServices';
-import { pressControl, renderApp } from '@/test/renderApp';
+import { pressControl, renderApp, runInBackground } from '@/test/renderApp';
 import { adjustControl, startStoredSession } from '@/test/sessionActions';
 
 const BLOCKED_MESSAGE = 'Notifications are off in system settings.';
@@ -77,6 +77,13 @@ test('a scheduling failure shows the same message', async () => {
   expect(screen.queryByText(BLOCKED_MESSAGE)).toBeNull();
   await startStoredSession(app, { kind: 'focus', minutes: 5 });
   expect(screen.getByText(BLOCKED_MESSAGE)).toBeOnTheScreen();
+});
+
+test("a scheduling failure's message clears at the foreground after its session", async () => {
+  const app = await openSettings({ permission: 'granted', shouldFailScheduling: true });
+  await startStoredSession(app, { kind: 'focus', minutes: 5 });
+  await runInBackground(app.services, 300_000);
+  expect(screen.queryByText(BLOCKED_MESSAGE, { includeHiddenElements: true })).toBeNull();
 });
 
 test('turning notifications on asks for the permission', async () => {

@@ -6,7 +6,7 @@ import { createFakeServices } from '@/test/createFakeServices';
 import { advanceTime, pressControl } from '@/test/renderApp';
 import {
   openSleepSetup,
-  pressRepeatedly,
+  pressControlRepeatedly,
   skipSleepTime,
   startShortestSleepSession,
 } from '@/test/sleepScreens';
@@ -26,7 +26,7 @@ describe('Sleep setup', () => {
     ['5 minutes longer', '60 minutes'],
   ])('"%s" stops at %s', async (name, text) => {
     await openSleepSetup();
-    await pressRepeatedly(name, 7);
+    await pressControlRepeatedly(name, 7);
     expect(getLengthControl()).toHaveAccessibilityValue({ text });
     expect(screen.getByRole('button', { name })).toBeDisabled();
   });

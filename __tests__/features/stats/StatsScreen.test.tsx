@@ -36,11 +36,15 @@ test('the 30-day range changes the average', async () => {
   expect(screen.getByLabelText('Daily average, 2.3 min')).toBeOnTheScreen();
 });
 
-test('with only older sessions the message names the range', async () => {
-  const { services } = await openStatsWithHistory();
-  await runInBackground(services, 7 * DAY_MS);
-  expect(screen.getByText('No focus sessions in the last 7 days.')).toBeOnTheScreen();
-});
+test.each([7, 30])(
+  'with only older sessions the message names the %i-day range',
+  async (dayCount) => {
+    const { services } = await openStatsWithHistory();
+    await runInBackground(services, dayCount * DAY_MS);
+    await pressControl(`${dayCount} days`, 'radio');
+    expect(screen.getByText(`No focus sessions in the last ${dayCount} days.`)).toBeOnTheScreen();
+  },
+);
 
 test('the chart starts a new day at midnight', async () => {
   const { services } = await openStatsWithHistory();

@@ -41,7 +41,7 @@ export function DataSettingsSection(): ReactElement {
       {selection && 'refusal' in selection && (
         <ConfirmationDialog
           title={backupStrings.refusalTitle}
-          message={backupStrings.refusalMessage(selection.refusal)}
+          message={backupStrings.formatRefusalMessage(selection.refusal)}
           cancelAction={{ label: backupStrings.acknowledge, onPress: clearSelection }}
         />
       )}

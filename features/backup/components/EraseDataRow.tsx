@@ -41,7 +41,7 @@ export function EraseDataRow(): ReactElement {
       {isConfirming && (
         <ConfirmationDialog
           title={backupStrings.eraseTitle}
-          message={backupStrings.eraseMessage(hasActiveSession)}
+          message={backupStrings.formatEraseMessage(hasActiveSession)}
           confirmAction={{
             label: backupStrings.eraseAction,
             onPress: confirmErase,

@@ -33,7 +33,7 @@ export function RestoreDialog({ backup }: { backup: Backup }): ReactElement {
   return (
     <ConfirmationDialog
       title={backupStrings.restoreTitle}
-      message={backupStrings.restoreMessage(
+      message={backupStrings.formatRestoreMessage(
         formatLocalDate(exportDate, locale, { day: 'numeric', month: 'long', year: 'numeric' }),
       )}
       confirmAction={{

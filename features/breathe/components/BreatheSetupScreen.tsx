@@ -17,8 +17,8 @@ import { BREATHING_HERO_SIZING } from './BreathingRing';
 
 const LENGTH_OPTIONS = BREATHE_MINUTE_OPTIONS.map((minutes) => ({
   value: minutes,
-  text: sharedStrings.shortMinutes(minutes),
-  label: sharedStrings.minutes(minutes),
+  text: sharedStrings.formatShortMinutes(minutes),
+  label: sharedStrings.formatMinutes(minutes),
 }));
 
 const PATTERN_OPTIONS = BREATHING_PATTERN_IDS.map((id) => ({

@@ -16,7 +16,7 @@ import { breatheStrings } from '../strings';
 export function BreatheTitle({ session }: { session: Session }): ReactElement {
   const remainingSeconds = useRemainingSeconds(session);
   const patternName = breatheStrings.patterns[session.breathPattern ?? 'even'];
-  const timeLeft = sessionScreenStrings.minutesLeft(roundUpToMinutes(remainingSeconds));
+  const timeLeft = sessionScreenStrings.formatMinutesLeft(roundUpToMinutes(remainingSeconds));
   return (
     <View accessible role="timer" aria-label={`${patternName}, ${timeLeft}`}>
       <AppText variant="title" isCentered style={styles.countdown}>

@@ -25,7 +25,7 @@ export function BreathingPreview({ patternId, size }: BreathingPreviewProps): Re
     <BreathingRing
       size={size}
       phase={getBreathingPhase(patternId, elapsedSeconds)}
-      label={breatheStrings.preview(breatheStrings.patternDescriptions[patternId])}
+      label={breatheStrings.formatPreviewLabel(breatheStrings.patternDescriptions[patternId])}
     />
   );
 }

@@ -19,7 +19,7 @@ export function PausedDialog({ session }: { session: Session }): ReactElement {
   return (
     <ConfirmationDialog
       title={sessionScreenStrings.paused}
-      message={breatheStrings.pausedMessage(formatCountdown(useRemainingSeconds(session)))}
+      message={breatheStrings.formatPausedMessage(formatCountdown(useRemainingSeconds(session)))}
       confirmAction={{ label: sessionScreenStrings.resume, onPress: resumeSession }}
       cancelAction={{ label: sessionScreenStrings.end, onPress: abandonSession }}
       onClose={goBack}

@@ -31,15 +31,15 @@ export function CollectibleCard({ collectible }: { collectible: Collectible }): 
         <AppText variant="strong">{name}</AppText>
         <AppText variant="caption" color="secondaryText">
           {isUnlocked
-            ? collectionStrings.unlockedAt(unlockFed)
-            : collectionStrings.unlockCondition(unlockFed)}
+            ? collectionStrings.formatUnlockedLabel(unlockFed)
+            : collectionStrings.formatUnlockCondition(unlockFed)}
         </AppText>
       </View>
       {isUnlocked ? (
         <PillButton
           role="switch"
           aria-checked={isPlaced}
-          label={collectionStrings.toggleLabel(name)}
+          label={collectionStrings.formatToggleLabel(name)}
           text={isPlaced ? collectionStrings.placed : collectionStrings.place}
           icon={isPlaced ? Check : Plus}
           variant={isPlaced ? 'tonal' : 'primary'}
@@ -53,7 +53,7 @@ export function CollectibleCard({ collectible }: { collectible: Collectible }): 
         <View
           accessible
           role="img"
-          aria-label={collectionStrings.lockedLabel(totalFed, unlockFed)}
+          aria-label={collectionStrings.formatLockedLabel(totalFed, unlockFed)}
           style={styles.lock}
         >
           <Lock color={palette.secondaryText} size={ICON_SIZE.small} />
@@ -61,7 +61,7 @@ export function CollectibleCard({ collectible }: { collectible: Collectible }): 
             <ProgressBar fraction={totalFed / unlockFed} />
           </View>
           <AppText variant="caption" color="secondaryText">
-            {collectionStrings.progress(totalFed, unlockFed)}
+            {collectionStrings.formatProgress(totalFed, unlockFed)}
           </AppText>
         </View>
       )}

@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,8 +22,7 @@ export function CollectibleImage({
   const palette = usePalette();
   const imageProps = { source: COLLECTIBLE_ART[id], contentFit: 'contain' } as const;
   return (
-    <View style={[styles.frame, { backgroundColor: palette.track }]}>
-      {isUnlocked && <LinearGradient colors={WATER_GRADIENT} style={StyleSheet.absoluteFill} />}
+    <View style={[styles.frame, isUnlocked ? styles.water : { backgroundColor: palette.track }]}>
       <Image {...imageProps} style={[StyleSheet.absoluteFill, !isUnlocked && styles.fadedArt]} />
       {!isUnlocked && (
         <Image {...imageProps} tintColor={palette.secondaryText} style={styles.grayWash} />
@@ -35,6 +33,7 @@ export function CollectibleImage({
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: ASPECT_RATIO, borderRadius: RADIUS.card, overflow: 'hidden' },
+  water: { backgroundImage: WATER_GRADIENT },
   fadedArt: { opacity: 0.42 },
   grayWash: { ...StyleSheet.absoluteFill, opacity: 0.26 },
 });

@@ -17,11 +17,14 @@ const MIN_COLUMN_WIDTH = 148;
 /** Each divides the twelve collectibles into full rows. */
 const COLUMN_COUNTS = [6, 4, 3, 2];
 
+/** Just past the screen's edge. The default renders most of the grid before the first frame. */
+const DRAW_DISTANCE = 60;
+
 export function CollectionScreen(): ReactElement {
   const { width, padding } = useScreenLayout();
   const { fontScale } = useAccessibilitySettings();
   const totalFed = usePond((state) => state.totalFed);
-  const foundText = pondStrings.foundCount(listUnlockedCollectibles(totalFed).length);
+  const foundText = pondStrings.formatFoundCount(listUnlockedCollectibles(totalFed).length);
 
   // Each card brings half of the gap between cards as its own margin.
   const screenPadding = Math.max(padding.left, padding.right) - SPACING.md / 2;
@@ -34,6 +37,7 @@ export function CollectionScreen(): ReactElement {
       <FlashList
         key={columnCount}
         data={COLLECTIBLES}
+        drawDistance={DRAW_DISTANCE}
         numColumns={columnCount}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CollectibleCard key={item.id} collectible={item} />}
@@ -43,7 +47,7 @@ export function CollectionScreen(): ReactElement {
         }}
         ListHeaderComponent={
           <AppText variant="detail" color="secondaryText" isCentered style={styles.summary}>
-            {collectionStrings.summary(foundText, totalFed)}
+            {collectionStrings.formatSummary(foundText, totalFed)}
           </AppText>
         }
       />

@@ -37,16 +37,16 @@ export function FocusCountdown({
   const showWholeMinutes = usePreferences((state) => state.preferences.showWholeMinutes);
   const updatePreferences = usePreferences((state) => state.updatePreferences);
   const remainingMinutes = roundUpToMinutes(remainingSeconds);
-  const status = endTime ? focusStrings.until(endTime) : sessionScreenStrings.paused;
+  const status = endTime ? focusStrings.formatUntilLabel(endTime) : sessionScreenStrings.paused;
   // Whole minutes, so that a screen reader does not speak each second.
-  const label = `${sessionScreenStrings.minutesLeft(remainingMinutes)}, ${status}`;
+  const label = `${sessionScreenStrings.formatMinutesLeft(remainingMinutes)}, ${status}`;
   // In laptop pose the countdown is above the hinge, where nothing is interactive.
   const isInteractive = useScreenLayout().mode !== 'laptop';
   const digits = (
     <>
       <LargeNumeral size={size * NUMERAL_SIZE_RATIO[showWholeMinutes ? 'minutes' : 'seconds']}>
         {showWholeMinutes
-          ? sharedStrings.shortMinutes(remainingMinutes)
+          ? sharedStrings.formatShortMinutes(remainingMinutes)
           : formatCountdown(remainingSeconds)}
       </LargeNumeral>
       <AppText variant="detail" color="secondaryText" isCentered>

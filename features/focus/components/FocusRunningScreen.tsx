@@ -18,7 +18,7 @@ import { FocusSoundSheet } from './FocusSoundSheet';
 function describeSound(soundId: string | null, isPlaying: boolean): string {
   if (soundId === null) return focusStrings.noSound;
   const { title } = getSound(soundId);
-  return isPlaying ? title : focusStrings.soundPaused(title);
+  return isPlaying ? title : focusStrings.formatSoundPaused(title);
 }
 
 export function FocusRunningScreen({ session }: { session: Session }): ReactElement {
@@ -38,7 +38,7 @@ export function FocusRunningScreen({ session }: { session: Session }): ReactElem
             <ControlButton
               icon={isPlaying ? Music : VolumeOff}
               caption={focusStrings.sound}
-              label={focusStrings.soundLabel(describeSound(session.soundId, isPlaying))}
+              label={focusStrings.formatSoundLabel(describeSound(session.soundId, isPlaying))}
               onPress={() => setOverlay('sound')}
             />
           }

@@ -11,7 +11,7 @@ import { MinuteDial } from './MinuteDial';
 const PRESET_OPTIONS = [15, 25, 45, 60].map((minutes) => ({
   value: minutes,
   text: String(minutes),
-  label: sharedStrings.minutes(minutes),
+  label: sharedStrings.formatMinutes(minutes),
 }));
 
 export function FocusSetupScreen(): ReactElement {

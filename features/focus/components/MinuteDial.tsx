@@ -33,12 +33,16 @@ export function MinuteDial({ size, minutes, onChange }: MinuteDialProps): ReactE
   const playHaptic = useHaptic();
   const positionRef = useRef(minutes);
 
-  function moveToPosition(position: number): void {
-    positionRef.current = position;
+  function selectPosition(position: number): void {
     const nextMinutes = clampDialMinutes(position);
     if (nextMinutes === minutes) return;
     playHaptic('selection');
     onChange(nextMinutes);
+  }
+
+  function moveToPosition(position: number): void {
+    positionRef.current = position;
+    selectPosition(position);
   }
 
   const dragGesture = usePanGesture({
@@ -59,8 +63,10 @@ export function MinuteDial({ size, minutes, onChange }: MinuteDialProps): ReactE
 
   return (
     <View
-      {...createAdjustableProps(focusStrings.length, sharedStrings.minutes(minutes), (direction) =>
-        moveToPosition(minutes + direction),
+      {...createAdjustableProps(
+        focusStrings.length,
+        sharedStrings.formatMinutes(minutes),
+        (direction) => selectPosition(minutes + direction),
       )}
       style={styles.dial}
     >
@@ -72,7 +78,7 @@ export function MinuteDial({ size, minutes, onChange }: MinuteDialProps): ReactE
       <View style={styles.value}>
         <LargeNumeral size={size * NUMERAL_SIZE_RATIO}>{minutes}</LargeNumeral>
         <AppText variant="detail" color="secondaryText">
-          {sharedStrings.minuteUnit(minutes)}
+          {sharedStrings.formatMinuteUnit(minutes)}
         </AppText>
       </View>
     </View>

@@ -33,11 +33,11 @@ export function ActiveSessionPill({ session }: { session: Session }): ReactEleme
   const Icon = SESSION_ICONS[session.kind];
   const name = sharedStrings.sessionKinds[session.kind];
   const pausedParts = session.state === 'paused' ? [sessionScreenStrings.paused] : [];
-  const timeLeft = sessionScreenStrings.minutesLeft(roundUpToMinutes(remainingSeconds));
+  const timeLeft = sessionScreenStrings.formatMinutesLeft(roundUpToMinutes(remainingSeconds));
 
   return (
     <PressableScale
-      label={homeStrings.returnToSession(name, [timeLeft, ...pausedParts].join(', '))}
+      label={homeStrings.formatSessionPillLabel(name, [timeLeft, ...pausedParts].join(', '))}
       onPress={() => router.navigate('/running')}
       style={[styles.pill, { backgroundColor: palette.toast }]}
     >

@@ -38,7 +38,7 @@ export function FeedRow(): ReactElement {
     if (!feedKoi()) return;
     dropPellet();
     playHaptic(next?.unlockFed === totalFed + 1 ? 'success' : 'press');
-    accessibility.announceMessage(homeStrings.fed(food - 1));
+    accessibility.announceMessage(homeStrings.formatFedAnnouncement(food - 1));
   }
 
   return (
@@ -46,12 +46,12 @@ export function FeedRow(): ReactElement {
       <View style={[styles.progress, !hasLargeText && styles.rowProgress]}>
         <AppText variant="label">
           {next
-            ? homeStrings.nextUnlock(next.name, next.unlockFed - totalFed)
+            ? homeStrings.formatNextUnlock(next.name, next.unlockFed - totalFed)
             : homeStrings.allUnlocked}
         </AppText>
         <ProgressBar fraction={fraction} />
         <AppText variant="caption" color="secondaryText">
-          {hasFood ? pondStrings.foundCount(unlocked.length) : homeStrings.noFoodHint}
+          {hasFood ? pondStrings.formatFoundCount(unlocked.length) : homeStrings.noFoodHint}
         </AppText>
       </View>
       <PillButton

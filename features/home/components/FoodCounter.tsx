@@ -28,7 +28,7 @@ export function FoodCounter(): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={homeStrings.food(food)}
+      aria-label={homeStrings.formatFoodCount(food)}
       style={[styles.counter, { backgroundColor: palette.surface }]}
     >
       <Svg width={ICON_SIZE.medium} height={ICON_SIZE.medium}>

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { SceneRegion } from '@/features/backdrop';
 import { COLLECTIBLES, usePond } from '@/features/pond';
@@ -10,23 +11,34 @@ import { FLOATING_SHADOW, MAX_WIDTH, RADIUS, SPACING } from '@/shared/constants/
 import { usePalette } from '@/shared/hooks/usePalette';
 import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 
+import { usePondControlsFade } from '../hooks/usePondControlsFade';
 import { homeStrings } from '../strings';
 import { ActiveSessionPill } from './ActiveSessionPill';
 import { FeedRow } from './FeedRow';
 import { PondToolbar } from './PondToolbar';
 import { SessionTiles } from './SessionTiles';
 
+/** A separate component, so that a route change renders none of the controls again. */
+function FadingFrame({ children }: { children: ReactNode }): ReactElement {
+  const { top } = useScreenLayout();
+  return (
+    <Animated.View style={[styles.screen, { marginTop: top }, usePondControlsFade()]}>
+      {children}
+    </Animated.View>
+  );
+}
+
 export function PondScreen(): ReactElement {
   const palette = usePalette();
-  const { top, padding, isSideBySide, isCompact } = useScreenLayout();
+  const { padding, isSideBySide, isCompact } = useScreenLayout();
   const placedItemIds = usePond((state) => state.placedItemIds);
   const placedNames = COLLECTIBLES.filter(({ id }) => placedItemIds.includes(id)).map(({ name }) =>
     name.toLowerCase(),
   );
 
   return (
-    <View style={[styles.screen, { marginTop: top }]}>
-      <PondTouchArea accessibilityLabel={homeStrings.pondDescription(placedNames)} />
+    <FadingFrame>
+      <PondTouchArea accessibilityLabel={homeStrings.formatPondDescription(placedNames)} />
       <View
         style={[
           styles.controls,
@@ -49,7 +61,7 @@ export function PondScreen(): ReactElement {
           </SceneRegion>
         </View>
       </View>
-    </View>
+    </FadingFrame>
   );
 }
 

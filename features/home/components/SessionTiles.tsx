@@ -43,7 +43,7 @@ export function SessionTiles(): ReactElement {
         return (
           <PressableScale
             key={kind}
-            label={`${name}, ${sharedStrings.minutes(minutes)}`}
+            label={`${name}, ${sharedStrings.formatMinutes(minutes)}`}
             onPress={() => openSession(kind)}
             style={[
               styles.tile,
@@ -58,7 +58,7 @@ export function SessionTiles(): ReactElement {
             />
             <AppText variant="strong">{name}</AppText>
             <AppText variant="caption" color="secondaryText">
-              {sharedStrings.shortMinutes(minutes)}
+              {sharedStrings.formatShortMinutes(minutes)}
             </AppText>
           </PressableScale>
         );

@@ -1,6 +1,6 @@
 import { Canvas, Picture, Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useFrameCallback,
@@ -15,6 +15,12 @@ import { useAppState } from '@/shared/hooks/useAppState';
 import { getNextFrameDueMs, MAX_STEP_SECONDS } from '../worklets/frameRate';
 
 const FADE_IN_DURATION_MS = 600;
+
+/**
+ * Metal keeps retrying a pending draw in the background. Android reports `background` under a
+ * permission dialog, where the canvas is still visible.
+ */
+const UNMOUNTS_IN_BACKGROUND = Platform.OS === 'ios';
 
 interface FrameLoopCanvasProps {
   width: number;
@@ -54,6 +60,7 @@ export function FrameLoopCanvas({
   const isInBackground = useAppState() === 'background';
   const [emptyPicture] = useState(() => recordPicture(() => undefined));
   const picture = useSharedValue(emptyPicture);
+  const previousPicture = useSharedValue<SkPicture | null>(null);
   const lastFrameTimestampMs = useSharedValue(0);
   const nextFrameDueMs = useSharedValue(0);
   const hasDrawn = useSharedValue(false);
@@ -61,11 +68,12 @@ export function FrameLoopCanvas({
 
   const replacePicture = useCallback(() => {
     'worklet';
-    const previousPicture = picture.get();
+    // Disposal lags by one frame: a canvas that is mounting reads `picture` on the JavaScript thread.
+    previousPicture.get()?.dispose();
+    // The first picture belongs to the JavaScript thread and is never disposed of.
+    if (hasDrawn.get()) previousPicture.set(picture.get());
     picture.set(recordPicture(drawFrame));
-    // The first picture belongs to the JavaScript thread, which may still be reading it.
-    if (hasDrawn.get()) previousPicture.dispose();
-  }, [drawFrame, hasDrawn, picture]);
+  }, [drawFrame, hasDrawn, picture, previousPicture]);
 
   useEffect(() => {
     scheduleOnUI(() => {
@@ -100,7 +108,7 @@ export function FrameLoopCanvas({
     <Animated.View
       style={[styles.container, { width, height, backgroundColor: backdropColor }, fadeStyle]}
     >
-      {!isInBackground && (
+      {!(isInBackground && UNMOUNTS_IN_BACKGROUND) && (
         <Canvas colorSpace="srgb" style={styles.canvas}>
           {content}
         </Canvas>

@@ -8,7 +8,7 @@ import { PressableScale, type PressableScaleProps } from '@/shared/components/Pr
 import { CONTROL_SIZE, ICON_SIZE, RADIUS, SPACING } from '@/shared/constants/tokens';
 import { usePalette } from '@/shared/hooks/usePalette';
 
-import { useRecedingStyle } from '../hooks/useRecedingControls';
+import { useAutoHideStyle } from '../hooks/useAutoHideControls';
 
 interface ControlButtonProps extends Omit<PressableScaleProps, 'children' | 'style'> {
   icon: LucideIcon;
@@ -17,7 +17,7 @@ interface ControlButtonProps extends Omit<PressableScaleProps, 'children' | 'sty
   isPrimary?: boolean;
 }
 
-/** A round session control. Its fill and caption recede, and the bare icon beneath stays. */
+/** A round session control. Its fill and caption fade, and the bare icon beneath stays. */
 export function ControlButton({
   icon: Icon,
   caption,
@@ -25,7 +25,7 @@ export function ControlButton({
   ...pressableProps
 }: ControlButtonProps): ReactElement {
   const palette = usePalette();
-  const recedingStyle = useRecedingStyle();
+  const autoHideStyle = useAutoHideStyle();
   const size = isPrimary ? CONTROL_SIZE.hero : CONTROL_SIZE.primary;
   const iconSize = isPrimary ? ICON_SIZE.hero : ICON_SIZE.large;
   const fill = {
@@ -37,7 +37,7 @@ export function ControlButton({
     <PressableScale {...pressableProps} style={styles.button}>
       <View style={styles.iconArea}>
         <Icon color={palette.secondaryText} size={iconSize} strokeWidth={1.75} />
-        <Animated.View style={[styles.fill, fill, recedingStyle]}>
+        <Animated.View style={[styles.fill, fill, autoHideStyle]}>
           <Icon
             color={isPrimary ? palette.onButton : palette.text}
             size={iconSize}
@@ -45,7 +45,7 @@ export function ControlButton({
           />
         </Animated.View>
       </View>
-      <Animated.View style={recedingStyle}>
+      <Animated.View style={autoHideStyle}>
         <AppText variant="caption" color="secondaryText" isCentered>
           {caption ?? pressableProps.label}
         </AppText>

@@ -1,6 +1,5 @@
-import { useId, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { SceneRegion } from '@/features/backdrop';
 import { SPACING } from '@/shared/constants/tokens';
@@ -9,6 +8,7 @@ import { usePalette } from '@/shared/hooks/usePalette';
 import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 import { useScrimOpacity } from '@/shared/hooks/useScrimOpacity';
 import { clampNumber } from '@/shared/utils/clampNumber';
+import { formatFadeStops } from '@/shared/utils/formatFadeStops';
 
 const DEFAULT_MIN_SIZE = 168;
 const LARGE_TEXT_SIZE_FACTOR = 1.4;
@@ -18,14 +18,8 @@ const WIDE_MAX_SIZE = 400;
 /** The scrim's diameter as a multiple of the hero's. */
 const SCRIM_SCALE = 1.5;
 
-/** Gradient offsets and opacity factors. The solid part reaches past the text in the hero. */
-const SCRIM_STOPS = [
-  [0.5, 1],
-  [0.62, 0.8],
-  [0.75, 0.42],
-  [0.88, 0.12],
-  [1, 0],
-];
+/** The solid share of the scrim's radius, which reaches past the text in the hero. */
+const SCRIM_SOLID_PERCENT = 48;
 
 export interface Hero {
   render: (size: number) => ReactNode;
@@ -73,22 +67,13 @@ export function HeroArea({ hero, parts = 'both', style }: HeroAreaProps): ReactE
 }
 
 function HeroScrim({ size }: { size: number }): ReactElement {
-  const gradientId = useId();
-  const { scrim } = usePalette();
+  const stops = formatFadeStops(usePalette().scrim, 100, SCRIM_SOLID_PERCENT, '%');
+  const backgroundImage = `radial-gradient(circle closest-side, ${stops})`;
   const opacity = useScrimOpacity();
   return (
-    <View style={[styles.layer, styles.scrim]}>
-      <Svg width={size} height={size}>
-        <Defs>
-          <RadialGradient id={gradientId}>
-            {SCRIM_STOPS.map(([offset, factor]) => (
-              <Stop key={offset} offset={offset} stopColor={scrim} stopOpacity={opacity * factor} />
-            ))}
-          </RadialGradient>
-        </Defs>
-        <Circle cx={size / 2} cy={size / 2} r={size / 2} fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
+    <View
+      style={[styles.layer, styles.scrim, { width: size, height: size, backgroundImage, opacity }]}
+    />
   );
 }
 

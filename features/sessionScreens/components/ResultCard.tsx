@@ -45,7 +45,7 @@ export function ResultCard({
         )}
         <View style={[styles.content, isRow && styles.rowPart]}>
           <ModalTitle variant="display">
-            {sessionScreenStrings.resultTitle(result.foodAwarded)}
+            {sessionScreenStrings.formatResultTitle(result.foodAwarded)}
           </ModalTitle>
           <AppText color="secondaryText" isCentered>
             {sessionScreenStrings.resultMessages[result.kind](

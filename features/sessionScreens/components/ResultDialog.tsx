@@ -37,7 +37,7 @@ export function ResultDialog({ result }: { result: Session }): ReactElement {
   return (
     <PaletteContext value={isSleep ? 'sleep' : appearance}>
       <ModalFrame
-        label={sessionScreenStrings.resultTitle(result.foodAwarded)}
+        label={sessionScreenStrings.formatResultTitle(result.foodAwarded)}
         onClose={isDeferred ? showResult : closeResult}
         isBackdropOpaque={isSleep}
       >

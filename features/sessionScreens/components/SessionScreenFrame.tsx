@@ -7,11 +7,12 @@ import { EdgeScrim } from '@/shared/components/EdgeScrim';
 import { TitleBar } from '@/shared/components/TitleBar';
 import type { SessionKind } from '@/shared/constants/sessionKinds';
 import { MAX_WIDTH, SPACING } from '@/shared/constants/tokens';
+import { useDoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard';
 import { PaletteContext } from '@/shared/hooks/usePalette';
 import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 import { sharedStrings } from '@/shared/strings';
 
-import { ControlsOpacityContext, useRecedingControls } from '../hooks/useRecedingControls';
+import { ControlsOpacityContext, useAutoHideControls } from '../hooks/useAutoHideControls';
 import { sessionScreenStrings } from '../strings';
 import { HeroArea, type Hero } from './HeroArea';
 import { LocalScrim } from './LocalScrim';
@@ -37,9 +38,10 @@ interface SessionScreenFrameProps {
 export function SessionScreenFrame(props: SessionScreenFrameProps): ReactElement {
   const { kind, session, title = sharedStrings.sessionKinds[kind], hero, options, footer } = props;
   const { top, padding, gardenHeight, isSideBySide, isCompact } = useScreenLayout();
-  const { opacity, restartIdleTimer } = useRecedingControls(
+  const { opacity, restartIdleTimer } = useAutoHideControls(
     session?.state === 'running' && !session.isSoundPaused,
   );
+  const isRepeatedTap = useDoubleTapGuard();
   const isHeroOverGarden = session !== undefined && gardenHeight > 0;
   // A running screen keeps its ring centered wherever the height allows.
   const isRow = isSideBySide && (!session || (isCompact && !isHeroOverGarden));
@@ -60,7 +62,8 @@ export function SessionScreenFrame(props: SessionScreenFrameProps): ReactElement
           style={styles.fill}
           onStartShouldSetResponderCapture={() => {
             restartIdleTimer();
-            return false;
+            // Pause appears where Start was, so the frame takes the second tap of a double tap.
+            return session !== undefined && isRepeatedTap();
           }}
         >
           {isHeroOverGarden && (

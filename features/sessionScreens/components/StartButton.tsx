@@ -22,7 +22,7 @@ interface StartButtonProps {
 export function StartButton({
   minutes,
   onPress,
-  formatEndText = sessionScreenStrings.endsAt,
+  formatEndText = sessionScreenStrings.formatEndTime,
 }: StartButtonProps): ReactElement {
   const endTime = useClockValue((clock) =>
     formatClockTime(clock.getTimeMs() + minutes * MINUTE_MS, clock.getLocaleSettings()),
@@ -32,7 +32,7 @@ export function StartButton({
     <View style={styles.container}>
       <PillButton icon={Play} label={sessionScreenStrings.start} onPress={onPress} />
       <AppText variant="footnote" color="secondaryText" isCentered>
-        {sessionScreenStrings.startSummary(formatEndText(endTime), food)}
+        {sessionScreenStrings.formatStartSummary(formatEndText(endTime), food)}
       </AppText>
     </View>
   );

@@ -41,5 +41,5 @@ export function TimerControls({ session, soundButton, onEnd }: TimerControlsProp
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xl, justifyContent: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.lg, justifyContent: 'center' },
 });

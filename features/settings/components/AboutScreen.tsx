@@ -33,7 +33,7 @@ export function AboutScreen(): ReactElement {
         <Image source={require('@/assets/icons/icon-light.png')} style={styles.icon} />
         <AppText variant="heading">{aboutStrings.appName}</AppText>
         <AppText variant="detail" color="secondaryText">
-          {aboutStrings.version(version)}
+          {aboutStrings.formatVersion(version)}
         </AppText>
       </View>
       <ListGroup title={aboutStrings.privacy}>

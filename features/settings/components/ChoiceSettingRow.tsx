@@ -32,7 +32,7 @@ export function ChoiceSettingRow<Value extends string>(
       />
       {isOpen && (
         <BottomSheet title={label} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label={label}>
+          <View role="radiogroup" collapsable={false} aria-label={label}>
             {values.map((value) => (
               <RadioRow
                 key={value}

@@ -20,7 +20,7 @@ export function DefaultFocusRow(): ReactElement {
       <NavigationRow
         icon={Timer}
         label={settingsStrings.defaultFocus}
-        value={sharedStrings.shortMinutes(minutes)}
+        value={sharedStrings.formatShortMinutes(minutes)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

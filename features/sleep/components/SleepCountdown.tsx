@@ -29,12 +29,13 @@ export function SleepCountdown({ session, size }: SleepCountdownProps): ReactEle
   const endTime = useEndTimeText(session);
   const isFading = remainingSeconds * SECOND_MS <= SLEEP_FADE_MS;
   const statusText = {
-    playing: endTime && !isFading ? sleepStrings.fadesOutAt(endTime) : sleepStrings.fadingOut,
+    playing:
+      endTime && !isFading ? sleepStrings.formatFadeOutTime(endTime) : sleepStrings.fadingOut,
     paused: sleepStrings.soundPaused,
     failed: sleepStrings.soundFailed,
   }[usePlaybackStatus()];
   // Whole minutes, so that a screen reader does not speak each second.
-  const minutesLeft = sessionScreenStrings.minutesLeft(roundUpToMinutes(remainingSeconds));
+  const minutesLeft = sessionScreenStrings.formatMinutesLeft(roundUpToMinutes(remainingSeconds));
 
   return (
     <View accessible role="timer" aria-label={`${minutesLeft}, ${statusText}`}>

@@ -39,23 +39,27 @@ export function SleepLengthStepper({ minutes, onChange }: SleepLengthStepperProp
     <View style={styles.row}>
       <RoundButton
         icon={Minus}
-        label={sleepStrings.shorten(SLEEP_STEP_MINUTES)}
+        label={sleepStrings.formatShortenLabel(SLEEP_STEP_MINUTES)}
         disabled={minutes <= min}
         onPress={() => stepMinutes(-1)}
         style={styles.button}
       />
       <View
-        {...createAdjustableProps(sleepStrings.length, sharedStrings.minutes(minutes), stepMinutes)}
+        {...createAdjustableProps(
+          sleepStrings.length,
+          sharedStrings.formatMinutes(minutes),
+          stepMinutes,
+        )}
         style={styles.value}
       >
         <LargeNumeral size={NUMERAL_SIZE}>{minutes}</LargeNumeral>
         <AppText variant="detail" color="secondaryText" isCentered>
-          {sharedStrings.minuteUnit(minutes)}
+          {sharedStrings.formatMinuteUnit(minutes)}
         </AppText>
       </View>
       <RoundButton
         icon={Plus}
-        label={sleepStrings.lengthen(SLEEP_STEP_MINUTES)}
+        label={sleepStrings.formatLengthenLabel(SLEEP_STEP_MINUTES)}
         disabled={minutes >= max}
         onPress={() => stepMinutes(1)}
         style={styles.button}

@@ -49,7 +49,7 @@ export function SleepSetupScreen(): ReactElement {
       footer={
         <StartButton
           minutes={minutes}
-          formatEndText={sleepStrings.fadesOutAt}
+          formatEndText={sleepStrings.formatFadeOutTime}
           onPress={startSleep}
         />
       }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { useRecedingStyle } from '@/features/sessionScreens';
+import { useAutoHideStyle } from '@/features/sessionScreens';
 import { SOUND_ICONS, usePlaybackStatus, useSoundController, type Sound } from '@/features/sound';
 import { AppText } from '@/shared/components/AppText';
 import { PressableScale } from '@/shared/components/PressableScale';
@@ -21,19 +21,19 @@ interface SoundBarProps {
   onChangeSound: () => void;
 }
 
-/** The current sound and play/pause. The fills recede, and the title and icons stay. */
+/** The current sound and play/pause. The fills fade, and the title and icons stay. */
 export function SoundBar({ sound, onChangeSound }: SoundBarProps): ReactElement {
   const palette = usePalette();
-  const recedingStyle = useRecedingStyle();
+  const autoHideStyle = useAutoHideStyle();
   const { hasLargeText } = useAccessibilitySettings();
   const SoundIcon = SOUND_ICONS[sound.id];
   return (
     <View style={styles.bar}>
       <Animated.View
-        style={[styles.barFill, { backgroundColor: palette.surface }, recedingStyle]}
+        style={[styles.barFill, { backgroundColor: palette.surface }, autoHideStyle]}
       />
       <PressableScale
-        label={sleepStrings.changeSoundLabel(sound.title)}
+        label={sleepStrings.formatChangeSoundLabel(sound.title)}
         pressedScale={1}
         onPress={onChangeSound}
         style={styles.soundButton}
@@ -57,7 +57,7 @@ export function SoundBar({ sound, onChangeSound }: SoundBarProps): ReactElement 
 function PlayPauseButton(): ReactElement {
   const palette = usePalette();
   const playHaptic = useHaptic();
-  const recedingStyle = useRecedingStyle();
+  const autoHideStyle = useAutoHideStyle();
   const { toggleSoundPause } = useSoundController();
   const isPlaying = usePlaybackStatus() === 'playing';
   const Icon = isPlaying ? Pause : Play;
@@ -76,7 +76,7 @@ function PlayPauseButton(): ReactElement {
           styles.playButton,
           styles.playFill,
           { backgroundColor: palette.button },
-          recedingStyle,
+          autoHideStyle,
         ]}
       >
         <Icon color={palette.onButton} size={ICON_SIZE.large} />

@@ -34,7 +34,7 @@ export function SoundList(props: SoundChoiceProps & { preview: SoundPreview }): 
   }
 
   return (
-    <View role="radiogroup" aria-label={soundStrings.sound} style={styles.list}>
+    <View role="radiogroup" collapsable={false} aria-label={soundStrings.sound} style={styles.list}>
       {allowsSilence && (
         <SoundRow
           title={soundStrings.noSound}

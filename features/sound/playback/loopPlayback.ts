@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { hasInvalidEndTime, hasSessionExpired, type SessionStore } from '@/features/session';
+import { hasInvalidEndTime, hasSessionExpired, type ActiveSessionStore } from '@/features/session';
 import type { ReadonlyStore } from '@/shared/store/ReadonlyStore';
 import type { StoreDependencies } from '@/shared/store/StoreDependencies';
 
@@ -31,7 +31,7 @@ interface LoopPlayback {
 
 /** Plays the active session's sound, or the preview when no session is active. */
 export function startLoopPlayback(
-  { services, toastStore, sessionStore }: StoreDependencies & { sessionStore: SessionStore },
+  { services, toastStore, sessionStore }: StoreDependencies & { sessionStore: ActiveSessionStore },
   setAudioMode: AudioModeSetter,
 ): LoopPlayback {
   const { appState, clock } = services;
@@ -90,13 +90,13 @@ export function startLoopPlayback(
     services.logError(new Error(`Sound ${sound.id} failed to load: ${error}`));
     const { enqueueToast } = toastStore.getState();
     if (!sessionStore.getState().activeSession) {
-      enqueueToast({ text: soundStrings.previewFailed(sound.title) });
+      enqueueToast({ text: soundStrings.formatPreviewFailed(sound.title) });
       return setPreviewSound(null);
     }
 
     // One toast covers a run of failures, where a toast each would show for half a minute.
     const isFirstOfRun = !failedSounds.has(listFollowingSounds(sound.id).at(-1) ?? sound);
-    if (isFirstOfRun) enqueueToast({ text: soundStrings.soundSkipped(sound.title) });
+    if (isFirstOfRun) enqueueToast({ text: soundStrings.formatSoundSkipped(sound.title) });
     failedSounds.add(sound);
     const nextSound = listFollowingSounds(sound.id).find((other) => !failedSounds.has(other));
     if (nextSound) updateSessionSound({ soundId: nextSound.id });

@@ -67,7 +67,7 @@ export function FocusChart({ days }: { days: FocusDayTotal[] }): ReactElement {
     <View
       {...createAdjustableProps(
         statsStrings.chart,
-        statsStrings.dayValue(dayName, minutes),
+        statsStrings.formatDayValue(dayName, minutes),
         (direction) => selectDay(selectedIndex + direction),
       )}
       style={[styles.card, { backgroundColor: palette.surface }]}
@@ -76,7 +76,7 @@ export function FocusChart({ days }: { days: FocusDayTotal[] }): ReactElement {
         {dayName}
       </AppText>
       <AppText variant={isCompact || hasLargeText ? 'heading' : 'display'}>
-        {statsStrings.duration(minutes)}
+        {statsStrings.formatDuration(minutes)}
       </AppText>
       <GestureDetector gesture={dragGesture} touchAction="pan-y">
         <View

@@ -17,11 +17,11 @@ import { getLocalDate } from '@/shared/utils/localTime';
 import { loadFocusStats } from '../loadFocusStats';
 import { statsStrings } from '../strings';
 import { FocusChart } from './FocusChart';
-import { StatsFigures } from './StatsFigures';
+import { StatsSummary } from './StatsSummary';
 
 const RANGE_OPTIONS = [7, 30].map((dayCount) => ({
   value: dayCount,
-  text: statsStrings.days(dayCount),
+  text: statsStrings.formatDayCount(dayCount),
 }));
 const BANNER_ASPECT_RATIO = 2.4;
 
@@ -40,7 +40,7 @@ export function StatsScreen(): ReactElement {
   const summary =
     stats.sessionCount > 0 ? (
       <>
-        <StatsFigures stats={stats} />
+        <StatsSummary stats={stats} />
         <Image
           source={require('@/assets/art/garden-banner.webp')}
           style={[styles.banner, isSideBySide ? styles.sideBanner : styles.stackedBanner]}
@@ -49,7 +49,9 @@ export function StatsScreen(): ReactElement {
     ) : (
       <EmptyState
         title={
-          stats.hasHistory ? statsStrings.noSessionsInRange(dayCount) : statsStrings.noSessions
+          stats.hasHistory
+            ? statsStrings.formatNoSessionsInRange(dayCount)
+            : statsStrings.noSessions
         }
       >
         {!hasActiveSession && (

@@ -88,14 +88,13 @@ const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     flexDirection: 'row',
+    justifyContent: 'center',
     padding: SPACING.sm,
     paddingTop: SPACING.lg,
   },
   handle: {
     borderRadius: RADIUS.pill,
     height: SPACING.xs,
-    left: '50%',
-    marginLeft: -SPACING.xl,
     position: 'absolute',
     top: SPACING.sm,
     width: SPACING.xl * 2,

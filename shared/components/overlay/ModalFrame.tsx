@@ -4,6 +4,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { DURATION_MS } from '@/shared/constants/tokens';
 import { useAccessibilitySettings } from '@/shared/hooks/useAccessibilitySettings';
+import { useDoubleTapGuard } from '@/shared/hooks/useDoubleTapGuard';
 import { usePalette } from '@/shared/hooks/usePalette';
 import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 
@@ -31,6 +32,7 @@ export function ModalFrame({
   children,
 }: ModalFrameProps): ReactElement {
   const palette = usePalette();
+  const isRepeatedTap = useDoubleTapGuard();
   const { top, padding } = useScreenLayout();
   const { isTransparencyReduced } = useAccessibilitySettings();
   const opacity =
@@ -45,11 +47,15 @@ export function ModalFrame({
         <Pressable
           aria-hidden
           focusable={false}
-          onPress={onClose}
+          testID="backdrop"
+          onPress={() => {
+            if (!isRepeatedTap()) onClose();
+          }}
           style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim, opacity }]}
         />
         <View
           role="dialog"
+          collapsable={false}
           aria-label={label}
           onAccessibilityEscape={onClose}
           style={[

@@ -10,7 +10,8 @@ export const deviceClock: Clock = {
     const hourCycle = uses24hourClock ? 'h23' : 'h12';
     return {
       languageTag,
-      timeZone: timeZone ?? undefined,
+      // Android can report an offset such as GMT+08:00, which Intl rejects as a zone name.
+      timeZone: timeZone === null || /^GMT[+-]/.test(timeZone) ? undefined : timeZone,
       hourCycle: uses24hourClock === null ? undefined : hourCycle,
     };
   },

@@ -19,7 +19,7 @@ export const deviceLinkSource: LinkSource = {
 
     const subscriptions = [
       addEventListener('url', ({ url }) => deliverUrl(url)),
-      // Android sends no `url` event when a link creates the activity in a living process.
+      // Android sends no `url` event when a link creates the activity in a running process.
       AppState.addEventListener('change', () => deliverUrl(getLinkingURL())),
       // An iOS quick action's id is its URL; see plugins/withQuickActions.ts.
       addQuickActionListener(({ id }) => listener(id)),

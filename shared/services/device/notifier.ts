@@ -1,4 +1,16 @@
-import * as Notifications from 'expo-notifications';
+import {
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  dismissNotificationAsync,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  type NotificationPermissionsStatus,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 
 import { SECOND_MS } from '@/shared/constants/time';
 import { sharedStrings } from '@/shared/strings';
@@ -10,14 +22,14 @@ const FOCUS_SOUND_FILE = 'focus_complete.wav';
 
 /** Android takes sound and importance from the channel. On iOS these calls do nothing. */
 async function createChannels(): Promise<void> {
-  await Notifications.setNotificationChannelAsync('focus', {
+  await setNotificationChannelAsync('focus', {
     name: sharedStrings.sessionKinds.focus,
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: AndroidImportance.HIGH,
     sound: FOCUS_SOUND_FILE,
   });
-  await Notifications.setNotificationChannelAsync('sleep', {
+  await setNotificationChannelAsync('sleep', {
     name: sharedStrings.sessionKinds.sleep,
-    importance: Notifications.AndroidImportance.LOW,
+    importance: AndroidImportance.LOW,
     sound: null,
     enableVibrate: false,
   });
@@ -30,15 +42,15 @@ async function createChannels(): Promise<void> {
 async function parsePermission({
   granted,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): Promise<NotificationPermission> {
+}: NotificationPermissionsStatus): Promise<NotificationPermission> {
   if (granted) return 'granted';
-  const hasChannel = (await Notifications.getNotificationChannelAsync('focus')) !== null;
+  const hasChannel = (await getNotificationChannelAsync('focus')) !== null;
   return canAskAgain && !hasChannel ? 'undetermined' : 'denied';
 }
 
 export function createDeviceNotifier(): Notifier {
   // The app shows a foreground completion itself.
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: false,
       shouldShowList: false,
@@ -51,7 +63,7 @@ export function createDeviceNotifier(): Notifier {
     scheduleNotification: async ({ sessionId, kind, endAtMs, title, body }) => {
       const isFocus = kind === 'focus';
       await createChannels();
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: sessionId,
         content: {
           title,
@@ -60,7 +72,7 @@ export function createDeviceNotifier(): Notifier {
           interruptionLevel: isFocus ? 'timeSensitive' : 'passive',
         },
         trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          type: SchedulableTriggerInputTypes.DATE,
           // iOS truncates the date to a whole second, which would fire before the end time.
           date: Math.ceil(endAtMs / SECOND_MS) * SECOND_MS,
           channelId: kind,
@@ -69,14 +81,14 @@ export function createDeviceNotifier(): Notifier {
       });
     },
     cancelNotification: async (sessionId) => {
-      await Notifications.cancelScheduledNotificationAsync(sessionId);
-      await Notifications.dismissNotificationAsync(sessionId);
+      await cancelScheduledNotificationAsync(sessionId);
+      await dismissNotificationAsync(sessionId);
     },
-    getPermissionStatus: async () => parsePermission(await Notifications.getPermissionsAsync()),
+    getPermissionStatus: async () => parsePermission(await getPermissionsAsync()),
     requestPermission: async () => {
       // Android shows the permission dialog only when a channel exists.
       await createChannels();
-      return parsePermission(await Notifications.requestPermissionsAsync());
+      return parsePermission(await requestPermissionsAsync());
     },
   };
 }

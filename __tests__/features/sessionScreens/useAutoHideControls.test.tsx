@@ -1,20 +1,20 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useRecedingControls } from '@/features/sessionScreens/hooks/useRecedingControls';
+import { useAutoHideControls } from '@/features/sessionScreens/hooks/useAutoHideControls';
 import { ServicesContext } from '@/shared/services/ServicesContext';
 import { createFakeServices } from '@/test/createFakeServices';
 
 async function renderControls({ isEnabled = true, isScreenReaderEnabled = false } = {}) {
   const services = await createFakeServices();
   services.accessibility.settings.setState({ isScreenReaderEnabled });
-  const { result } = await renderHook(() => useRecedingControls(isEnabled), {
+  const { result } = await renderHook(() => useAutoHideControls(isEnabled), {
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await act(() => jest.advanceTimersByTimeAsync(5000));
   return result.current;
 }
 
-test('the controls recede without a touch', async () => {
+test('the controls fade without a touch', async () => {
   expect((await renderControls()).opacity.get()).toBe(0);
 });
 

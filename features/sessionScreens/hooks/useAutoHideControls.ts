@@ -12,30 +12,30 @@ import { useAccessibilitySettings } from '@/shared/hooks/useAccessibilitySetting
 
 const IDLE_TIMEOUT_MS = 4000;
 
-/** 1 while the session controls are fully shown, 0 once they have receded. */
+/** 1 while the session controls are fully shown, 0 once they are hidden. */
 export const ControlsOpacityContext = createContext<SharedValue<number> | null>(null);
 
-interface RecedingControls {
+interface AutoHideControls {
   opacity: SharedValue<number>;
   restartIdleTimer: () => void;
 }
 
 /** Fades the controls after an idle timeout, except under a screen reader. */
-export function useRecedingControls(isEnabled: boolean): RecedingControls {
+export function useAutoHideControls(isEnabled: boolean): AutoHideControls {
   const { isScreenReaderEnabled } = useAccessibilitySettings();
-  const canRecede = isEnabled && !isScreenReaderEnabled;
+  const canAutoHide = isEnabled && !isScreenReaderEnabled;
   const opacity = useSharedValue(1);
   const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const restartIdleTimer = useCallback(() => {
     clearTimeout(timeoutRef.current);
     opacity.set(withTiming(1, { duration: DURATION_MS.fast }));
-    if (!canRecede) return;
+    if (!canAutoHide) return;
     timeoutRef.current = setTimeout(
       () => opacity.set(withTiming(0, { duration: DURATION_MS.scene })),
       IDLE_TIMEOUT_MS,
     );
-  }, [canRecede, opacity]);
+  }, [canAutoHide, opacity]);
 
   useEffect(() => {
     restartIdleTimer();
@@ -46,7 +46,7 @@ export function useRecedingControls(isEnabled: boolean): RecedingControls {
 }
 
 /** The style for a fill or caption that fades with the session controls. */
-export function useRecedingStyle(): AnimatedStyle<{ opacity: number }> {
+export function useAutoHideStyle(): AnimatedStyle<{ opacity: number }> {
   const opacity = use(ControlsOpacityContext);
   return useAnimatedStyle(() => ({ opacity: opacity ? opacity.get() : 1 }));
 }

@@ -1,17 +1,17 @@
 import type { Page } from 'playwright-core';
 
-import type { SampleDataOptions } from '@/dev/previewControls';
+import type { SampleData } from '@/dev/sampleData/loadSampleData';
 import { MINUTE_MS } from '@/shared/constants/time';
 
 import { clickControl, clickControls, skipTime } from './pageActions';
 
-export interface TourStep {
+export interface ScreenStep {
   name: string;
   /** Reaches this step's screen from the previous step's. */
   run: (page: Page) => Promise<unknown>;
 }
 
-export const TOUR_SAMPLE_DATA: SampleDataOptions = { totalFed: 75, food: 7 };
+export const SCREEN_SAMPLE_DATA: SampleData = { totalFed: 75, food: 7 };
 
 async function finishSession(page: Page): Promise<void> {
   await skipTime(page, 60 * MINUTE_MS);
@@ -19,7 +19,7 @@ async function finishSession(page: Page): Promise<void> {
 }
 
 /** Every screen, sheet and dialog in one pass. The layout tests and the screenshots share it. */
-export const SCREEN_TOUR: TourStep[] = [
+export const SCREEN_SEQUENCE: ScreenStep[] = [
   { name: 'pond', run: (page) => page.getByRole('button', { name: 'Feed' }).waitFor() },
   { name: 'stats-7', run: (page) => clickControls(page, 'Stats') },
   { name: 'stats-30', run: (page) => clickControl(page, '30 days', 'radio') },

@@ -4,12 +4,12 @@ import { MINUTE_MS } from '@/shared/constants/time';
 
 import { waitUntilReady, type PreviewOptions } from '../preview/openPreview';
 import { clickControl, clickControls, skipTime } from '../preview/pageActions';
-import type { TourStep } from '../preview/screenTour';
+import type { ScreenStep } from '../preview/screenSequence';
 
 /** Steps that need their own stored data or a fault, each list on a fresh install. */
-export interface SpecialStates {
+interface ScreenshotSequence {
   options: PreviewOptions;
-  steps: TourStep[];
+  steps: ScreenStep[];
 }
 
 /** From 07:00, the hours to skip to reach each light. */
@@ -21,7 +21,7 @@ async function reloadApp(page: Page): Promise<void> {
   await waitUntilReady(page);
 }
 
-function listLightSteps(prefix: string): TourStep[] {
+function listLightSteps(prefix: string): ScreenStep[] {
   return Object.entries(LIGHT_SKIP_HOURS).map(([light, hourCount]) => ({
     name: `${prefix}-${light}`,
     run: (page) => skipTime(page, hourCount * 60 * MINUTE_MS).then(() => reloadApp(page)),
@@ -68,7 +68,7 @@ async function corruptDatabase(page: Page): Promise<void> {
   await reloadApp(page);
 }
 
-export const SPECIAL_STATES: SpecialStates[] = [
+export const EDGE_CASE_SEQUENCES: ScreenshotSequence[] = [
   { options: { startTime: MORNING_TIME }, steps: listLightSteps('pond-new') },
   {
     options: { startTime: MORNING_TIME, sampleData: { sessionCount: 140, food: 12 } },

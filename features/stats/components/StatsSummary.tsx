@@ -16,26 +16,26 @@ function roundAverage(minutes: number): number {
   return Number(minutes.toFixed(minutes < WHOLE_AVERAGE_MINUTES ? 1 : 0));
 }
 
-export function StatsFigures({ stats }: { stats: FocusStats }): ReactElement {
+export function StatsSummary({ stats }: { stats: FocusStats }): ReactElement {
   const palette = usePalette();
   const { hasLargeText } = useAccessibilitySettings();
-  const figures = [
-    { label: statsStrings.total, value: statsStrings.duration(stats.totalMinutes) },
+  const metrics = [
+    { label: statsStrings.total, value: statsStrings.formatDuration(stats.totalMinutes) },
     {
       label: statsStrings.dailyAverage,
-      value: statsStrings.duration(roundAverage(stats.averageMinutes)),
+      value: statsStrings.formatDuration(roundAverage(stats.averageMinutes)),
     },
     { label: statsStrings.sessions, value: String(stats.sessionCount) },
   ];
   return (
-    <View style={[styles.figures, !hasLargeText && styles.row]}>
-      {figures.map(({ label, value }) => (
+    <View style={[styles.metrics, !hasLargeText && styles.row]}>
+      {metrics.map(({ label, value }) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${label}, ${value}`}
-          style={[styles.figure, { backgroundColor: palette.surface }]}
+          style={[styles.metric, { backgroundColor: palette.surface }]}
         >
           <AppText variant="title" isCentered>
             {value}
@@ -50,9 +50,9 @@ export function StatsFigures({ stats }: { stats: FocusStats }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figures: { gap: SPACING.sm },
+  metrics: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  figure: {
+  metric: {
     borderRadius: RADIUS.card,
     flexGrow: 1,
     flexShrink: 1,
