@@ -46,5 +46,7 @@ module.exports = {
     },
   ],
   // The first route test of a run also transforms React Native and the router.
-  testTimeout: 180_000,
+  testTimeout: 600_000,
+  // Each test file loads its own CanvasKit, whose memory a worker does not give back.
+  workerIdleMemoryLimit: '2GB',
 };

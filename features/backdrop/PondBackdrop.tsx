@@ -5,17 +5,15 @@ import { usePond } from '@/features/pond';
 import {
   GardenCanvas,
   PondCanvas,
-  selectSceneLight,
+  type SceneLight,
   type SceneMode,
   type SceneSettings,
 } from '@/features/scene';
 import { EdgeScrim } from '@/shared/components/EdgeScrim';
 import { useAccessibilitySettings } from '@/shared/hooks/useAccessibilitySettings';
-import { useClockValue } from '@/shared/hooks/useClockValue';
 import { usePalette } from '@/shared/hooks/usePalette';
 import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 import { useServices } from '@/shared/services/ServicesContext';
-import { getLocalHour } from '@/shared/utils/localTime';
 
 import { useSceneComposition } from './useSceneComposition';
 
@@ -24,21 +22,19 @@ const STATUS_TEXT_HEIGHT_RATIO = 0.65;
 
 interface PondBackdropProps {
   routeMode: SceneMode;
+  light: SceneLight;
   /** True while an opaque screen hides the pond. */
   isCovered: boolean;
 }
 
 /** The pond behind every screen, with the garden above it in laptop pose. */
-export function PondBackdrop({ routeMode, isCovered }: PondBackdropProps): ReactElement {
+export function PondBackdrop({ routeMode, light, isCovered }: PondBackdropProps): ReactElement {
   const palette = usePalette();
   const { systemUi } = useServices();
   const { top, width, height, gardenHeight, statusBarHeight } = useScreenLayout();
   const { isMotionReduced } = useAccessibilitySettings();
   const placedItemIds = usePond((state) => state.placedItemIds);
   const { mode, panel, ring } = useSceneComposition(routeMode);
-  const light = useClockValue((clock) =>
-    selectSceneLight(getLocalHour(clock.getTimeMs(), clock.getLocaleSettings())),
-  );
 
   const settings = useMemo<SceneSettings>(
     () => ({
@@ -76,7 +72,7 @@ export function PondBackdrop({ routeMode, isCovered }: PondBackdropProps): React
           onReady={systemUi.hideSplashScreen}
         />
       </View>
-      {(mode === 'pond' || gardenHeight > 0) && statusBarHeight > 0 && (
+      {mode === 'pond' && gardenHeight === 0 && statusBarHeight > 0 && (
         <View style={[styles.statusBar, { height: statusBarHeight * STATUS_TEXT_HEIGHT_RATIO }]}>
           <EdgeScrim edge="top" isCompact />
         </View>

@@ -1,3 +1,4 @@
 export * from './BackdropProvider';
 export * from './PondBackdrop';
 export * from './SceneRegion';
+export * from './useSceneLight';

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { PondBackdrop } from '@/features/backdrop';
+import { PondBackdrop, useSceneLight } from '@/features/backdrop';
 import { SystemBars } from '@/shared/components/SystemBars';
 import { PALETTES } from '@/shared/constants/palettes';
 import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
@@ -14,6 +14,8 @@ export function RouteBackdrop(): ReactElement {
   const { mode } = useScreenLayout();
   const { sceneMode, paletteName, isPage } = useRouteAppearance();
   const backgroundColor = PALETTES[paletteName][isPage ? 'background' : 'water'];
+  const light = useSceneLight();
+  const isGardenSkyLight = sceneMode === 'pond' && light !== 'dusk' && light !== 'night';
   const isLightPage = isPage && paletteName === 'light';
 
   useEffect(() => {
@@ -22,8 +24,11 @@ export function RouteBackdrop(): ReactElement {
 
   return (
     <>
-      <SystemBars isTopLight={isLightPage && mode !== 'laptop'} isBottomLight={isLightPage} />
-      <PondBackdrop routeMode={sceneMode} isCovered={isPage} />
+      <SystemBars
+        isTopLight={mode === 'laptop' ? isGardenSkyLight : isLightPage}
+        isBottomLight={isLightPage}
+      />
+      <PondBackdrop routeMode={sceneMode} light={light} isCovered={isPage} />
     </>
   );
 }

@@ -56,10 +56,10 @@ async function failSoundFiles(page: Page): Promise<void> {
   await page.getByRole('status').waitFor();
 }
 
-/** Stats formats a date while it renders, so an invalid clock makes it throw. */
+/** The backdrop formats the hour while it renders, so an invalid clock makes it throw. */
 async function causeRenderError(page: Page): Promise<void> {
   await page.evaluate(() => previewControls.updateSettings({ clockOffsetMs: Number.MAX_VALUE }));
-  await clickControl(page, 'Stats');
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
 }
 
 async function corruptDatabase(page: Page): Promise<void> {

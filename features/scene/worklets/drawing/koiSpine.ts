@@ -49,7 +49,8 @@ function getWaveAmplitude(koi: Koi): number {
 }
 
 function refractJoints(joints: SpineJoint[], ripple: Ripple): void {
-  for (const joint of joints) {
+  for (let index = 0; index < joints.length; index++) {
+    const joint = joints[index];
     const deltaX = joint.x - ripple.x;
     const deltaY = joint.y - ripple.y;
     const distance = Math.sqrt(deltaX * deltaX + deltaY * deltaY) + 1;
@@ -69,19 +70,20 @@ export function poseSpine(koi: Koi, ripples: Ripple[]): SpineJoint[] {
   let { x, y } = koi;
   let previousX = 0;
   let previousY = 0;
-  for (const { segment, phaseLag, envelope } of JOINT_WAVES) {
+  for (let index = 0; index < JOINT_WAVES.length; index++) {
+    const { segment, phaseLag, envelope } = JOINT_WAVES[index];
     const angle =
       koi.segmentAngles[segment] + Math.sin(koi.wavePhase - phaseLag) * envelope * amplitude;
     const directionX = Math.cos(angle);
     const directionY = Math.sin(angle);
     // A joint faces the average of its two segments.
-    const share = joints.length === 0 ? 1 : 0.5;
-    joints.push({
+    const share = index === 0 ? 1 : 0.5;
+    joints[index] = {
       x,
       y,
       forwardX: (directionX + previousX) * share,
       forwardY: (directionY + previousY) * share,
-    });
+    };
     x -= directionX * segmentLength;
     y -= directionY * segmentLength;
     previousX = directionX;

@@ -43,7 +43,7 @@ export function addSprite(batch: SpriteBatch, frame: SpriteFrame, pose: SpritePo
   color[0] = tint[0];
   color[1] = tint[1];
   color[2] = tint[2];
-  color[3] = Math.min(pose.opacity, 1);
+  color[3] = pose.opacity < 1 ? pose.opacity : 1;
 }
 
 /** Draws the queued sprites in one call and empties the batch. */

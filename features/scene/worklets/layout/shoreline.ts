@@ -55,7 +55,8 @@ export function getEdgeDistance(edge: ShoreEdge, point: Point): number {
 /** The distance from `point` to the nearest shore. Negative on land. */
 export function getShoreDistance(shoreline: ShoreEdge[], point: Point): number {
   let nearestDistance = Infinity;
-  for (const edge of shoreline) {
+  for (let index = 0; index < shoreline.length; index++) {
+    const edge = shoreline[index];
     const distance = getEdgeDistance(edge, point);
     if (distance < nearestDistance) nearestDistance = distance;
   }
@@ -64,7 +65,8 @@ export function getShoreDistance(shoreline: ShoreEdge[], point: Point): number {
 
 /** Moves `point` out of every edge that it is within `margin` of. */
 export function confineToWater(shoreline: ShoreEdge[], point: Point, margin: number): void {
-  for (const edge of shoreline) {
+  for (let index = 0; index < shoreline.length; index++) {
+    const edge = shoreline[index];
     const overlap = margin - getEdgeDistance(edge, point);
     if (overlap <= 0) continue;
     point.x += edge.normalX * overlap;

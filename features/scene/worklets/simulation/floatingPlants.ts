@@ -102,7 +102,8 @@ export function wobblePlant(plant: FloatingPlant, source: Point, strength: numbe
 }
 
 function applyRippleWobble(plant: FloatingPlant, ripples: Ripple[], stepSeconds: number): void {
-  for (const ripple of ripples) {
+  for (let index = 0; index < ripples.length; index++) {
+    const ripple = ripples[index];
     if (Math.abs(ripple.y - plant.y) > ripple.radius + plant.radius) continue;
     const frontDistance = Math.abs(getDistance(ripple, plant) - ripple.radius);
     if (frontDistance > plant.radius) continue;

@@ -79,7 +79,8 @@ function avoidNeighbor(koi: Koi, neighbor: Point, course: Course, weight: number
 }
 
 function avoidNeighbors(scene: PondScene, school: Koi[], koi: Koi, course: Course): void {
-  for (const other of school) {
+  for (let index = 0; index < school.length; index++) {
+    const other = school[index];
     if (other === koi) continue;
     const crowding = avoidNeighbor(koi, other.center, course, 1);
     // Two koi that cross anyway do so one well below the other.

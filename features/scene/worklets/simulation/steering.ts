@@ -104,10 +104,12 @@ export function repelFromCircles(
   circles: SceneCircle[],
   weight: number,
 ): void {
-  for (const circle of circles) {
+  for (let index = 0; index < circles.length; index++) {
+    const circle = circles[index];
     const range = circle.radius + OBSTACLE_AVOIDANCE_RANGE;
-    if (Math.abs(position.x - circle.x) > range || Math.abs(position.y - circle.y) > range)
-      continue;
+    const deltaX = position.x - circle.x;
+    const deltaY = position.y - circle.y;
+    if (deltaX * deltaX + deltaY * deltaY > range * range) continue;
     repelFromPoint(course, position, circle, range, (weight * range) / OBSTACLE_AVOIDANCE_RANGE);
   }
 }
@@ -121,7 +123,8 @@ export function avoidObstacles(
 ): void {
   const { shoreline, panel } = scene.layout;
   const probe = offsetPoint(swimmer, swimmer.heading, LOOK_AHEAD_DISTANCE);
-  for (const edge of shoreline) {
+  for (let index = 0; index < shoreline.length; index++) {
+    const edge = shoreline[index];
     const distance = getEdgeDistance(edge, probe);
     if (distance >= SHORE_AVOIDANCE_RANGE) continue;
     const push = AVOIDANCE_WEIGHT * (1 - distance / SHORE_AVOIDANCE_RANGE);
