@@ -19,7 +19,12 @@ interface SegmentedPickerProps<Value> {
 }
 
 const VARIANT_COLORS = {
-  track: { fill: 'track', selectedFill: 'surface', selectedText: 'text', text: 'secondaryText' },
+  track: {
+    fill: 'track',
+    selectedFill: 'selectedSegment',
+    selectedText: 'text',
+    text: 'secondaryText',
+  },
   chips: { fill: 'surface', selectedFill: 'accent', selectedText: 'onAccent', text: 'text' },
 } as const;
 

@@ -7,7 +7,10 @@ import { renderPondFrame } from '@/test/renderPondFrame';
 const MIN_TEXT_CONTRAST = 4.5;
 
 const TEXT_BACKGROUNDS: [ColorName, ColorName[]][] = [
-  ['text', ['background', 'surface', 'track', 'focusTile', 'breatheTile', 'sleepTile']],
+  [
+    'text',
+    ['selectedSegment', 'background', 'surface', 'track', 'focusTile', 'breatheTile', 'sleepTile'],
+  ],
   ['secondaryText', ['background', 'surface', 'track', 'focusTile', 'breatheTile', 'sleepTile']],
   ['accent', ['background', 'surface', 'accentSurface']],
   ['error', ['background', 'surface']],

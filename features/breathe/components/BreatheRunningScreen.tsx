@@ -15,6 +15,7 @@ import { breatheStrings } from '../strings';
 import { BreatheTitle } from './BreatheTitle';
 import { BreathingGuide } from './BreathingGuide';
 import { BREATHING_HERO_SIZING } from './BreathingRing';
+import { CountdownProvider } from './CountdownProvider';
 import { PausedDialog } from './PausedDialog';
 
 export function BreatheRunningScreen({ session }: { session: Session }): ReactElement {
@@ -25,34 +26,36 @@ export function BreatheRunningScreen({ session }: { session: Session }): ReactEl
   if (isPaused && isConfirmingEnd) setIsConfirmingEnd(false);
 
   return (
-    <SessionScreenFrame
-      kind="breathe"
-      session={session}
-      title={<BreatheTitle session={session} />}
-      hero={{
-        ...BREATHING_HERO_SIZING,
-        render: (size) => <BreathingGuide session={session} size={size} />,
-      }}
-      footer={
-        <TimerControls
-          session={session}
-          onEnd={() => setIsConfirmingEnd(true)}
-          soundButton={
-            <ControlButton
-              role="switch"
-              aria-checked={breatheChime}
-              icon={breatheChime ? Volume2 : VolumeOff}
-              label={breatheStrings.chime}
-              onPress={() => updatePreferences({ breatheChime: !breatheChime })}
-            />
-          }
-        />
-      }
-    >
-      {isPaused && <PausedDialog session={session} />}
-      {isConfirmingEnd && (
-        <EndSessionDialog kind="breathe" onCancel={() => setIsConfirmingEnd(false)} />
-      )}
-    </SessionScreenFrame>
+    <CountdownProvider session={session}>
+      <SessionScreenFrame
+        kind="breathe"
+        session={session}
+        title={<BreatheTitle session={session} />}
+        hero={{
+          ...BREATHING_HERO_SIZING,
+          render: (size) => <BreathingGuide session={session} size={size} />,
+        }}
+        footer={
+          <TimerControls
+            session={session}
+            onEnd={() => setIsConfirmingEnd(true)}
+            soundButton={
+              <ControlButton
+                role="switch"
+                aria-checked={breatheChime}
+                icon={breatheChime ? Volume2 : VolumeOff}
+                label={breatheStrings.chime}
+                onPress={() => updatePreferences({ breatheChime: !breatheChime })}
+              />
+            }
+          />
+        }
+      >
+        {isPaused && <PausedDialog session={session} />}
+        {isConfirmingEnd && (
+          <EndSessionDialog kind="breathe" onCancel={() => setIsConfirmingEnd(false)} />
+        )}
+      </SessionScreenFrame>
+    </CountdownProvider>
   );
 }

@@ -1,20 +1,16 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Session } from '@/features/session';
-import {
-  formatCountdown,
-  roundUpToMinutes,
-  sessionScreenStrings,
-  useRemainingSeconds,
-} from '@/features/sessionScreens';
+import { formatCountdown, roundUpToMinutes, sessionScreenStrings } from '@/features/sessionScreens';
 import { AppText } from '@/shared/components/AppText';
 
 import { breatheStrings } from '../strings';
+import { RemainingSecondsContext } from './CountdownProvider';
 
 /** The time left and the pattern's name, in the title bar. */
 export function BreatheTitle({ session }: { session: Session }): ReactElement {
-  const remainingSeconds = useRemainingSeconds(session);
+  const remainingSeconds = use(RemainingSecondsContext);
   const patternName = breatheStrings.patterns[session.breathPattern ?? 'even'];
   const timeLeft = sessionScreenStrings.formatMinutesLeft(roundUpToMinutes(remainingSeconds));
   return (

@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 
 import type { Session } from '@/features/session';
-import { useRemainingSeconds } from '@/features/sessionScreens';
 
 import { calculateLeadInSeconds, getBreathingPhase } from '../breathingPatterns';
 import { useBreathingCues } from '../hooks/useBreathingCues';
 import { breatheStrings } from '../strings';
 import { BreathingRing } from './BreathingRing';
+import { RemainingSecondsContext } from './CountdownProvider';
 
 /** The ring and the cues of a running session. */
 export function BreathingGuide({
@@ -20,7 +20,7 @@ export function BreathingGuide({
   const patternId = session.breathPattern ?? 'even';
   const isPaused = session.state === 'paused';
   // At 0 seconds the pattern would start another In, so the last second is held.
-  const elapsedSeconds = plannedSeconds - Math.max(1, useRemainingSeconds(session));
+  const elapsedSeconds = plannedSeconds - Math.max(1, use(RemainingSecondsContext));
   const phase = getBreathingPhase(
     patternId,
     elapsedSeconds - calculateLeadInSeconds(patternId, plannedSeconds),
