@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   large: { minHeight: CONTROL_SIZE.primary, paddingHorizontal: SPACING.xl },
-  small: { minHeight: CONTROL_SIZE.minimum, paddingHorizontal: SPACING.md },
+  small: { minHeight: CONTROL_SIZE.minimum, paddingHorizontal: SPACING.xs },
 });
