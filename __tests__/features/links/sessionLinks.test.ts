@@ -1,5 +1,6 @@
 import { createFakeServices } from '@/test/createFakeServices';
 import { launchRuntime, type TestRuntime } from '@/test/launchRuntime';
+import { SETTLE_MS } from '@/test/soundSession';
 import { listToastTexts } from '@/test/userData';
 
 const CONFLICT_MESSAGE = 'Finish or end the current session first.';
@@ -167,4 +168,12 @@ test('a control link after the end time completes Sleep and opens the Pond', asy
   runtime.services.linkSource.openLink('stillpond://session/toggle-sound');
   expect(runtime.linkDestinationStore.getState()).toBe('pond');
   expect(runtime.sessionStore.getState().pendingResult?.state).toBe('completed');
+});
+
+test('a play/pause link that relaunches a killed app plays the Sleep sound', async () => {
+  const { services } = await launchThenOpenLink('app://session/sleep');
+  services.linkSource.setLaunchLink('stillpond://session/toggle-sound');
+  await launchRuntime(services);
+  await jest.advanceTimersByTimeAsync(SETTLE_MS);
+  expect(services.audioOutput.getAudibleVolumes()).toEqual({ 'rain-on-leaves': 1 });
 });

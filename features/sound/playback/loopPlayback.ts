@@ -110,7 +110,9 @@ export function startLoopPlayback(
 
   function toggleSoundPause(): void {
     const { status } = playbackStore.getState();
-    if (!updateSessionSound({ isSoundPaused: status === 'playing' })) return;
+    // A link that relaunches the app arrives before the track exists, while nothing is audible.
+    const isPlaying = status === 'playing' && mixer.hasCurrentTrack();
+    if (!updateSessionSound({ isSoundPaused: isPlaying })) return;
     if (status === 'failed') failedSounds.clear();
     resumeInterruptedSound();
   }
