@@ -21,3 +21,13 @@ test('pausing lets the screen lock again', async () => {
   sessionStore.getState().pauseSession();
   expect(services.systemUi.isKeptAwake).toBe(false);
 });
+
+test('Focus holds the keep-awake request only while the app is visible', async () => {
+  const { services, sessionStore, preferencesStore } = await launchRuntime();
+  preferencesStore.getState().updatePreferences({ keepAwakeDuringFocus: true });
+  sessionStore.getState().startSession({ kind: 'focus', minutes: 25, source: 'app' });
+  services.appState.setState('background');
+  expect(services.systemUi.isKeptAwake).toBe(false);
+  services.appState.setState('active');
+  expect(services.systemUi.isKeptAwake).toBe(true);
+});
