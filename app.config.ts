@@ -81,6 +81,8 @@ const config: ExpoConfig = {
     'expo-background-task',
     // Otherwise Android draws a near-white scrim behind three-button navigation, also in Sleep.
     ['expo-navigation-bar', { enforceContrast: false }],
+    // The text is English, and Android would mirror the layout on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-dev-client', { addGeneratedScheme: !isRelease }],
     [
       'expo-audio',
