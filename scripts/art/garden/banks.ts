@@ -67,10 +67,14 @@ const EARTH_COLOR = '#2F5444';
 const SHADOW_COLOR = '#1D4F44';
 const FAR_SHORE_COLOR = '#A9CBA2';
 const BANK_THICKNESS = 2.4;
-const SHORE_ROUGHNESS = 3.5;
+const SHORE_NOISE = { amplitude: 3.5, featureSize: 22 };
 const FRINGE_CLUMP_COUNT = 150;
+/** The near edge starts at this fraction of a shore's length. */
+const FRINGE_START_FRACTION = 0.36;
 const SEDGE_PROBABILITY = 0.1;
-const GRASS_BLADE_COUNT = 9000;
+/** A blade is 1 point long at the horizon, plus `lengthGain` for each point below it. */
+const GRASS = { bladeCount: 9000, bottomY: LANDSCAPE_HEIGHT - 28, lengthGain: 0.045 };
+const GRASS_SUNLIGHT = { mean: 0.55, patchWidth: 50, patchHeight: 9, jitter: 0.2 };
 
 const STEPPING_STONES: Point[] = [
   [358, 219],
@@ -99,10 +103,14 @@ export function paintGroundShadow(
 
 function paintGrass({ canvas, random }: PaintContext): void {
   const noise = createNoise(random, 3);
-  for (const y of createRange(GRASS_BLADE_COUNT, HORIZON_Y, LANDSCAPE_HEIGHT - 28)) {
+  for (const y of createRange(GRASS.bladeCount, HORIZON_Y, GRASS.bottomY)) {
     const root: Point = [random.between(0, LANDSCAPE_WIDTH), y];
-    const tip = movePoint(root, -Math.PI / 2 + random.jitter(0.5), 1 + (y - HORIZON_Y) * 0.045);
-    const sunlight = 0.55 + noise(root[0] / 50, y / 9) + random.jitter(0.2);
+    const length = 1 + (y - HORIZON_Y) * GRASS.lengthGain;
+    const tip = movePoint(root, -Math.PI / 2 + random.jitter(0.5), length);
+    const sunlight =
+      GRASS_SUNLIGHT.mean +
+      noise(root[0] / GRASS_SUNLIGHT.patchWidth, y / GRASS_SUNLIGHT.patchHeight) +
+      random.jitter(GRASS_SUNLIGHT.jitter);
     strokeLine(canvas, [root, tip], 0.6, sampleColors(GRASS_COLORS, sunlight), { opacity: 0.45 });
   }
 }
@@ -127,7 +135,7 @@ function paintSedge({ canvas, random }: PaintContext, root: Point): void {
 /** Moss and sedge that hang over the near edge of a bank. */
 function paintFringe(context: PaintContext, shore: Point[]): void {
   const { random } = context;
-  for (const fraction of createRange(FRINGE_CLUMP_COUNT, 0.36, 1)) {
+  for (const fraction of createRange(FRINGE_CLUMP_COUNT, FRINGE_START_FRACTION, 1)) {
     const { point } = samplePolyline(shore, fraction);
     const radius: Point = [random.between(2.5, 7), random.between(1, 3)];
     paintClump(context, {
@@ -157,7 +165,7 @@ export function paintBanks(context: PaintContext): void {
   for (const shore of SHORES) {
     const outline = createSpline(shore).map(([x, y]): Point => [
       x,
-      y + SHORE_ROUGHNESS * noise(x / 22, y / 22),
+      y + SHORE_NOISE.amplitude * noise(x / SHORE_NOISE.featureSize, y / SHORE_NOISE.featureSize),
     ]);
     fillShape(
       canvas,

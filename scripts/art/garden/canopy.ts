@@ -1,6 +1,6 @@
 import type { Limb } from '../plants/branch';
 import { defineMapleLeaf, paintMapleBough } from '../plants/maple';
-import type { Point, SpriteDefinition } from '../toolkit';
+import { defineAnchoredSprite, type Point, type SpriteDefinition } from '../toolkit';
 
 const PIXELS_PER_POINT = 2.2;
 /** Each bough extends past its corner by this much, so that swaying never shows a cut edge. */
@@ -137,24 +137,21 @@ const RIGHT_LIMBS: Limb[] = [
 function defineBough(
   name: string,
   [width, height]: Point,
-  anchorX: number,
+  side: 'left' | 'right',
   limbs: Limb[],
 ): SpriteDefinition {
-  return {
+  return defineAnchoredSprite({
     name,
     width,
     height,
-    anchor: [anchorX, OVERRUN],
+    anchor: [side === 'left' ? OVERRUN : width - OVERRUN, OVERRUN],
     pixelsPerPoint: PIXELS_PER_POINT,
-    paint(context) {
-      context.canvas.translate(anchorX, OVERRUN);
-      paintMapleBough(context, limbs);
-    },
-  };
+    paint: (context) => paintMapleBough(context, limbs),
+  });
 }
 
-export const LEFT_BOUGH = defineBough('leftBough', [300, 174], OVERRUN, LEFT_LIMBS);
-export const RIGHT_BOUGH = defineBough('rightBough', [210, 142], 210 - OVERRUN, RIGHT_LIMBS);
+export const LEFT_BOUGH = defineBough('leftBough', [300, 174], 'left', LEFT_LIMBS);
+export const RIGHT_BOUGH = defineBough('rightBough', [210, 142], 'right', RIGHT_LIMBS);
 export const FALLING_LEAVES = [
   defineMapleLeaf('redLeaf', '#D23A28'),
   defineMapleLeaf('orangeLeaf', '#F28A32'),

@@ -31,6 +31,8 @@ const SLOPE_SPAN = 60;
 /** `width` and `height` size the noise features. `noiseOffset` selects an unrelated region. */
 const GULLY = { width: 26, height: 64, noiseOffset: 9, lean: 1.6, sunwardBias: 0.35 };
 const SNOW = { width: 9, height: 50, noiseOffset: 4, lean: 2, lineY: 43, raggedness: 24 };
+/** Snow cover rises from 0 to 1 as `y - depthWeight * depth` crosses `fadeRange`. */
+const SNOW_PEAK = { depthWeight: 1.5, fadeRange: [SNOW.lineY + 2, SNOW.lineY - 6] } as const;
 /** The inputs between which sunlight rises from 0 to 1. */
 const SUNLIGHT_RANGE = { exposure: [-0.06, 0.1], depth: [-1, 5] } as const;
 const MIST = { width: 130, height: 22, noiseOffset: 20, unevenness: 0.7 };
@@ -66,7 +68,7 @@ export function createSlopeShading(
     const sunlight =
       smoothstep(...SUNLIGHT_RANGE.exposure, exposure) * smoothstep(...SUNLIGHT_RANGE.depth, depth);
     const snowLineY = SNOW.lineY + SNOW.raggedness * sampleStreaks(SNOW);
-    const peakWeight = smoothstep(SNOW.lineY + 2, SNOW.lineY - 6, y - 1.5 * depth);
+    const peakWeight = smoothstep(...SNOW_PEAK.fadeRange, y - SNOW_PEAK.depthWeight * depth);
     const snowCover = smoothstep(1, -1, y - snowLineY) * peakWeight;
     const mistNoise = noise(x / MIST.width + MIST.noiseOffset, y / MIST.height);
     const haze = smoothstep(0, ridge.mistDepth, depth * (1 + MIST.unevenness * mistNoise));

@@ -3,6 +3,7 @@ import {
   createArc,
   createNoise,
   createTaperedOutline,
+  defineAnchoredSprite,
   fillCircle,
   fillShape,
   lerpChannels,
@@ -50,16 +51,13 @@ export const CLOUD: SpriteDefinition = {
 
 const MOON_SIZE = 2 * MOON_RADIUS + 2;
 
-export const SKY_MOON: SpriteDefinition = {
+export const SKY_MOON = defineAnchoredSprite({
   name: 'moon',
   width: MOON_SIZE,
   height: MOON_SIZE,
   pixelsPerPoint: 2,
-  paint({ canvas }) {
-    canvas.translate(MOON_SIZE / 2, MOON_SIZE / 2);
-    paintMoonDisk(canvas);
-  },
-};
+  paint: ({ canvas }) => paintMoonDisk(canvas),
+});
 
 export const SUN: SpriteDefinition = {
   name: 'sun',

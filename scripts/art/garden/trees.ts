@@ -22,13 +22,14 @@ const GREEN_CROWN = ['#2C6A58', '#4F9166', '#93BE78'];
 const LIME_CROWN = ['#44805A', '#7FAE62', '#C6D684'];
 const AMBER_CROWN = ['#A8723C', '#DDA248', '#F5D47C'];
 const RUST_CROWN = ['#9C4A3A', '#D8683E', '#F4A660'];
+/** Repeats from left to right along each row. */
 const CROWNS = [
   GREEN_CROWN,
   LIME_CROWN,
+  LIME_CROWN,
+  GREEN_CROWN,
   GREEN_CROWN,
   AMBER_CROWN,
-  GREEN_CROWN,
-  LIME_CROWN,
   RUST_CROWN,
 ];
 
@@ -79,7 +80,7 @@ export function paintTreeLine(context: PaintContext): void {
           paintCedar(context, [base[0] + height * 0.3, base[1]], height, addHaze(CEDAR_COLOR));
           return;
         }
-        const colors = CROWNS[(index * 3 + 2) % CROWNS.length].map(addHaze);
+        const colors = CROWNS[index % CROWNS.length].map(addHaze);
         paintMound(context, { base, width: 24 + height * 0.9, height, colors, leafSize: 1.25 });
       });
       const mist = [replaceAlpha(HAZE_COLOR, 0), replaceAlpha(HAZE_COLOR, row.haze * 1.5)];

@@ -42,6 +42,8 @@ const RIM = { radius: 0.975, unevenness: 0.035, scallopDepth: 0.003, cornerRound
 const RIM_POINT_COUNT = 180;
 /** Space in the frame for the contact shadow. */
 const CONTACT_MARGIN = 2;
+/** Each droplet is `angleStep` past the previous one and smaller by `shrinkRate`. */
+const DROPLET = { angleStep: 0.3, baseRadius: 1.6, radiusRatio: 0.035, shrinkRate: 0.55 };
 const BLOOM_COLORS = ['#E3E67A', '#2C8F86', '#CFE9B4', '#2C8F86'];
 
 function createLeafOutline(
@@ -204,12 +206,13 @@ export function paintLotusLeaf(context: PaintContext, leaf: LotusLeaf): void {
     );
   });
   const dropletAngle = NOTCH_ANGLE + random.between(1.2, 4);
+  const firstDropletRadius = DROPLET.baseRadius + radius * DROPLET.radiusRatio;
   for (let index = 0; index < leaf.dropletCount; index++) {
     const position = movePoint(
       center,
-      dropletAngle + index * 0.3,
+      dropletAngle + index * DROPLET.angleStep,
       radius * random.between(0.35, 0.78),
     );
-    paintDroplet(context, position, (1.6 + radius * 0.035) / (1 + index * 0.55));
+    paintDroplet(context, position, firstDropletRadius / (1 + index * DROPLET.shrinkRate));
   }
 }

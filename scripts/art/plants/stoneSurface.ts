@@ -26,6 +26,10 @@ const LIGHT_DIRECTION = { x: -0.46, y: -0.6, z: 0.65 };
 const SLOPE_STEP = 0.25;
 /** Feature sizes in points. */
 const NOISE_SIZE = { stain: 15, grain: 1.3, lichen: 9, moss: 24 };
+/** Offsets select unrelated regions of the noise that also makes the stains. */
+const NOISE_OFFSET = { lichenX: 5, mossX: 9, mossY: 3 };
+/** How far the stain noise moves the edge of the wet band, as a fraction of the stone's size. */
+const WET_EDGE_ROUGHNESS = 0.06;
 /** How far each term moves a pixel along the color ramp. */
 const ROCK_WEIGHT = {
   base: 0.35,
@@ -70,10 +74,10 @@ function createStoneShading(random: Random, stone: Stone): (x: number, y: number
     const light = computeLight(stone, x, y, height);
     const stain = coarseNoise(x / NOISE_SIZE.stain, y / NOISE_SIZE.stain);
     const grain = fineNoise(x / NOISE_SIZE.grain, y / NOISE_SIZE.grain);
-    const wetness = smoothstep(...MASK_RANGE.wetness, height / size + 0.06 * stain);
+    const wetness = smoothstep(...MASK_RANGE.wetness, height / size + WET_EDGE_ROUGHNESS * stain);
     const lichen = smoothstep(
       ...MASK_RANGE.lichen,
-      coarseNoise(x / NOISE_SIZE.lichen + 5, y / NOISE_SIZE.lichen),
+      coarseNoise(x / NOISE_SIZE.lichen + NOISE_OFFSET.lichenX, y / NOISE_SIZE.lichen),
     );
     const fleck = smoothstep(...MASK_RANGE.fleck, Math.abs(grain)) * Math.sign(grain);
     const rockColor = sampleRock(
@@ -86,7 +90,10 @@ function createStoneShading(random: Random, stone: Stone): (x: number, y: number
     );
     if (moss === 0) return rockColor;
 
-    const patch = coarseNoise(x / NOISE_SIZE.moss + 9, y / NOISE_SIZE.moss + 3);
+    const patch = coarseNoise(
+      x / NOISE_SIZE.moss + NOISE_OFFSET.mossX,
+      y / NOISE_SIZE.moss + NOISE_OFFSET.mossY,
+    );
     const side = (x - center[0]) * mossX + (y - center[1]) * mossY;
     const growth =
       GROWTH_WEIGHT.base +

@@ -1,4 +1,3 @@
-import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ImageFormat as SkiaImageFormat, SkImage } from '@shopify/react-native-skia';
@@ -7,15 +6,17 @@ import { ImageFormat } from '@shopify/react-native-skia/lib/commonjs/headless';
 import { rasterizeScene, supersampleScene } from '@/features/scene/utils/rasterizeScene';
 import { createWidgetScene, WIDGET_PIXELS_PER_POINT } from '@/features/scene/utils/widgetScene';
 
+import { writeOutputFile } from '../toolkit';
 import { createNodeRenderer } from './createNodeRenderer';
 import { ART_DIRECTORY } from './readTextureFile';
 import { createResultScene, RESULT_CROP } from './resultScene';
 
-const RESULT_PIXELS_PER_POINT = 1050 / RESULT_CROP.width;
+const RESULT_WIDTH_PIXELS = 1050;
+const RESULT_PIXELS_PER_POINT = RESULT_WIDTH_PIXELS / RESULT_CROP.width;
 const QUALITY = 90;
 
 function writeStill(fileName: string, image: SkImage, format: SkiaImageFormat): void {
-  writeFileSync(path.join(ART_DIRECTORY, fileName), image.encodeToBytes(format, QUALITY));
+  writeOutputFile(path.join(ART_DIRECTORY, fileName), image.encodeToBytes(format, QUALITY));
   image.dispose();
 }
 
