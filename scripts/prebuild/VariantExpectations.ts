@@ -2,5 +2,6 @@
 export interface VariantExpectations {
   applicationId: string;
   schemes: string[];
+  quickActionUrls: string[];
   isInternetBlocked: boolean;
 }

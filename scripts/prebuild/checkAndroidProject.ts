@@ -19,7 +19,7 @@ export function checkAndroidProject(directory: string, expected: VariantExpectat
   const readApplication = async (): Promise<AndroidConfig.Manifest.ManifestApplication> =>
     AndroidConfig.Manifest.getMainApplicationOrThrow(await readManifest());
 
-  async function listPermissions(isRemoved: boolean): Promise<string[]> {
+  async function listPermissions({ isRemoved }: { isRemoved: boolean }): Promise<string[]> {
     return ((await readManifest()).manifest['uses-permission'] ?? [])
       .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
       .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
@@ -35,7 +35,7 @@ export function checkAndroidProject(directory: string, expected: VariantExpectat
       'VIBRATE',
       ...(expected.isInternetBlocked ? [] : ['INTERNET']),
     ];
-    assert.deepEqual(new Set(await listPermissions(false)), new Set(permissions));
+    assert.deepEqual(new Set(await listPermissions({ isRemoved: false })), new Set(permissions));
   });
 
   test('Android removes the unused permissions that libraries declare', async () => {
@@ -47,7 +47,7 @@ export function checkAndroidProject(directory: string, expected: VariantExpectat
       'com.google.android.c2dm.permission.RECEIVE',
       ...(expected.isInternetBlocked ? ['INTERNET'] : []),
     ];
-    assert.deepEqual(new Set(await listPermissions(true)), new Set(permissions));
+    assert.deepEqual(new Set(await listPermissions({ isRemoved: true })), new Set(permissions));
   });
 
   test('Android limits SCHEDULE_EXACT_ALARM to API 32', () => {
@@ -89,7 +89,7 @@ export function checkAndroidProject(directory: string, expected: VariantExpectat
     assert.match(readText('AndroidManifest.xml'), /android:resource="@xml\/shortcuts"/);
     assert.deepEqual(
       readText('res/xml/shortcuts.xml').match(/(?<=android:data=")[^"]+/g),
-      ['focus', 'breathe?min=1', 'sleep'].map((name) => `${expected.schemes[0]}://session/${name}`),
+      expected.quickActionUrls,
     );
   });
 

@@ -61,7 +61,7 @@ export function checkIosProject(directory: string, expected: VariantExpectations
     const items = readAppPlist('Info.plist').UIApplicationShortcutItems as Record<string, string>[];
     assert.deepEqual(
       items.map((item) => item.UIApplicationShortcutItemType),
-      ['focus', 'breathe?min=1', 'sleep'].map((name) => `${expected.schemes[0]}://session/${name}`),
+      expected.quickActionUrls,
     );
   });
 

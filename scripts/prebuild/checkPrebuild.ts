@@ -6,16 +6,20 @@ import { checkAndroidProject } from './checkAndroidProject';
 import { checkIosProject } from './checkIosProject';
 import { copyProject, resolveAndroidModules, runPrebuild } from './prebuildProject';
 
+const QUICK_ACTION_PATHS = ['session/focus', 'session/breathe?min=1', 'session/sleep'];
+
 const EXPECTATIONS = {
   release: {
     applicationId: 'app.stillpond',
     schemes: ['stillpond', 'app'],
+    quickActionUrls: QUICK_ACTION_PATHS.map((path) => `stillpond://${path}`),
     isInternetBlocked: true,
   },
   development: {
     applicationId: 'app.stillpond.dev',
     // expo-dev-client opens the app with the second scheme.
     schemes: ['stillpond-dev', 'exp+stillpond'],
+    quickActionUrls: QUICK_ACTION_PATHS.map((path) => `stillpond-dev://${path}`),
     isInternetBlocked: false,
   },
 };
