@@ -1,5 +1,5 @@
 import { LINK_PATHS } from '@/shared/constants/links';
-import { MINUTE_MS } from '@/shared/constants/time';
+import { HOUR_MINUTES, MINUTE_MS } from '@/shared/constants/time';
 
 import type { PreviewControls } from './previewControls';
 import { previewSettings } from './previewSettings';
@@ -13,7 +13,7 @@ function listActions(controls: PreviewControls): Record<string, () => unknown> {
   return {
     'Skip 1 minute': () => controls.skipTime(MINUTE_MS),
     'Skip 10 minutes': () => controls.skipTime(10 * MINUTE_MS),
-    'Skip 6 hours': () => controls.skipTime(360 * MINUTE_MS),
+    'Skip 6 hours': () => controls.skipTime(6 * HOUR_MINUTES * MINUTE_MS),
     'Reset the clock': () => controls.updateSettings({ clockOffsetMs: 0 }),
     'Load sample data': () =>
       controls.storeSampleData({ sessionCount: 140, food: 12 }).then(() => location.reload()),

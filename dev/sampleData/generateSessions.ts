@@ -11,20 +11,25 @@ const DAY_MS = 24 * HOUR_MINUTES * MINUTE_MS;
 const ABANDONED_PROBABILITY = 0.08;
 const UUID_TEMPLATE = 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx';
 
+interface SessionPlan {
+  kind: SessionKind;
+  minutes: number;
+}
+
 /** Each entry is equally likely, so repetition sets the mix. */
-const SESSION_PLANS: [SessionKind, number][] = [
-  ['focus', 15],
-  ['focus', 20],
-  ['focus', 25],
-  ['focus', 25],
-  ['focus', 25],
-  ['focus', 30],
-  ['focus', 45],
-  ['breathe', 1],
-  ['breathe', 3],
-  ['sleep', 30],
+const SESSION_PLANS: SessionPlan[] = [
+  { kind: 'focus', minutes: 15 },
+  { kind: 'focus', minutes: 20 },
+  { kind: 'focus', minutes: 25 },
+  { kind: 'focus', minutes: 25 },
+  { kind: 'focus', minutes: 25 },
+  { kind: 'focus', minutes: 30 },
+  { kind: 'focus', minutes: 45 },
+  { kind: 'breathe', minutes: 1 },
+  { kind: 'breathe', minutes: 3 },
+  { kind: 'sleep', minutes: 30 },
 ];
-const ONE_FOOD_PLAN: [SessionKind, number] = ['focus', 5];
+const ONE_FOOD_PLAN: SessionPlan = { kind: 'focus', minutes: 5 };
 
 interface HistoryOptions {
   /** The newest session ends at this time. */
@@ -47,8 +52,8 @@ export function generateSessions(options: HistoryOptions): FinishedSession[] {
 
   while (sessions.length < options.maxSessionCount && remainingFood > 0) {
     const plan = SESSION_PLANS[Math.floor(random() * SESSION_PLANS.length)];
-    const isWithinFoodLimit = calculateFoodAward(plan[1] * MINUTE_SECONDS) <= remainingFood;
-    const [kind, minutes] = isWithinFoodLimit ? plan : ONE_FOOD_PLAN;
+    const isWithinFoodLimit = calculateFoodAward(plan.minutes * MINUTE_SECONDS) <= remainingFood;
+    const { kind, minutes } = isWithinFoodLimit ? plan : ONE_FOOD_PLAN;
     const plannedSeconds = minutes * MINUTE_SECONDS;
     const isAbandoned = random() < ABANDONED_PROBABILITY;
     const elapsedSeconds = isAbandoned ? Math.floor(random() * plannedSeconds) : plannedSeconds;
