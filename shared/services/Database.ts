@@ -4,8 +4,7 @@ export type SqlValue = string | number | null;
 export interface Database {
   /** Runs one or more statements that have no parameters. */
   executeScript(sql: string): void;
-  /** Runs one statement and returns the number of changed rows. */
-  runStatement(sql: string, parameters?: SqlValue[]): number;
+  runStatement(sql: string, parameters?: SqlValue[]): void;
   selectRows<Row>(sql: string, parameters?: SqlValue[]): Row[];
 }
 

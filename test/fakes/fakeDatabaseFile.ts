@@ -43,7 +43,7 @@ export async function createFakeDatabaseFile(bytes?: Uint8Array) {
       },
       runStatement(sql, parameters) {
         checkWrite(sql);
-        return databaseFile.database.runStatement(sql, parameters);
+        databaseFile.database.runStatement(sql, parameters);
       },
     }),
     async archiveFile() {

@@ -10,7 +10,7 @@ const ARCHIVE_PREFIX = 'database-archive-';
 function wrapConnection(connection: SQLiteDatabase): Database {
   return {
     executeScript: (sql) => connection.execSync(sql),
-    runStatement: (sql, parameters = []) => connection.runSync(sql, parameters).changes,
+    runStatement: (sql, parameters = []) => void connection.runSync(sql, parameters),
     selectRows: (sql, parameters = []) => connection.getAllSync(sql, parameters),
   };
 }
