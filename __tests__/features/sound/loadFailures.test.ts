@@ -17,6 +17,11 @@ test('a sound that fails to load is skipped, with a message', async () => {
   expect(listToastTexts(app)).toEqual(["Rain on leaves couldn't be played, so it was skipped."]);
 });
 
+test('consecutive failures share one message', async () => {
+  const app = await startSoundSession({}, await launchWithFailures(ALL_SOUND_IDS.slice(0, 3)));
+  expect(listToastTexts(app)).toEqual(["Rain on leaves couldn't be played, so it was skipped."]);
+});
+
 test('a skip does not change the preferred sound', async () => {
   const app = await startSoundSession({}, await launchWithFailures(['slow-waves']));
   await runAudioAction(() => app.soundController.selectSleepSound('slow-waves'));

@@ -94,11 +94,14 @@ export function startLoopPlayback(
       return setPreviewSound(null);
     }
 
-    // One toast covers a run of failures, where a toast each would show for half a minute.
-    const isFirstOfRun = !failedSounds.has(listFollowingSounds(sound.id).at(-1) ?? sound);
-    if (isFirstOfRun) enqueueToast({ text: soundStrings.formatSoundSkipped(sound.title) });
+    const followingSounds = listFollowingSounds(sound.id);
+    const previousSound = followingSounds[followingSounds.length - 1];
+    // One toast covers consecutive failures, where a toast each would show for half a minute.
+    if (!failedSounds.has(previousSound)) {
+      enqueueToast({ text: soundStrings.formatSoundSkipped(sound.title) });
+    }
     failedSounds.add(sound);
-    const nextSound = listFollowingSounds(sound.id).find((other) => !failedSounds.has(other));
+    const nextSound = followingSounds.find((other) => !failedSounds.has(other));
     if (nextSound) updateSessionSound({ soundId: nextSound.id });
     else enqueueToast({ text: soundStrings.allSoundsFailed });
   }

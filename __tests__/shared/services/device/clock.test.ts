@@ -25,6 +25,9 @@ test('each call reads the current time zone', () => {
   expect(readLocaleSettings({ timeZone: 'Asia/Tokyo' }).timeZone).toBe('Asia/Tokyo');
 });
 
-test('an unknown time zone becomes undefined, because Intl rejects null', () => {
-  expect(readLocaleSettings({ timeZone: null }).timeZone).toBeUndefined();
-});
+test.each([null, 'GMT+08:00'])(
+  'the time zone %p, which Intl rejects, becomes undefined',
+  (timeZone) => {
+    expect(readLocaleSettings({ timeZone }).timeZone).toBeUndefined();
+  },
+);
