@@ -24,4 +24,10 @@ export const statsStrings = {
       ? hours
       : `${hours} ${sharedStrings.formatShortMinutes(extraMinutes)}`;
   },
+  /** For narrow spaces: "7 h 05" in place of "7 h 5 min". */
+  formatShortDuration: (minutes: number): string => {
+    const extraMinutes = minutes % HOUR_MINUTES;
+    if (minutes < HOUR_MINUTES || extraMinutes === 0) return statsStrings.formatDuration(minutes);
+    return `${Math.floor(minutes / HOUR_MINUTES)} h ${String(extraMinutes).padStart(2, '0')}`;
+  },
 } as const;

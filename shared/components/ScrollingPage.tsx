@@ -9,7 +9,7 @@ import { PageFrame } from './PageFrame';
 interface ScrollingPageProps {
   title: string;
   children: ReactNode;
-  /** Follows `children`, or becomes a second column where the screen is side by side. */
+  /** Takes the height left after `children`, or a second column where the screen is side by side. */
   secondColumn?: ReactNode;
 }
 
@@ -22,6 +22,7 @@ export function ScrollingPage({ title, children, secondColumn }: ScrollingPagePr
     <PageFrame title={title}>
       <ScrollView
         contentContainerStyle={{
+          flexGrow: 1,
           paddingBottom: padding.bottom + SPACING.sm,
           paddingLeft: padding.left,
           paddingRight: padding.right,
@@ -31,7 +32,7 @@ export function ScrollingPage({ title, children, secondColumn }: ScrollingPagePr
           style={[styles.content, hasTwoColumns ? styles.row : { maxWidth: singleColumnWidth }]}
         >
           <View style={columnStyle}>{children}</View>
-          {secondColumn && <View style={columnStyle}>{secondColumn}</View>}
+          {secondColumn && <View style={[columnStyle, styles.lastColumn]}>{secondColumn}</View>}
         </View>
       </ScrollView>
     </PageFrame>
@@ -39,8 +40,15 @@ export function ScrollingPage({ title, children, secondColumn }: ScrollingPagePr
 }
 
 const styles = StyleSheet.create({
-  content: { alignSelf: 'center', gap: SPACING.lg, paddingTop: SPACING.sm, width: '100%' },
+  content: {
+    alignSelf: 'center',
+    flexGrow: 1,
+    gap: SPACING.lg,
+    paddingTop: SPACING.sm,
+    width: '100%',
+  },
   row: { flexDirection: 'row', maxWidth: MAX_WIDTH.grid },
   column: { gap: SPACING.lg },
+  lastColumn: { flexGrow: 1 },
   sideColumn: { flex: 1 },
 });

@@ -61,6 +61,21 @@ test('a screen reader steps through the bars', async () => {
   expect(getChartValue()).toMatch(/^Wednesday,? 13 January, 70 minutes$/);
 });
 
+test('the selected day stays selected in the other range', async () => {
+  await openStatsWithHistory();
+  await adjustControl(CHART_LABEL, -1);
+  await pressControl('30 days', 'radio');
+  expect(getChartValue()).toMatch(/^Tuesday,? 12 January/);
+});
+
+test('a selected day outside the new range gives way to today', async () => {
+  await openStatsWithHistory();
+  await pressControl('30 days', 'radio');
+  await adjustControl(CHART_LABEL, -7);
+  await pressControl('7 days', 'radio');
+  expect(getChartValue()).toBe('Today, 70 minutes');
+});
+
 test('dragging across the bars selects the day under the finger', async () => {
   await openStatsWithHistory();
   await act(async () =>

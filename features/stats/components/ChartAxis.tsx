@@ -13,9 +13,11 @@ import { statsStrings } from '../strings';
 export function ChartAxis({
   days,
   isWeek,
+  width,
 }: {
   days: FocusDayTotal[];
   isWeek: boolean;
+  width: number;
 }): ReactElement {
   const locale = useServices().clock.getLocaleSettings();
   const labels = isWeek
@@ -25,7 +27,7 @@ export function ChartAxis({
         statsStrings.today,
       ];
   return (
-    <View style={styles.axis}>
+    <View style={[styles.axis, { width }]}>
       {labels.map((label, index) => (
         <AppText
           key={index}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import Svg, { G, Rect, Text } from 'react-native-svg';
+import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 
 import { RADIUS, SPACING } from '@/shared/constants/tokens';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/shared/constants/typography';
 import { usePalette } from '@/shared/hooks/usePalette';
 
+import { calculateScaleMinutes, listGridMinutes } from '../chartScale';
 import type { FocusDayTotal } from '../loadFocusStats';
+import { statsStrings } from '../strings';
 
 const BAR_WIDTH_RATIO = 0.74;
 const MIN_BAR_HEIGHT = 4;
@@ -13,38 +15,54 @@ const VALUE_AREA_HEIGHT = 24;
 const MARKER_SIZE = 4;
 const MARKER_AREA_HEIGHT = 10;
 
-/** The tallest bar stands for at least this long, so that one short session is a short bar. */
-const MIN_SCALE_MINUTES = 15;
-
 interface ChartBarsProps {
   days: FocusDayTotal[];
   selectedIndex: number;
   width: number;
+  /** The part of `width` that the bars take. The grid's labels take the rest. */
+  barsWidth: number;
   height: number;
-  hasValueLabels: boolean;
+  /** `values` labels each bar. `grid` draws labelled lines behind the bars. */
+  labels: 'values' | 'grid' | 'none';
 }
 
 export function ChartBars({
   days,
   selectedIndex,
   width,
+  barsWidth,
   height,
-  hasValueLabels,
+  labels,
 }: ChartBarsProps): ReactElement {
   const palette = usePalette();
-  const slotWidth = width / days.length;
+  const slotWidth = barsWidth / days.length;
   const barWidth = slotWidth * BAR_WIDTH_RATIO;
   const baseline = height - MARKER_AREA_HEIGHT;
-  const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map((day) => day.minutes));
+  const scaleMinutes = calculateScaleMinutes(days);
+  const pointsPerMinute = (baseline - VALUE_AREA_HEIGHT) / scaleMinutes;
+  const textProps = {
+    fill: palette.secondaryText,
+    fontFamily: FONT_FAMILIES.medium,
+    fontSize: TEXT_VARIANTS.caption.fontSize,
+  };
 
   return (
     <Svg width={width} height={height}>
+      {labels === 'grid' &&
+        listGridMinutes(scaleMinutes).map((minutes) => {
+          const y = baseline - minutes * pointsPerMinute;
+          return (
+            <G key={minutes}>
+              <Line x1={0} x2={barsWidth} y1={y} y2={y} stroke={palette.track} />
+              <Text {...textProps} x={barsWidth + SPACING.sm} y={y + SPACING.xs}>
+                {statsStrings.formatShortDuration(minutes)}
+              </Text>
+            </G>
+          );
+        })}
       {days.map(({ localDate, minutes }, index) => {
         const center = (index + 0.5) * slotWidth;
-        const barHeight = Math.max(
-          MIN_BAR_HEIGHT,
-          (minutes / scaleMinutes) * (baseline - VALUE_AREA_HEIGHT),
-        );
+        const barHeight = Math.max(MIN_BAR_HEIGHT, minutes * pointsPerMinute);
         const barColor = index === selectedIndex ? palette.accent : palette.chartBar;
         return (
           <G key={localDate}>
@@ -56,13 +74,11 @@ export function ChartBars({
               rx={Math.min(RADIUS.chip, barWidth / 2, barHeight / 2)}
               fill={minutes > 0 ? barColor : palette.track}
             />
-            {hasValueLabels && minutes > 0 && (
+            {labels === 'values' && minutes > 0 && (
               <Text
+                {...textProps}
                 x={center}
                 y={baseline - barHeight - SPACING.sm}
-                fill={palette.secondaryText}
-                fontFamily={FONT_FAMILIES.medium}
-                fontSize={TEXT_VARIANTS.caption.fontSize}
                 textAnchor="middle"
               >
                 {minutes}

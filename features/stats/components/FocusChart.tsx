@@ -11,7 +11,7 @@ import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 import { useServices } from '@/shared/services/ServicesContext';
 import { clampNumber } from '@/shared/utils/clampNumber';
 import { createAdjustableProps } from '@/shared/utils/createAdjustableProps';
-import { formatLocalDate } from '@/shared/utils/localTime';
+import { formatLocalDate, type LocalDate } from '@/shared/utils/localTime';
 
 import type { FocusDayTotal } from '../loadFocusStats';
 import { statsStrings } from '../strings';
@@ -20,6 +20,7 @@ import { ChartBars } from './ChartBars';
 
 const WEEK_DAY_COUNT = 7;
 const CHART_HEIGHTS = { compact: 112, regular: 200, wide: 320 };
+const GRID_LABEL_WIDTH = 48;
 
 /** The bar chart and the selected day's total. To a screen reader it is one adjustable control. */
 export function FocusChart({ days }: { days: FocusDayTotal[] }): ReactElement {
@@ -29,18 +30,26 @@ export function FocusChart({ days }: { days: FocusDayTotal[] }): ReactElement {
   const { mode, isCompact } = useScreenLayout();
   const { hasLargeText } = useAccessibilitySettings();
   const todayIndex = days.length - 1;
-  const [selectedIndex, setSelectedIndex] = useState(todayIndex);
+  // Null follows today past midnight. So does a date that has left the range.
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const selectedIndex = days.findIndex(
+    ({ localDate }, index) => localDate === selectedDate || index === todayIndex,
+  );
   const [width, setWidth] = useState<number>(MAX_WIDTH.dialog);
+  const isWeek = days.length === WEEK_DAY_COUNT;
+  const regularLabels = isWeek && days.some((day) => day.minutes > 0) ? 'values' : 'grid';
+  const labels = hasLargeText ? 'none' : regularLabels;
+  const barsWidth = width - (labels === 'grid' ? GRID_LABEL_WIDTH : 0);
 
   function selectDay(index: number): void {
     const nextIndex = clampNumber(index, 0, todayIndex);
     if (nextIndex === selectedIndex) return;
     playHaptic('selection');
-    setSelectedIndex(nextIndex);
+    setSelectedDate(nextIndex === todayIndex ? null : days[nextIndex].localDate);
   }
 
   const selectTouchedDay = ({ x }: { x: number }): void =>
-    selectDay(Math.floor((x / width) * days.length));
+    selectDay(Math.floor((x / barsWidth) * days.length));
   const dragGesture = usePanGesture({
     testID: 'focusChart',
     runOnJS: true,
@@ -59,7 +68,6 @@ export function FocusChart({ days }: { days: FocusDayTotal[] }): ReactElement {
           month: 'long',
           day: 'numeric',
         });
-  const isWeek = days.length === WEEK_DAY_COUNT;
   const tallHeight = mode === 'wide' ? CHART_HEIGHTS.wide : CHART_HEIGHTS.regular;
   const height = isCompact ? CHART_HEIGHTS.compact : tallHeight;
 
@@ -84,11 +92,8 @@ export function FocusChart({ days }: { days: FocusDayTotal[] }): ReactElement {
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={styles.plot}
         >
-          <ChartBars
-            {...{ days, selectedIndex, width, height }}
-            hasValueLabels={isWeek && !hasLargeText}
-          />
-          <ChartAxis days={days} isWeek={isWeek} />
+          <ChartBars {...{ days, selectedIndex, width, barsWidth, height, labels }} />
+          <ChartAxis days={days} isWeek={isWeek} width={barsWidth} />
         </View>
       </GestureDetector>
     </View>
@@ -96,6 +101,6 @@ export function FocusChart({ days }: { days: FocusDayTotal[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.panel, padding: SPACING.xl, paddingBottom: SPACING.lg },
-  plot: { overflow: 'hidden' },
+  card: { borderRadius: RADIUS.panel, flexGrow: 1, padding: SPACING.xl, paddingBottom: SPACING.lg },
+  plot: { marginTop: 'auto', overflow: 'hidden' },
 });

@@ -8,7 +8,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { PillButton } from '@/shared/components/PillButton';
 import { ScrollingPage } from '@/shared/components/ScrollingPage';
 import { SegmentedPicker } from '@/shared/components/SegmentedPicker';
-import { RADIUS } from '@/shared/constants/tokens';
+import { DURATION_MS, RADIUS } from '@/shared/constants/tokens';
 import { useDatabase } from '@/shared/database/DatabaseContext';
 import { useClockValue } from '@/shared/hooks/useClockValue';
 import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
@@ -23,11 +23,12 @@ const RANGE_OPTIONS = [7, 30].map((dayCount) => ({
   value: dayCount,
   text: statsStrings.formatDayCount(dayCount),
 }));
-const BANNER_ASPECT_RATIO = 2.4;
+const MIN_BANNER_HEIGHTS = { regular: 140, wide: 300 };
 
 export function StatsScreen(): ReactElement {
   const router = useRouter();
-  const { isSideBySide } = useScreenLayout();
+  const minBannerHeight =
+    MIN_BANNER_HEIGHTS[useScreenLayout().mode === 'wide' ? 'wide' : 'regular'];
   const database = useDatabase();
   const [dayCount, setDayCount] = useState(RANGE_OPTIONS[0].value);
   const today = useClockValue((clock) =>
@@ -43,7 +44,8 @@ export function StatsScreen(): ReactElement {
         <StatsSummary stats={stats} />
         <Image
           source={require('@/assets/art/garden-banner.webp')}
-          style={[styles.banner, isSideBySide ? styles.sideBanner : styles.stackedBanner]}
+          transition={DURATION_MS.fast}
+          style={[styles.banner, { minHeight: minBannerHeight }]}
         />
       </>
     ) : (
@@ -68,13 +70,9 @@ export function StatsScreen(): ReactElement {
         value={dayCount}
         onChange={setDayCount}
       />
-      <FocusChart key={dayCount} days={stats.days} />
+      <FocusChart days={stats.days} />
     </ScrollingPage>
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { borderRadius: RADIUS.panel, width: '100%' },
-  stackedBanner: { aspectRatio: BANNER_ASPECT_RATIO },
-  sideBanner: { flex: 1 },
-});
+const styles = StyleSheet.create({ banner: { borderRadius: RADIUS.panel, flexGrow: 1 } });

@@ -16,31 +16,40 @@ function roundAverage(minutes: number): number {
   return Number(minutes.toFixed(minutes < WHOLE_AVERAGE_MINUTES ? 1 : 0));
 }
 
+function describeDuration(minutes: number): { text: string; spokenText: string } {
+  return {
+    text: statsStrings.formatShortDuration(minutes),
+    spokenText: statsStrings.formatDuration(minutes),
+  };
+}
+
 export function StatsSummary({ stats }: { stats: FocusStats }): ReactElement {
   const palette = usePalette();
   const { hasLargeText } = useAccessibilitySettings();
+  const sessionCountText = String(stats.sessionCount);
   const metrics = [
-    { label: statsStrings.total, value: statsStrings.formatDuration(stats.totalMinutes) },
-    {
-      label: statsStrings.dailyAverage,
-      value: statsStrings.formatDuration(roundAverage(stats.averageMinutes)),
-    },
-    { label: statsStrings.sessions, value: String(stats.sessionCount) },
+    { label: statsStrings.total, ...describeDuration(stats.totalMinutes) },
+    { label: statsStrings.dailyAverage, ...describeDuration(roundAverage(stats.averageMinutes)) },
+    { label: statsStrings.sessions, text: sessionCountText, spokenText: sessionCountText },
   ];
   return (
     <View style={[styles.metrics, !hasLargeText && styles.row]}>
-      {metrics.map(({ label, value }) => (
+      {metrics.map(({ label, text, spokenText }) => (
         <View
           key={label}
           accessible
           role="group"
-          aria-label={`${label}, ${value}`}
-          style={[styles.metric, { backgroundColor: palette.surface }]}
+          aria-label={`${label}, ${spokenText}`}
+          style={[
+            styles.metric,
+            !hasLargeText && styles.rowMetric,
+            { backgroundColor: palette.surface },
+          ]}
         >
           <AppText variant="title" isCentered>
-            {value}
+            {text}
           </AppText>
-          <AppText variant="footnote" color="secondaryText" isCentered>
+          <AppText variant="caption" color="secondaryText" isCentered>
             {label}
           </AppText>
         </View>
@@ -54,10 +63,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   metric: {
     borderRadius: RADIUS.card,
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '30%',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xxs,
     paddingVertical: SPACING.lg,
   },
+  rowMetric: { flex: 1 },
 });
