@@ -54,6 +54,17 @@ describe.each(WINDOW_SHAPE_CASES)('in a %s window', (_name, shape) => {
     const distances = subjects.map((subject) => getPanelDistance(scene.layout.panel!, subject));
     expect(Math.min(...distances)).toBeGreaterThan(15);
   });
+
+  it('keeps the stone and the moon out of the ring', () => {
+    const ring = { x: shape.width / 2, y: shape.height * 0.45, radius: 130 };
+    const { layout } = createPond({ ...shape, mode: 'sleep', ring });
+
+    const gaps = [layout.anchors.baskingStone, layout.anchors.moon].map(
+      (anchor) => getDistance(anchor, layout.ring!) - layout.ring!.radius,
+    );
+
+    expect(Math.min(...gaps)).toBeGreaterThan(40);
+  });
 });
 
 it('keeps koi positions finite after a window size of 0', () => {
@@ -103,6 +114,14 @@ it('moves the leaves gradually when the panel grows', () => {
 
   expect(rises[0]).toBeLessThan(4);
   expect(rises.at(-1)).toBeGreaterThan(30);
+});
+
+it('spreads the plants during a session, however tall the panel was', () => {
+  const panelRect = { x: 16, y: 200, width: 358, height: 620 };
+
+  const { anchors } = createPond({ mode: 'focus', panelRect });
+
+  expect(anchors.lotusCluster.y).toBeGreaterThan(450);
 });
 
 describe('under Reduce Motion', () => {

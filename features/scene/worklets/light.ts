@@ -64,14 +64,14 @@ const LIGHTINGS: Record<LightingName, Lighting> = {
   dusk: {
     ...NO_LIGHT_SOURCES,
     waterMatrix: createColorMatrix(
-      [0.78, 0, 0, -0.04],
-      [0.16, 0.66, 0, -0.05],
-      [0.04, 0, 0.64, 0.06],
+      [0.96, 0, 0, -0.09],
+      [0.2, 0.68, 0, -0.07],
+      [0.04, 0, 0.62, 0.04],
     ),
     landMatrix: LAND_MATRICES.dusk,
     koiMatrix: createColorMatrix([1, 0.02, 0, 0], [0.04, 0.84, 0, 0], [0.02, 0, 0.76, 0.01]),
     causticGain: [1.9, 0.36, 0.05],
-    sunColor: [1, 0.5, 0.14],
+    sunColor: [0.62, 0.38, 0.02],
     glintOpacity: 0.4,
     fireflyOpacity: 0.5,
   },

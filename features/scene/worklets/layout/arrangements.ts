@@ -57,18 +57,25 @@ export const LEFT_ARRANGEMENTS: SideArrangement<LeftAnchorName>[] = [
   },
 ];
 
+const TALL_RIGHT_ANCHORS: Record<RightAnchorName, SideAnchor> = {
+  maple: { inset: -6, heightFraction: 0.24, rotation: 0, scale: 0.85 },
+  wisteria: { inset: 84, heightFraction: 0, rotation: 0, scale: 1.05 },
+  lilyCluster: { inset: 28, heightFraction: 0.63, rotation: 0, scale: 0.95 },
+  waterIris: { inset: 4, heightFraction: 0.96, rotation: -0.65, scale: 1 },
+  moon: { inset: 150, heightFraction: 0.72, rotation: 0, scale: 0.85 },
+};
+
 export const RIGHT_ARRANGEMENTS: SideArrangement<RightAnchorName>[] = [
   {
     minHeight: 500,
-    maxWidth: 700,
+    maxWidth: 500,
+    // A phone's toolbar fills the top right corner, so the wisteria hangs over the left one.
     anchors: {
-      maple: { inset: -6, heightFraction: 0.24, rotation: 0, scale: 0.85 },
-      wisteria: { inset: 84, heightFraction: 0, rotation: 0, scale: 1.05 },
-      lilyCluster: { inset: 28, heightFraction: 0.63, rotation: 0, scale: 0.95 },
-      waterIris: { inset: 4, heightFraction: 0.96, rotation: -0.65, scale: 1 },
-      moon: { inset: 150, heightFraction: 0.72, rotation: 0, scale: 0.85 },
+      ...TALL_RIGHT_ANCHORS,
+      wisteria: { inset: 250, heightFraction: 0, rotation: 0, scale: 1 },
     },
   },
+  { minHeight: 500, maxWidth: 700, anchors: TALL_RIGHT_ANCHORS },
   {
     minHeight: 330,
     maxWidth: Infinity,

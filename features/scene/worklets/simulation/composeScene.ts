@@ -64,17 +64,18 @@ function stageDuck(species: Duck['species'], water: FreeWater, size: typeof DUCK
  */
 export function composeScene(scene: PondScene): void {
   const { settings, layout } = scene;
-  // A session's controls are about where the panel was, so its water is kept free as well.
-  const pondLayout = createPondLayout({ ...settings, mode: 'pond' });
+  // The scene eases its anchors in place, so it needs its own copy of them.
+  const { anchors } = createPondLayout(settings);
   const water = {
-    layout: pondLayout,
+    // The water under a session's controls is kept free, like the water under the panel.
+    layout: { ...layout, panel: layout.controls },
     random: scene.random,
     obstacles: [...scene.obstacles.overhead],
   };
   if (selectLighting(settings).moonOpacity > 0) {
-    water.obstacles.push({ ...pondLayout.anchors.moon, radius: MOON_RADIUS });
+    water.obstacles.push({ ...anchors.moon, radius: MOON_RADIUS });
   }
-  scene.anchors = pondLayout.anchors;
+  scene.anchors = anchors;
   scene.ripples = [];
   scene.turtle = createTurtle(scene.anchors.baskingStone);
   scene.frog = createFrog();
