@@ -6,10 +6,7 @@ import { clickControls, waitUntilStable } from '@/scripts/preview/pageActions';
 import { SCREEN_SEQUENCE, SCREEN_SAMPLE_DATA } from '@/scripts/preview/screenSequence';
 
 import { findLayoutFaults } from './findLayoutFaults';
-import { openTestPage } from './openTestPage';
-
-/** Long enough for a measured view to take its size. */
-const LAYOUT_DELAY_MS = 300;
+import { LAYOUT_DELAY_MS, openTestPage } from './openTestPage';
 
 function calculateUsableArea({ width, height, insets, isFolded }: PreviewDevice) {
   const { top = 0, bottom = 0, left = 0, right = 0 } = insets;

@@ -72,7 +72,7 @@ export function PondBackdrop({ routeMode, light, isCovered }: PondBackdropProps)
           onReady={systemUi.hideSplashScreen}
         />
       </View>
-      {mode === 'pond' && gardenHeight === 0 && statusBarHeight > 0 && (
+      {gardenHeight === 0 && statusBarHeight > 0 && (
         <View style={[styles.statusBar, { height: statusBarHeight * STATUS_TEXT_HEIGHT_RATIO }]}>
           <EdgeScrim edge="top" isCompact />
         </View>

@@ -37,5 +37,7 @@ export function SceneRegion({
     return () => clearTimeout(timeoutId);
   }, [reportRegion, top, areaWidth, areaHeight]);
 
+  useEffect(() => () => regionStore.setState({ [name]: null }), [name, regionStore]);
+
   return <View {...viewProps} ref={elementRef} collapsable={false} onLayout={reportRegion} />;
 }

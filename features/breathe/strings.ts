@@ -10,5 +10,5 @@ export const breatheStrings = {
   formatPreviewLabel: (description: string): string => `Pattern preview: ${description}`,
   chime: 'Chime',
   formatPausedMessage: (timeLeft: string): string =>
-    `${timeLeft} left. Ending early earns no food.`,
+    `${timeLeft} left.\nEnding early earns no food.`,
 } as const;

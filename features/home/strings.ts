@@ -1,3 +1,5 @@
+import { preventLineBreaks } from '@/shared/utils/preventLineBreaks';
+
 export const homeStrings = {
   formatPondDescription: (names: readonly string[]): string =>
     `A painted pond where koi swim among lotus leaves, with ${['a duck', 'a frog', ...names].join(', ')}.`,
@@ -9,7 +11,7 @@ export const homeStrings = {
   noFoodHint: 'Finish a timer to earn food.',
   formatFedAnnouncement: (food: number): string => `Fed the koi. ${food} food left.`,
   formatNextUnlock: (name: string, feedCount: number): string =>
-    `${name} in ${feedCount} ${feedCount === 1 ? 'feed' : 'feeds'}`,
+    `${name} ${preventLineBreaks(`in ${feedCount} ${feedCount === 1 ? 'feed' : 'feeds'}`)}`,
   allUnlocked: 'Your pond is complete',
   formatSessionPillLabel: (kind: string, status: string): string => `Return to ${kind}, ${status}`,
 } as const;

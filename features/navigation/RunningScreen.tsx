@@ -1,11 +1,14 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { BreatheRunningScreen } from '@/features/breathe';
 import { FocusRunningScreen } from '@/features/focus';
 import { useSession } from '@/features/session';
 import { useSessionNavigation } from '@/features/sessionScreens';
 import { SleepRunningScreen } from '@/features/sleep';
+import { DURATION_MS } from '@/shared/constants/tokens';
 
 const RUNNING_SCREENS = {
   focus: FocusRunningScreen,
@@ -28,5 +31,16 @@ export function RunningScreen(): ReactElement | null {
 
   if (!session) return null;
   const SessionScreen = RUNNING_SCREENS[session.kind];
-  return <SessionScreen key={session.id} session={session} />;
+  // Without the fade, the pond would brighten between the screen's scrims and the result's backdrop.
+  return (
+    <Animated.View
+      key={session.id}
+      exiting={FadeOut.duration(DURATION_MS.slow)}
+      style={styles.screen}
+    >
+      <SessionScreen session={session} />
+    </Animated.View>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -8,7 +8,7 @@ import { ScreenLayoutContext, type ScreenLayout } from '@/shared/hooks/useScreen
 import { useServices } from '@/shared/services/ServicesContext';
 import { locateHinge, selectLayoutMode } from '@/shared/utils/selectLayoutMode';
 
-/** From this width-to-height ratio, a screen's two parts sit side by side. */
+/** From this width-to-height ratio, a compact screen's two parts sit side by side. */
 const SIDE_BY_SIDE_ASPECT_RATIO = 1.25;
 
 /** Below this height, a screen tightens its controls. */
@@ -23,6 +23,7 @@ export function ScreenLayoutProvider({ children }: { children: ReactNode }): Rea
   const mode = selectLayoutMode(window, posture);
   const hinge = mode === 'laptop' ? locateHinge(window, posture) : { top: 0, bottom: 0 };
   const height = window.height - hinge.bottom;
+  const isCompact = height < COMPACT_HEIGHT;
   const margin = mode === 'wide' ? SPACING.xxl : SPACING.lg;
   const layout: ScreenLayout = {
     mode,
@@ -37,8 +38,8 @@ export function ScreenLayoutProvider({ children }: { children: ReactNode }): Rea
       left: Math.max(insets.left, margin),
       right: Math.max(insets.right, margin),
     },
-    isSideBySide: window.width / height >= SIDE_BY_SIDE_ASPECT_RATIO,
-    isCompact: height < COMPACT_HEIGHT,
+    isSideBySide: isCompact && window.width / height >= SIDE_BY_SIDE_ASPECT_RATIO,
+    isCompact,
   };
   return <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_SIZE, RADIUS, SPACING } from '@/shared/constants/tokens';
+import { useAccessibilitySettings } from '@/shared/hooks/useAccessibilitySettings';
 import { useHaptic } from '@/shared/hooks/useHaptic';
 import { usePalette } from '@/shared/hooks/usePalette';
 
@@ -39,6 +40,8 @@ export function SegmentedPicker<Value extends string | number>({
   const playHaptic = useHaptic();
   const colors = VARIANT_COLORS[variant];
   const isTrack = variant === 'track';
+  // With large text, chips take their text's width and wrap onto more rows.
+  const hasEqualWidths = !useAccessibilitySettings().hasLargeText || isTrack;
   return (
     <View
       role="radiogroup"
@@ -61,6 +64,7 @@ export function SegmentedPicker<Value extends string | number>({
             style={[
               styles.option,
               isTrack ? styles.segment : styles.chip,
+              hasEqualWidths && styles.equalWidth,
               { backgroundColor: palette[isSelected ? colors.selectedFill : colors.fill] },
             ]}
           >
@@ -85,9 +89,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: CONTROL_SIZE.minimum,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  segment: { borderRadius: RADIUS.control, flexBasis: 0 },
+  equalWidth: { flexBasis: 0 },
+  segment: { borderRadius: RADIUS.control },
   chip: { borderRadius: RADIUS.pill },
 });

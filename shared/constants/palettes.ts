@@ -92,10 +92,11 @@ const sleep: Palette = {
   accentSurface: '#232748',
   button: '#A3A9E0',
   onButton: '#111C33',
+  error: '#D9918F',
   toast: '#232E4A',
   onToast: '#D5D9F5',
   toastAction: '#C3C8F5',
-  scrim: '#04070F',
+  scrim: '#040C1E',
   water: '#060A16',
 };
 

@@ -10,6 +10,7 @@ import {
   SessionScreenFrame,
   TimerControls,
 } from '@/features/sessionScreens';
+import { CONTROL_SIZE, SPACING } from '@/shared/constants/tokens';
 
 import { breatheStrings } from '../strings';
 import { BreatheTitle } from './BreatheTitle';
@@ -17,6 +18,9 @@ import { BreathingGuide } from './BreathingGuide';
 import { BREATHING_HERO_SIZING } from './BreathingRing';
 import { CountdownProvider } from './CountdownProvider';
 import { PausedDialog } from './PausedDialog';
+
+/** The setup screen's two rows of chips. */
+const SETUP_OPTIONS_HEIGHT = 2 * CONTROL_SIZE.minimum + SPACING.sm;
 
 export function BreatheRunningScreen({ session }: { session: Session }): ReactElement {
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
@@ -35,6 +39,7 @@ export function BreatheRunningScreen({ session }: { session: Session }): ReactEl
           ...BREATHING_HERO_SIZING,
           render: (size) => <BreathingGuide session={session} size={size} />,
         }}
+        heroMarginBottom={SETUP_OPTIONS_HEIGHT}
         footer={
           <TimerControls
             session={session}

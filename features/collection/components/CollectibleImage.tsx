@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CollectibleId } from '@/features/pond';
 import { WATER_GRADIENT } from '@/shared/constants/palettes';
-import { RADIUS } from '@/shared/constants/tokens';
+import { DURATION_MS, RADIUS } from '@/shared/constants/tokens';
 import { usePalette } from '@/shared/hooks/usePalette';
 
 import { COLLECTIBLE_ART } from '../collectibleArt';
@@ -20,7 +20,11 @@ export function CollectibleImage({
   isUnlocked: boolean;
 }): ReactElement {
   const palette = usePalette();
-  const imageProps = { source: COLLECTIBLE_ART[id], contentFit: 'contain' } as const;
+  const imageProps = {
+    source: COLLECTIBLE_ART[id],
+    contentFit: 'contain',
+    transition: DURATION_MS.fast,
+  } as const;
   return (
     <View style={[styles.frame, isUnlocked ? styles.water : { backgroundColor: palette.track }]}>
       <Image {...imageProps} style={[StyleSheet.absoluteFill, !isUnlocked && styles.fadedArt]} />

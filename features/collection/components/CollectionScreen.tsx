@@ -12,16 +12,16 @@ import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 import { collectionStrings } from '../strings';
 import { CollectibleCard } from './CollectibleCard';
 
-const MIN_COLUMN_WIDTH = 148;
+const MIN_COLUMN_WIDTHS = { regular: 148, wide: 210 };
 
 /** Each divides the twelve collectibles into full rows. */
-const COLUMN_COUNTS = [6, 4, 3, 2];
+const COLUMN_COUNTS = [4, 3, 2];
 
 /** Just past the screen's edge. The default renders most of the grid before the first frame. */
 const DRAW_DISTANCE = 60;
 
 export function CollectionScreen(): ReactElement {
-  const { width, padding } = useScreenLayout();
+  const { width, padding, mode } = useScreenLayout();
   const { fontScale } = useAccessibilitySettings();
   const totalFed = usePond((state) => state.totalFed);
   const foundText = pondStrings.formatFoundCount(listUnlockedCollectibles(totalFed).length);
@@ -29,8 +29,8 @@ export function CollectionScreen(): ReactElement {
   // Each card brings half of the gap between cards as its own margin.
   const screenPadding = Math.max(padding.left, padding.right) - SPACING.md / 2;
   const gridWidth = Math.min(MAX_WIDTH.grid, width - 2 * screenPadding);
-  const columnCount =
-    COLUMN_COUNTS.find((count) => gridWidth / count >= MIN_COLUMN_WIDTH * fontScale) ?? 1;
+  const minColumnWidth = MIN_COLUMN_WIDTHS[mode === 'wide' ? 'wide' : 'regular'] * fontScale;
+  const columnCount = COLUMN_COUNTS.find((count) => gridWidth / count >= minColumnWidth) ?? 1;
 
   return (
     <PageFrame title={collectionStrings.title}>

@@ -10,10 +10,14 @@ import {
   TimerControls,
 } from '@/features/sessionScreens';
 import { getSound, usePlaybackStatus } from '@/features/sound';
+import { CONTROL_SIZE } from '@/shared/constants/tokens';
 
 import { focusStrings } from '../strings';
 import { FocusCountdown } from './FocusCountdown';
 import { FocusSoundSheet } from './FocusSoundSheet';
+
+/** The setup screen's row of presets. */
+const SETUP_OPTIONS_HEIGHT = CONTROL_SIZE.minimum;
 
 function describeSound(soundId: string | null, isPlaying: boolean): string {
   if (soundId === null) return focusStrings.noSound;
@@ -30,6 +34,7 @@ export function FocusRunningScreen({ session }: { session: Session }): ReactElem
       kind="focus"
       session={session}
       hero={{ render: (size) => <FocusCountdown session={session} size={size} /> }}
+      heroMarginBottom={SETUP_OPTIONS_HEIGHT}
       footer={
         <TimerControls
           session={session}

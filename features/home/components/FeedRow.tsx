@@ -33,6 +33,8 @@ export function FeedRow(): ReactElement {
   const previousUnlockFed = unlocked.at(-1)?.unlockFed ?? 0;
   const fraction = next ? (totalFed - previousUnlockFed) / (next.unlockFed - previousUnlockFed) : 1;
   const hasFood = food > 0;
+  // With large text, the count of found items is left out so that more of the pond shows.
+  const hasCaption = !hasFood || !hasLargeText;
 
   function handleFeed(): void {
     if (!feedKoi()) return;
@@ -50,9 +52,11 @@ export function FeedRow(): ReactElement {
             : homeStrings.allUnlocked}
         </AppText>
         <ProgressBar fraction={fraction} />
-        <AppText variant="caption" color="secondaryText">
-          {hasFood ? pondStrings.formatFoundCount(unlocked.length) : homeStrings.noFoodHint}
-        </AppText>
+        {hasCaption && (
+          <AppText variant="caption" color="secondaryText">
+            {hasFood ? pondStrings.formatFoundCount(unlocked.length) : homeStrings.noFoodHint}
+          </AppText>
+        )}
       </View>
       <PillButton
         size="small"
@@ -67,13 +71,8 @@ export function FeedRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    gap: SPACING.md,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
-    paddingVertical: SPACING.xs,
-  },
-  row: { alignItems: 'center', flexDirection: 'row' },
+  container: { gap: SPACING.md, padding: SPACING.xs },
+  row: { alignItems: 'center', flexDirection: 'row', paddingLeft: SPACING.md },
   progress: { gap: SPACING.xs + SPACING.xxs },
   rowProgress: { flex: 1 },
   button: { paddingHorizontal: SPACING.xxl },

@@ -1,12 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { SceneRegion } from '@/features/backdrop';
 import { COLLECTIBLES, usePond } from '@/features/pond';
 import { PondTouchArea } from '@/features/scene';
 import { useSession } from '@/features/session';
+import { ScrollArea } from '@/shared/components/ScrollArea';
 import { FLOATING_SHADOW, MAX_WIDTH, RADIUS, SPACING } from '@/shared/constants/tokens';
 import { usePalette } from '@/shared/hooks/usePalette';
 import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
@@ -30,7 +31,7 @@ function FadingFrame({ children }: { children: ReactNode }): ReactElement {
 
 export function PondScreen(): ReactElement {
   const palette = usePalette();
-  const { padding, isSideBySide, isCompact } = useScreenLayout();
+  const { padding, isSideBySide } = useScreenLayout();
   const placedItemIds = usePond((state) => state.placedItemIds);
   const placedNames = COLLECTIBLES.filter(({ id }) => placedItemIds.includes(id)).map(({ name }) =>
     name.toLowerCase(),
@@ -51,13 +52,13 @@ export function PondScreen(): ReactElement {
         ]}
       >
         <PondToolbar />
-        <View style={[styles.dock, isSideBySide && isCompact && styles.sideDock]}>
+        <View style={[styles.dock, isSideBySide && styles.sideDock]}>
           <SessionPillSlot />
           <SceneRegion name="panel" style={[styles.panel, { backgroundColor: palette.surface }]}>
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panelContent}>
+            <ScrollArea contentContainerStyle={styles.panelContent}>
               <FeedRow />
               <SessionTiles />
-            </ScrollView>
+            </ScrollArea>
           </SceneRegion>
         </View>
       </View>

@@ -56,7 +56,9 @@ export function SessionTiles(): ReactElement {
               size={ICON_SIZE.large}
               style={!hasLargeText && styles.icon}
             />
-            <AppText variant="strong">{name}</AppText>
+            <AppText variant="strong" style={hasLargeText && styles.wideName}>
+              {name}
+            </AppText>
             <AppText variant="caption" color="secondaryText">
               {sharedStrings.formatShortMinutes(minutes)}
             </AppText>
@@ -70,13 +72,15 @@ export function SessionTiles(): ReactElement {
 const styles = StyleSheet.create({
   tiles: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  tile: { alignItems: 'center', borderRadius: RADIUS.panel, paddingVertical: SPACING.md },
-  narrowTile: { flex: 1 },
+  tile: { alignItems: 'center', borderRadius: RADIUS.panel },
+  narrowTile: { flex: 1, paddingVertical: SPACING.md },
   wideTile: {
     columnGap: SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
+  wideName: { flexGrow: 1 },
   icon: { marginBottom: SPACING.xs },
 });

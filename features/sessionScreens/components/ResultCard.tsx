@@ -1,12 +1,13 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { Session } from '@/features/session';
 import { AppText } from '@/shared/components/AppText';
 import { ModalTitle } from '@/shared/components/overlay/ModalTitle';
 import { PillButton } from '@/shared/components/PillButton';
+import { ScrollArea } from '@/shared/components/ScrollArea';
 import { DURATION_MS, MAX_WIDTH, RADIUS, SPACING } from '@/shared/constants/tokens';
 import { useAccessibilitySettings } from '@/shared/hooks/useAccessibilitySettings';
 import { usePalette } from '@/shared/hooks/usePalette';
@@ -28,37 +29,48 @@ export function ResultCard({
 }): ReactElement {
   const palette = usePalette();
   const { isSideBySide, isCompact } = useScreenLayout();
-  // Large text on a short screen needs the art's space to keep the button in view.
-  const hasArt = !(useAccessibilitySettings().hasLargeText && isCompact);
-  const isRow = hasArt && isSideBySide && isCompact;
+  const { hasLargeText } = useAccessibilitySettings();
+  // Large text on a short screen needs the art's space.
+  const hasArt = !(hasLargeText && isCompact);
+  const art = hasArt && (
+    <Image
+      source={result.kind === 'sleep' ? NIGHT_ART : DAY_ART}
+      transition={DURATION_MS.fast}
+      style={isSideBySide ? styles.sideArt : styles.topArt}
+    />
+  );
+
   return (
     <Animated.View
-      entering={FadeInDown.duration(DURATION_MS.slow)}
-      style={[styles.card, isRow && styles.rowCard, { backgroundColor: palette.surface }]}
+      // A deferred Sleep result appears in a frame that has already faded in.
+      entering={result.kind === 'sleep' ? FadeIn.duration(DURATION_MS.slow) : undefined}
+      style={[
+        styles.card,
+        isSideBySide && styles.wideCard,
+        { backgroundColor: palette.surface, borderColor: palette.track },
+      ]}
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={isRow && styles.row}>
-        {hasArt && (
-          <Image
-            source={result.kind === 'sleep' ? NIGHT_ART : DAY_ART}
-            style={isRow ? styles.rowPart : styles.art}
-          />
-        )}
-        <View style={[styles.content, isRow && styles.rowPart]}>
-          <ModalTitle variant="display">
-            {sessionScreenStrings.formatResultTitle(result.foodAwarded)}
-          </ModalTitle>
-          <AppText color="secondaryText" isCentered>
-            {sessionScreenStrings.resultMessages[result.kind](
-              roundUpToMinutes(result.plannedSeconds),
-            )}
-          </AppText>
-          <PillButton
-            label={sessionScreenStrings.backToPond}
-            onPress={onClose}
-            style={styles.button}
-          />
-        </View>
-      </ScrollView>
+      {isSideBySide && art}
+      <View style={isSideBySide ? styles.sideContent : styles.content}>
+        <ScrollArea>
+          {!isSideBySide && art}
+          <View style={styles.text}>
+            <ModalTitle variant={hasLargeText ? 'heading' : 'display'}>
+              {sessionScreenStrings.formatResultTitle(result.foodAwarded)}
+            </ModalTitle>
+            <AppText color="secondaryText" isCentered>
+              {sessionScreenStrings.resultMessages[result.kind](
+                roundUpToMinutes(result.plannedSeconds),
+              )}
+            </AppText>
+          </View>
+        </ScrollArea>
+        <PillButton
+          label={sessionScreenStrings.backToPond}
+          onPress={onClose}
+          style={styles.button}
+        />
+      </View>
     </Animated.View>
   );
 }
@@ -66,15 +78,17 @@ export function ResultCard({
 const styles = StyleSheet.create({
   card: {
     borderRadius: RADIUS.sheet,
+    borderWidth: 1,
     flexShrink: 1,
     maxWidth: MAX_WIDTH.sheet,
     overflow: 'hidden',
     width: '100%',
   },
-  rowCard: { maxWidth: MAX_WIDTH.content },
-  row: { flexDirection: 'row' },
-  rowPart: { width: '50%' },
-  art: { aspectRatio: ART_ASPECT_RATIO, width: '100%' },
-  content: { gap: SPACING.xs, padding: SPACING.xxl },
-  button: { marginTop: SPACING.xl },
+  wideCard: { flexDirection: 'row', maxWidth: MAX_WIDTH.content },
+  topArt: { aspectRatio: ART_ASPECT_RATIO, width: '100%' },
+  sideArt: { width: '50%' },
+  content: { flexShrink: 1 },
+  sideContent: { flex: 1 },
+  text: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xxl },
+  button: { margin: SPACING.xxl, marginTop: SPACING.xl },
 });

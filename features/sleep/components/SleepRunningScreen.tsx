@@ -11,6 +11,8 @@ import { SoundBar } from './SoundBar';
 
 /** The countdown has no ring, so it needs less of the pond than Focus does. */
 const HERO_SCALE = 0.78;
+/** Raises the countdown above the moon's reflection. */
+const HERO_MARGIN_BOTTOM = 120;
 
 export function SleepRunningScreen({ session }: { session: Session }): ReactElement {
   const [overlay, setOverlay] = useState<'sound' | 'end' | null>(null);
@@ -29,6 +31,7 @@ export function SleepRunningScreen({ session }: { session: Session }): ReactElem
           scale: HERO_SCALE,
           render: (size) => <SleepCountdown session={session} size={size} />,
         }}
+        heroMarginBottom={HERO_MARGIN_BOTTOM}
         footer={
           <>
             <SoundBar sound={sound} onChangeSound={() => setOverlay('sound')} />

@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   card: {
     backgroundColor: PALETTES.sleep.surface,
     borderRadius: RADIUS.panel,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
 });

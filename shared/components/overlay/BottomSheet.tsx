@@ -1,27 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  FadeInDown,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import {
-  CONTROL_SIZE,
-  DURATION_MS,
-  MAX_WIDTH,
-  RADIUS,
-  SPACING,
-  SPRING,
-} from '@/shared/constants/tokens';
+import { CONTROL_SIZE, MAX_WIDTH, RADIUS, SPACING, SPRING } from '@/shared/constants/tokens';
 import { usePalette } from '@/shared/hooks/usePalette';
 import { sharedStrings } from '@/shared/strings';
 
 import { RoundButton } from '../RoundButton';
+import { ScrollArea } from '../ScrollArea';
 import { ModalFrame } from './ModalFrame';
 import { ModalTitle } from './ModalTitle';
 
@@ -62,29 +51,37 @@ function SheetCard({ title, onClose, children }: BottomSheetProps): ReactElement
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
   return (
-    <Animated.View entering={FadeInDown.duration(DURATION_MS.normal)} style={styles.sheet}>
-      <Animated.View style={[styles.card, { backgroundColor: palette.surface }, dragStyle]}>
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.header}>
-            <View style={[styles.handle, { backgroundColor: palette.track }]} />
-            <View style={styles.title}>
-              <ModalTitle variant="title">{title}</ModalTitle>
-            </View>
-            <RoundButton icon={X} label={sharedStrings.close} onPress={onClose} />
+    <Animated.View
+      style={[
+        styles.card,
+        { backgroundColor: palette.surface, borderColor: palette.track },
+        dragStyle,
+      ]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} style={styles.header}>
+          <View style={[styles.handle, { backgroundColor: palette.track }]} />
+          <View style={styles.title}>
+            <ModalTitle variant="title">{title}</ModalTitle>
           </View>
-        </GestureDetector>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      </Animated.View>
+          <RoundButton icon={X} label={sharedStrings.close} onPress={onClose} />
+        </View>
+      </GestureDetector>
+      <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   area: { justifyContent: 'flex-end' },
-  sheet: { flexShrink: 1, maxWidth: MAX_WIDTH.sheet, width: '100%' },
-  card: { borderRadius: RADIUS.sheet, flexShrink: 1, overflow: 'hidden' },
+  card: {
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    flexShrink: 1,
+    maxWidth: MAX_WIDTH.sheet,
+    overflow: 'hidden',
+    width: '100%',
+  },
   header: {
     alignItems: 'center',
     flexDirection: 'row',

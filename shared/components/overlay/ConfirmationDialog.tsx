@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_WIDTH, RADIUS, SPACING } from '@/shared/constants/tokens';
+import { useAccessibilitySettings } from '@/shared/hooks/useAccessibilitySettings';
 import { usePalette } from '@/shared/hooks/usePalette';
 
 import { AppText } from '../AppText';
 import { PillButton } from '../PillButton';
+import { ScrollArea } from '../ScrollArea';
 import { ModalFrame } from './ModalFrame';
 import { ModalTitle } from './ModalTitle';
 
@@ -26,7 +28,7 @@ interface ConfirmationDialogProps {
   children?: ReactNode;
 }
 
-/** Open while it is mounted. */
+/** Open while it is mounted. A long message scrolls, and the actions stay in view. */
 export function ConfirmationDialog({
   title,
   message,
@@ -36,18 +38,22 @@ export function ConfirmationDialog({
   children,
 }: ConfirmationDialogProps): ReactElement {
   const palette = usePalette();
+  const maxWidth = MAX_WIDTH.dialog * Math.max(useAccessibilitySettings().fontScale, 1);
   return (
     <ModalFrame label={title} onClose={onClose}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={[styles.card, { backgroundColor: palette.surface }]}
-        contentContainerStyle={styles.content}
+      <View
+        style={[
+          styles.card,
+          { backgroundColor: palette.surface, borderColor: palette.track, maxWidth },
+        ]}
       >
-        <ModalTitle>{title}</ModalTitle>
-        <AppText color="secondaryText" isCentered>
-          {message}
-        </AppText>
-        {children}
+        <ScrollArea contentContainerStyle={styles.content}>
+          <ModalTitle>{title}</ModalTitle>
+          <AppText color="secondaryText" isCentered>
+            {message}
+          </AppText>
+          {children}
+        </ScrollArea>
         <View style={styles.actions}>
           {confirmAction && (
             <PillButton
@@ -58,13 +64,19 @@ export function ConfirmationDialog({
           )}
           <PillButton {...cancelAction} variant={confirmAction ? 'neutral' : 'primary'} />
         </View>
-      </ScrollView>
+      </View>
     </ModalFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.sheet, flexGrow: 0, maxWidth: MAX_WIDTH.dialog, width: '100%' },
-  content: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.xxl },
-  actions: { gap: SPACING.sm, marginTop: SPACING.md },
+  card: {
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    flexShrink: 1,
+    overflow: 'hidden',
+    width: '100%',
+  },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xxl },
+  actions: { gap: SPACING.sm, padding: SPACING.xl },
 });

@@ -1,6 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, {
+  Easing,
+  FadeIn,
+  FadeOut,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { DURATION_MS } from '@/shared/constants/tokens';
 import { useAccessibilitySettings } from '@/shared/hooks/useAccessibilitySettings';
@@ -12,6 +19,8 @@ import { OverlayPortal } from './OverlayPortal';
 
 const BACKDROP_OPACITY = 0.55;
 const OPAQUE_BACKDROP_OPACITY = 0.96;
+/** The content rises by this many points while the frame fades in. */
+const ENTRY_OFFSET = 32;
 
 interface ModalFrameProps {
   label: string;
@@ -37,6 +46,13 @@ export function ModalFrame({
   const { isTransparencyReduced } = useAccessibilitySettings();
   const opacity =
     isBackdropOpaque || isTransparencyReduced ? OPAQUE_BACKDROP_OPACITY : BACKDROP_OPACITY;
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: DURATION_MS.normal, easing: Easing.out(Easing.cubic) }));
+  }, [offset]);
+
   return (
     <OverlayPortal onClose={onClose}>
       <Animated.View
@@ -53,7 +69,7 @@ export function ModalFrame({
           }}
           style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim, opacity }]}
         />
-        <View
+        <Animated.View
           role="dialog"
           collapsable={false}
           aria-label={label}
@@ -67,10 +83,11 @@ export function ModalFrame({
               paddingRight: padding.right,
             },
             style,
+            entryStyle,
           ]}
         >
           {children}
-        </View>
+        </Animated.View>
       </Animated.View>
     </OverlayPortal>
   );
