@@ -50,12 +50,19 @@ export const SCREEN_SEQUENCE: ScreenStep[] = [
         page.getByRole('img', { name: 'In', exact: true }).waitFor(),
       ),
   },
-  { name: 'breathe-paused', run: (page) => clickControls(page, 'Pause') },
-  { name: 'sleep-setup', run: (page) => clickControls(page, 'End', /^Sleep, /) },
+  { name: 'breathe-end', run: (page) => clickControls(page, 'End') },
+  { name: 'breathe-paused', run: (page) => clickControls(page, 'Keep going', 'Pause') },
+  {
+    name: 'breathe-result',
+    run: (page) => clickControls(page, 'Resume').then(() => finishSession(page)),
+  },
+  { name: 'sleep-setup', run: (page) => clickControls(page, 'Back to the pond', /^Sleep, /) },
   { name: 'sleep-running', run: (page) => clickControls(page, 'Start') },
   { name: 'sleep-sound', run: (page) => clickControls(page, /change sound/) },
+  { name: 'sleep-paused', run: (page) => clickControls(page, 'Close', 'Pause sound') },
+  { name: 'sleep-end', run: (page) => clickControls(page, 'End') },
   {
     name: 'sleep-result',
-    run: (page) => clickControls(page, 'Close').then(() => finishSession(page)),
+    run: (page) => clickControls(page, 'Keep going').then(() => finishSession(page)),
   },
 ];

@@ -12,7 +12,7 @@ const COLOR_SCHEMES = ['light', 'dark'] as const;
 const DEVICE_SCALE_FACTOR = 2;
 
 /** Long enough for the countdown to tick and the pond to ease to a new light. */
-const TRANSITION_MS = 1200;
+const TRANSITION_MS = 1600;
 
 const MAIN_SEQUENCE = { options: { sampleData: SCREEN_SAMPLE_DATA }, steps: SCREEN_SEQUENCE };
 

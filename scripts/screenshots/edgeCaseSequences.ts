@@ -110,6 +110,14 @@ export const EDGE_CASE_SEQUENCES: ScreenshotSequence[] = [
     ],
   },
   {
+    options: { path: '/session/sleep?min=15' },
+    steps: [
+      { name: 'sleep-conflict', run: (page) => clickControls(page, 'Show the pond', /^Focus, /) },
+      { name: 'sleep-fading', run: (page) => skipTime(page, 14.5 * MINUTE_MS) },
+      { name: 'sleep-finished', run: (page) => page.getByRole('dialog').waitFor() },
+    ],
+  },
+  {
     options: {},
     steps: [
       { name: 'error-render', run: causeRenderError },
