@@ -2,12 +2,10 @@ import assert from 'node:assert/strict';
 
 import { BYTECODE_BUDGET_MB, exportBundle, PHONE_PLATFORMS } from './exportBundle';
 
-const MEGABYTE_BYTES = 1_000_000;
 const NON_SHIPPED_PATTERN = /^\/(dev|test|__tests__|e2e|scripts)\//;
 
 for (const platform of PHONE_PLATFORMS) {
-  const { bytecodeBytes, sourcePaths } = exportBundle(platform);
-  const bytecodeMb = bytecodeBytes / MEGABYTE_BYTES;
+  const { bytecodeMb, sourcePaths } = exportBundle(platform);
   console.log(`${platform}: ${bytecodeMb.toFixed(2)} MB, ${sourcePaths.length} modules`);
 
   assert.ok(

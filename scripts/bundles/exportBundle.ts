@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { runOfflineScript } from './runOfflineScript';
 
+const BYTES_PER_MEGABYTE = 1_000_000;
+
 export const BYTECODE_BUDGET_MB = 6.5;
 
 export const PHONE_PLATFORMS = ['ios', 'android'] as const;
@@ -11,7 +13,7 @@ export const PHONE_PLATFORMS = ['ios', 'android'] as const;
 type PhonePlatform = (typeof PHONE_PLATFORMS)[number];
 
 interface ExportedBundle {
-  bytecodeBytes: number;
+  bytecodeMb: number;
   /** The path of every bundled module, with a leading slash, relative to the project root. */
   sourcePaths: string[];
 }
@@ -37,7 +39,7 @@ export function exportBundle(platform: PhonePlatform): ExportedBundle {
     );
     const bundlePath = path.join(outputDirectory, fileMetadata[platform].bundle);
     return {
-      bytecodeBytes: fs.statSync(bundlePath).size,
+      bytecodeMb: fs.statSync(bundlePath).size / BYTES_PER_MEGABYTE,
       sourcePaths: readJson<{ sources: string[] }>(`${bundlePath}.map`).sources,
     };
   } finally {
