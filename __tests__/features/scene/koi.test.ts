@@ -107,6 +107,22 @@ describe('in Breathe', () => {
     expect(Math.min(...measureOrbitRadii(1))).toBeGreaterThan(PHONE_RING.radius);
   });
 
+  it('turns a koi that opposes the circle away from the cue', () => {
+    const scene = createPond({ mode: 'breathe', ring: PHONE_RING });
+    const [koi] = scene.koi;
+    const startDistance = 110;
+    // Above the ring, heading counterclockwise and a little inward.
+    Object.assign(koi, {
+      x: PHONE_RING.x,
+      y: PHONE_RING.y - startDistance,
+      heading: 0.97 * Math.PI,
+    });
+
+    const distances = simulateScene(scene, 4, () => getDistance(koi, PHONE_RING));
+
+    expect(Math.min(...distances)).toBeGreaterThan(0.85 * startDistance);
+  });
+
   it('draws the koi inward when the breath is out', () => {
     expect(getAverage(measureOrbitRadii(0))).toBeLessThan(getAverage(measureOrbitRadii(1)) - 25);
   });

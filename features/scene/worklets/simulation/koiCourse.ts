@@ -53,6 +53,7 @@ const LANE_NARROWING = 0.7;
 const INHALATION_LEAD = 2.5;
 export const ORBIT_GAP = 36;
 const ORBIT = { laneWidth: 26, speed: 44, turnRadius: 36, correctionDistance: 34 };
+const ORBIT_ENTRY = { maxAlignment: -0.15, range: 40, speed: 80, turnRadius: 28 };
 /** Speed factors: a koi speeds up to close a gap, and to return to its radius. */
 const ORBIT_SPEED_FACTORS = { minSpacing: 0.55, maxSpacing: 1.5, base: 0.8, perInwardAngle: 0.7 };
 
@@ -165,5 +166,10 @@ export function planOrbit(scene: PondScene, school: Koi[], koi: Koi, ring: Scene
   const spacingFactor = clamp(getOrbitGapRatio(school, koi, ring), minSpacing, maxSpacing);
   const speed = ORBIT.speed * spacingFactor * (base + Math.abs(inwardAngle) * perInwardAngle);
   const tangent = getBearing(ring, koi) + Math.PI / 2;
+  // A koi that swims against the circle turns around on the outside, away from the cue.
+  const isOpposing = Math.cos(koi.heading - tangent) < ORBIT_ENTRY.maxAlignment;
+  if (isOpposing && distance < radius + ORBIT_ENTRY.range) {
+    return createCourse(getBearing(ring, koi), ORBIT_ENTRY.speed, ORBIT_ENTRY.turnRadius);
+  }
   return createCourse(tangent + inwardAngle + leadAngle, speed, ORBIT.turnRadius);
 }
