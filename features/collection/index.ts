@@ -1,1 +1,2 @@
+export * from './collectibleArt';
 export * from './components/CollectionScreen';

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { BackdropProvider } from '@/features/backdrop';
+import { COLLECTIBLE_ART } from '@/features/collection';
 import { useLinkNavigation } from '@/features/links';
 import { SessionContext } from '@/features/session';
 import { PendingResult, useSessionNavigation } from '@/features/sessionScreens';
@@ -39,7 +40,7 @@ export function AppLayout(): ReactElement {
 function RouteToasts(): ReactElement {
   return (
     <PaletteContext value={useRouteAppearance().paletteName}>
-      <ToastHost />
+      <ToastHost images={COLLECTIBLE_ART} />
     </PaletteContext>
   );
 }

@@ -36,6 +36,7 @@ export function createPondStore({
       if (unlocked) {
         toastStore.getState().enqueueToast({
           text: pondStrings.formatUnlockMessage(unlocked.name),
+          imageKey: unlocked.id,
           action: {
             label: pondStrings.place,
             onPress: () => get().setItemPlaced(unlocked.id, true),

@@ -1,7 +1,9 @@
+import { Image } from 'expo-image';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 
+import { WATER_GRADIENT } from '@/shared/constants/palettes';
 import {
   CONTROL_SIZE,
   DURATION_MS,
@@ -23,9 +25,10 @@ import { PressableScale } from './PressableScale';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 6000;
 const SCREEN_READER_DURATION_FACTOR = 2.5;
+const IMAGE_SIZE = { width: 55, height: 44 };
 
 /** Shows and announces the queued toasts one at a time. The queue waits in the background. */
-export function ToastHost(): ReactElement {
+export function ToastHost({ images }: { images: Record<string, number> }): ReactElement {
   const palette = usePalette();
   const { accessibility } = useServices();
   const { top, padding } = useScreenLayout();
@@ -55,6 +58,11 @@ export function ToastHost(): ReactElement {
           exiting={FadeOut.duration(DURATION_MS.fast)}
           style={[styles.toast, { backgroundColor: palette.toast }]}
         >
+          {toast.imageKey && (
+            <View style={styles.imageFrame}>
+              <Image testID="toastImage" source={images[toast.imageKey]} style={IMAGE_SIZE} />
+            </View>
+          )}
           <AppText variant="label" color="onToast" style={styles.text}>
             {toast.text}
           </AppText>
@@ -87,6 +95,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     maxWidth: MAX_WIDTH.sheet,
     paddingHorizontal: SPACING.xl,
+  },
+  imageFrame: {
+    backgroundImage: WATER_GRADIENT,
+    borderRadius: RADIUS.card,
+    marginLeft: SPACING.sm - SPACING.xl,
+    marginRight: SPACING.md,
+    marginVertical: SPACING.sm,
+    overflow: 'hidden',
   },
   text: { paddingVertical: SPACING.md },
   action: {

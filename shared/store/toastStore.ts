@@ -4,6 +4,8 @@ import { createStoreContext } from './createStoreContext';
 
 interface ToastMessage {
   text: string;
+  /** A key of the ToastHost's `images`. */
+  imageKey?: string;
   action?: { label: string; onPress: () => void };
 }
 

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { COLLECTIBLE_ART } from '@/features/collection';
 import { createServicesWithPond } from '@/test/createServicesWithPond';
 import { advanceTime, pressControl, renderApp } from '@/test/renderApp';
 
@@ -36,6 +37,12 @@ test("the unlock toast's Place adds the item to the pond's description", async (
   await pressFeedRepeatedly(1);
   await pressControl('Place');
   expect(screen.getByLabelText(/^A painted pond .* pink lotus\.$/)).toBeOnTheScreen();
+});
+
+test("the unlock toast shows the item's painting", async () => {
+  await renderApp(await createServicesWithPond({ food: 1, totalFed: 5 }));
+  await pressFeedRepeatedly(1);
+  expect(screen.getByTestId('toastImage')).toHaveProp('source', [COLLECTIBLE_ART.goldenKoi]);
 });
 
 test('two quick unlocks show their toasts in turn', async () => {
