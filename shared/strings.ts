@@ -2,7 +2,7 @@ export const sharedStrings = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  writeFailed: "That couldn't be saved. Check that your phone has free space, then try again.",
+  writeFailed: 'That couldn’t be saved. Check that your device has free space, then try again.',
   errorTitle: 'Something went wrong',
   errorMessage: 'Your pond, your history and any running timer are safe.',
   retry: 'Try again',

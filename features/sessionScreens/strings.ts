@@ -24,7 +24,7 @@ export const sessionScreenStrings = {
   formatMinutesLeft: (minutes: number): string => `${sharedStrings.formatMinutes(minutes)} left`,
   endTitle: 'End this session?',
   endMessages: {
-    focus: "It will earn no food and won't count in your stats.",
+    focus: 'It will earn no food and won’t count in your stats.',
     breathe: 'Ending early earns no food.',
     sleep: 'The sound will stop.\nEnding early earns no food.',
   },

@@ -14,7 +14,7 @@ export const soundStrings = {
   noSound: 'No sound',
   stopPreviewHint: 'Stops the preview',
   lockScreenArtist: 'Stillpond',
-  formatPreviewFailed: (title: string): string => `${title} couldn't be played. Try another sound.`,
-  formatSoundSkipped: (title: string): string => `${title} couldn't be played, so it was skipped.`,
+  formatPreviewFailed: (title: string): string => `${title} couldn’t be played. Try another sound.`,
+  formatSoundSkipped: (title: string): string => `${title} couldn’t be played, so it was skipped.`,
   allSoundsFailed: 'No sound could be played. The timer keeps running.',
 } as const;

@@ -1,8 +1,8 @@
 export const startupStrings = {
   unreadable: {
-    title: "Your pond couldn't be opened",
+    title: 'Your pond couldn’t be opened',
     message:
-      'Nothing has been deleted. Check that your phone has free space, then try again. If that fails, start fresh and restore a backup.',
+      'Nothing has been deleted. Check that your device has free space, then try again. If that fails, start fresh and restore a backup.',
   },
   newerVersion: {
     title: 'Stillpond needs an update',
@@ -12,8 +12,8 @@ export const startupStrings = {
   startFresh: 'Start fresh',
   startFreshTitle: 'Start with a new pond?',
   startFreshMessage:
-    'The old file is set aside and stays on this phone until you erase all data. If you have a backup, restore it in Settings.',
+    'The old file is set aside and stays on this device until you erase all data. If you have a backup, restore it in Settings.',
   startFreshAction: 'Start a new pond',
-  startFreshFailed: "The old file couldn't be set aside, so nothing has changed.",
-  retryFailed: "It still couldn't be opened.",
+  startFreshFailed: 'The old file couldn’t be set aside, so nothing has changed.',
+  retryFailed: 'It still couldn’t be opened.',
 } as const;

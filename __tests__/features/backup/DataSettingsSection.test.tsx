@@ -29,7 +29,7 @@ test('the export row is busy until the share sheet closes', async () => {
 test('the confirmation says what the backup holds and what it replaces', async () => {
   await openSettings();
   await pressControl('Restore a backup');
-  expect(screen.getByText(/The backup from 7 January 2027 replaces/)).toBeOnTheScreen();
+  expect(screen.getByText(/The backup from 7 January 2027 will replace/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Food: 4 now, 12 in the backup')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Sessions: \d+ now, 5 in the backup/)).toBeOnTheScreen();
 });

@@ -67,7 +67,7 @@ describe('export', () => {
     const app = await launchRuntime();
     app.services.backupFiles.shareFile.mockRejectedValue(new Error('ENOSPC'));
     await finishOperation(app.backupStore.getState().exportBackup());
-    expect(listToastTexts(app)).toEqual([expect.stringContaining("The backup couldn't be made")]);
+    expect(listToastTexts(app)).toEqual([expect.stringContaining('The backup couldn’t be made')]);
   });
 });
 

@@ -72,7 +72,7 @@ describe('End confirmation', () => {
     await renderRunningFocus();
     await pressControl('End');
     expect(
-      screen.getByText("It will earn no food and won't count in your stats."),
+      screen.getByText('It will earn no food and won’t count in your stats.'),
     ).toBeOnTheScreen();
   });
 

@@ -145,7 +145,7 @@ test('a link whose session cannot be saved opens the Pond with the error message
   runtime.services.databaseFile.failWritesAfter(0);
   runtime.services.linkSource.openLink('app://session/focus');
   expect(runtime.linkDestinationStore.getState()).toBe('pond');
-  expect(listToastTexts(runtime)).toEqual([expect.stringContaining("couldn't be saved")]);
+  expect(listToastTexts(runtime)).toEqual([expect.stringContaining('couldn’t be saved')]);
 });
 
 test.each(['current', 'toggle-sound', 'next-sound'])(

@@ -14,12 +14,12 @@ async function launchWithFailures(soundIds: string[]) {
 test('a sound that fails to load is skipped, with a message', async () => {
   const app = await startSoundSession({}, await launchWithFailures(['rain-on-leaves']));
   expect(app.audio.getAudibleVolumes()).toEqual({ 'slow-waves': 1 });
-  expect(listToastTexts(app)).toEqual(["Rain on leaves couldn't be played, so it was skipped."]);
+  expect(listToastTexts(app)).toEqual(['Rain on leaves couldn’t be played, so it was skipped.']);
 });
 
 test('consecutive failures share one message', async () => {
   const app = await startSoundSession({}, await launchWithFailures(ALL_SOUND_IDS.slice(0, 3)));
-  expect(listToastTexts(app)).toEqual(["Rain on leaves couldn't be played, so it was skipped."]);
+  expect(listToastTexts(app)).toEqual(['Rain on leaves couldn’t be played, so it was skipped.']);
 });
 
 test('a skip does not change the preferred sound', async () => {
@@ -73,7 +73,7 @@ test('a preview that fails to load stops, with a message', async () => {
   const app = await launchWithFailures(['koto-garden']);
   await runAudioAction(() => app.soundController.setPreviewSound(getSound('koto-garden')));
   expect(app.services.audioOutput.getLivePlayers()).toEqual([]);
-  expect(listToastTexts(app)).toEqual(["Koto garden couldn't be played. Try another sound."]);
+  expect(listToastTexts(app)).toEqual(['Koto garden couldn’t be played. Try another sound.']);
 });
 
 test('the sound still plays when the audio mode cannot be set', async () => {

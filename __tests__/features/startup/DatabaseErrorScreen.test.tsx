@@ -28,7 +28,7 @@ async function startFresh() {
 
 test('a damaged file gets an explanation and is left unchanged', async () => {
   const { databaseFile } = await renderWithDamagedFile();
-  expect(screen.getByText("Your pond couldn't be opened")).toBeOnTheScreen();
+  expect(screen.getByText('Your pond couldn’t be opened')).toBeOnTheScreen();
   expect(dropFirstPage(databaseFile.exportBytes())).toEqual(dropFirstPage(DAMAGED_BYTES));
 });
 
@@ -51,7 +51,7 @@ test('Try again opens the pond once the failure has passed', async () => {
 test('Try again says so when it fails too', async () => {
   await renderWithDamagedFile();
   await pressControl('Try again');
-  expect(screen.getByText("It still couldn't be opened.")).toBeOnTheScreen();
+  expect(screen.getByText('It still couldn’t be opened.')).toBeOnTheScreen();
 });
 
 test('Start fresh keeps the old file', async () => {
@@ -75,5 +75,5 @@ test('Start fresh says so when the old file cannot be renamed', async () => {
   const { databaseFile } = await renderWithDamagedFile();
   jest.spyOn(databaseFile, 'archiveFile').mockRejectedValue(new Error('EACCES'));
   await startFresh();
-  expect(screen.getByText(/The old file couldn't be set aside/)).toBeOnTheScreen();
+  expect(screen.getByText(/The old file couldn’t be set aside/)).toBeOnTheScreen();
 });
