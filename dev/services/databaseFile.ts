@@ -32,7 +32,7 @@ export async function createPreviewDatabaseFile(sqlJs: SqlJsStatic): Promise<Dat
         ...database,
         runStatement: (sql, parameters) => {
           scheduleSave();
-          return database.runStatement(sql, parameters);
+          database.runStatement(sql, parameters);
         },
       };
     },

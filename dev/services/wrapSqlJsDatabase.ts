@@ -6,7 +6,7 @@ import type { Database, SqlValue } from '@/shared/services/Database';
 export function wrapSqlJsDatabase(connection: SqlJsDatabase): Database {
   return {
     executeScript: (sql) => void connection.exec(sql),
-    runStatement: (sql, parameters = []) => connection.run(sql, parameters).getRowsModified(),
+    runStatement: (sql, parameters = []) => void connection.run(sql, parameters),
     selectRows: <Row>(sql: string, parameters: SqlValue[] = []): Row[] => {
       const statement = connection.prepare(sql, parameters);
       try {
