@@ -61,6 +61,10 @@ export function checkAndroidProject(directory: string, expected: VariantExpectat
     assert.equal((await readApplication()).$['android:allowBackup'], 'false');
   });
 
+  test('Android does not mirror the layout in a right-to-left locale', async () => {
+    assert.equal((await readApplication()).$['android:supportsRtl'], 'false');
+  });
+
   test('Android declares the media playback service', () => {
     assert.match(readText('AndroidManifest.xml'), /foregroundServiceType="mediaPlayback"/);
   });
