@@ -74,7 +74,7 @@ export function PondBackdrop({ routeMode, light, isCovered }: PondBackdropProps)
       </View>
       {gardenHeight === 0 && statusBarHeight > 0 && (
         <View style={[styles.statusBar, { height: statusBarHeight * STATUS_TEXT_HEIGHT_RATIO }]}>
-          <EdgeScrim edge="top" isCompact />
+          <EdgeScrim edge="top" fade="short" />
         </View>
       )}
     </View>

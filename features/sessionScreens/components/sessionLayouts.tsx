@@ -22,7 +22,7 @@ function TitleArea({ children }: { children: ReactNode }): ReactElement {
     <View
       style={{ paddingTop: padding.top, paddingLeft: padding.left, paddingRight: padding.right }}
     >
-      <EdgeScrim edge="top" isCompact={isCompact} />
+      <EdgeScrim edge="top" fade={isCompact ? 'short' : 'regular'} />
       {children}
     </View>
   );
@@ -45,7 +45,7 @@ export function StackedLayout({
         <View style={styles.column}>{options}</View>
       </ScrollArea>
       <View style={[styles.footerArea, sidePadding, { paddingBottom: padding.bottom }]}>
-        <EdgeScrim edge="bottom" isCompact={isCompact} />
+        <EdgeScrim edge="bottom" fade={isCompact ? 'short' : 'regular'} />
         <View style={[styles.column, styles.footer]}>{footer}</View>
       </View>
     </>
@@ -63,7 +63,7 @@ export function SideBySideLayout({
   return (
     <>
       <View style={styles.sideScrim}>
-        <EdgeScrim edge="right" />
+        <EdgeScrim edge="right" fade="long" />
       </View>
       <TitleArea>{titleBar}</TitleArea>
       <View style={[styles.row, { paddingLeft: padding.left, paddingRight: padding.right }]}>
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   footerArea: { paddingTop: SPACING.lg },
   footer: { minHeight: MIN_FOOTER_HEIGHT },
   row: { flex: 1, flexDirection: 'row', gap: SPACING.lg },
-  sideScrim: { ...StyleSheet.absoluteFill, left: '52%', pointerEvents: 'none' },
+  sideScrim: { ...StyleSheet.absoluteFill, left: '58%', pointerEvents: 'none' },
   sideColumn: { flex: 1, gap: SPACING.lg, justifyContent: 'center', paddingTop: SPACING.sm },
   sideOptions: { flexGrow: 0 },
 });

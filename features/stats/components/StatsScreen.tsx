@@ -44,6 +44,7 @@ export function StatsScreen(): ReactElement {
         <StatsSummary stats={stats} />
         <Image
           source={require('@/assets/art/garden-banner.webp')}
+          contentPosition="bottom"
           transition={DURATION_MS.fast}
           style={[styles.banner, { minHeight: minBannerHeight }]}
         />

@@ -9,8 +9,8 @@ import { createNodeRenderer } from '../stills/createNodeRenderer';
 import { readTextureFile } from '../stills/readTextureFile';
 import { writeOutputFile } from '../toolkit';
 
-const WIDTH_PIXELS = 1200;
-const HEIGHT_PIXELS = 500;
+const WIDTH_PIXELS = 1600;
+const HEIGHT_PIXELS = 880;
 const WEBP_QUALITY = 88;
 
 /** Draws the daytime garden with the app's own drawing code. */
