@@ -32,7 +32,7 @@ export function ToastHost({ images }: { images: Record<string, number> }): React
   const palette = usePalette();
   const { accessibility } = useServices();
   const { top, padding } = useScreenLayout();
-  const { isScreenReaderEnabled } = useAccessibilitySettings();
+  const { isScreenReaderEnabled, hasLargeText } = useAccessibilitySettings();
   const isVisible = useAppState() !== 'background';
   const toast = useToasts((state) => state.queue.at(0));
   const dismissToast = useToasts((state) => state.dismissToast);
@@ -58,7 +58,7 @@ export function ToastHost({ images }: { images: Record<string, number> }): React
           exiting={FadeOut.duration(DURATION_MS.fast)}
           style={[styles.toast, { backgroundColor: palette.toast }]}
         >
-          {toast.imageKey && (
+          {toast.imageKey && !hasLargeText && (
             <View style={styles.imageFrame}>
               <Image testID="toastImage" source={images[toast.imageKey]} style={IMAGE_SIZE} />
             </View>
