@@ -47,6 +47,6 @@ module.exports = {
   ],
   // The first route test of a run also transforms React Native and the router.
   testTimeout: 600_000,
-  // Each test file loads its own CanvasKit, whose memory a worker does not give back.
-  workerIdleMemoryLimit: '2GB',
+  // Each test file loads its own CanvasKit. Restarting a worker at this heap size frees them.
+  workerIdleMemoryLimit: '500MB',
 };
