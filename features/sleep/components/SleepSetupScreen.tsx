@@ -60,7 +60,9 @@ export function SleepSetupScreen(): ReactElement {
 const styles = StyleSheet.create({
   card: {
     backgroundColor: PALETTES.sleep.surface,
+    borderColor: PALETTES.sleep.track,
     borderRadius: RADIUS.panel,
+    borderWidth: 1,
     paddingVertical: SPACING.sm,
   },
 });

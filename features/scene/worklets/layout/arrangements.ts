@@ -39,7 +39,7 @@ export const LEFT_ARRANGEMENTS: SideArrangement<LeftAnchorName>[] = [
     minHeight: 330,
     maxWidth: Infinity,
     anchors: {
-      cattails: { inset: 4, heightFraction: 0.42, rotation: 1.15, scale: 0.9 },
+      cattails: { inset: -16, heightFraction: 0.42, rotation: 1.15, scale: 0.9 },
       cherryBlossom: { inset: 190, heightFraction: -0.01, rotation: 1.25, scale: 0.88 },
       lotusCluster: { inset: 84, heightFraction: 0.76, rotation: -0.5, scale: 0.95 },
       baskingStone: { inset: 172, heightFraction: 0.46, rotation: 0, scale: 1 },
