@@ -37,6 +37,7 @@ export function SceneRegion({
     return () => clearTimeout(timeoutId);
   }, [reportRegion, top, areaWidth, areaHeight]);
 
+  // Otherwise the koi would keep avoiding the ring of a screen that has closed.
   useEffect(() => () => regionStore.setState({ [name]: null }), [name, regionStore]);
 
   return <View {...viewProps} ref={elementRef} collapsable={false} onLayout={reportRegion} />;

@@ -12,7 +12,10 @@ import { useScreenLayout } from '@/shared/hooks/useScreenLayout';
 import { collectionStrings } from '../strings';
 import { CollectibleCard } from './CollectibleCard';
 
-const MIN_COLUMN_WIDTHS = { regular: 148, wide: 210 };
+/** What a card's text needs at the default font scale. */
+const MIN_TEXT_COLUMN_WIDTH = 148;
+/** Larger paintings fill a tablet's screen. */
+const MIN_WIDE_COLUMN_WIDTH = 210;
 
 /** Each divides the twelve collectibles into full rows. */
 const COLUMN_COUNTS = [4, 3, 2];
@@ -29,7 +32,10 @@ export function CollectionScreen(): ReactElement {
   // Each card brings half of the gap between cards as its own margin.
   const screenPadding = Math.max(padding.left, padding.right) - SPACING.md / 2;
   const gridWidth = Math.min(MAX_WIDTH.grid, width - 2 * screenPadding);
-  const minColumnWidth = MIN_COLUMN_WIDTHS[mode === 'wide' ? 'wide' : 'regular'] * fontScale;
+  const minColumnWidth = Math.max(
+    MIN_TEXT_COLUMN_WIDTH * fontScale,
+    mode === 'wide' ? MIN_WIDE_COLUMN_WIDTH : 0,
+  );
   const columnCount = COLUMN_COUNTS.find((count) => gridWidth / count >= minColumnWidth) ?? 1;
 
   return (
