@@ -18,7 +18,9 @@ import { sessionScreenStrings } from '../strings';
 
 const DAY_ART = require('@/assets/art/result-day.webp');
 const NIGHT_ART = require('@/assets/art/result-night.webp');
-const ART_ASPECT_RATIO = 1.8;
+const ART_HEIGHT = 200;
+/** On a low screen the art gives up its height before the text starts to scroll. */
+const ART_FLEX_SHRINK = 1000;
 
 export function ResultCard({
   result,
@@ -32,13 +34,6 @@ export function ResultCard({
   const { hasLargeText } = useAccessibilitySettings();
   // Large text on a short screen needs the art's space.
   const hasArt = !(hasLargeText && isCompact);
-  const art = hasArt && (
-    <Image
-      source={result.kind === 'sleep' ? NIGHT_ART : DAY_ART}
-      transition={DURATION_MS.fast}
-      style={isSideBySide ? styles.sideArt : styles.topArt}
-    />
-  );
 
   return (
     <Animated.View
@@ -50,20 +45,23 @@ export function ResultCard({
         { backgroundColor: palette.surface, borderColor: palette.track },
       ]}
     >
-      {isSideBySide && art}
+      {hasArt && (
+        <Image
+          source={result.kind === 'sleep' ? NIGHT_ART : DAY_ART}
+          transition={DURATION_MS.fast}
+          style={isSideBySide ? styles.sideArt : styles.topArt}
+        />
+      )}
       <View style={isSideBySide ? styles.sideContent : styles.content}>
-        <ScrollArea>
-          {!isSideBySide && art}
-          <View style={styles.text}>
-            <ModalTitle variant={hasLargeText ? 'heading' : 'display'}>
-              {sessionScreenStrings.formatResultTitle(result.foodAwarded)}
-            </ModalTitle>
-            <AppText color="secondaryText" isCentered>
-              {sessionScreenStrings.resultMessages[result.kind](
-                roundUpToMinutes(result.plannedSeconds),
-              )}
-            </AppText>
-          </View>
+        <ScrollArea contentContainerStyle={styles.text}>
+          <ModalTitle variant={hasLargeText ? 'heading' : 'display'}>
+            {sessionScreenStrings.formatResultTitle(result.foodAwarded)}
+          </ModalTitle>
+          <AppText color="secondaryText" isCentered>
+            {sessionScreenStrings.resultMessages[result.kind](
+              roundUpToMinutes(result.plannedSeconds),
+            )}
+          </AppText>
         </ScrollArea>
         <PillButton
           label={sessionScreenStrings.backToPond}
@@ -85,7 +83,7 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   wideCard: { flexDirection: 'row', maxWidth: MAX_WIDTH.content },
-  topArt: { aspectRatio: ART_ASPECT_RATIO, width: '100%' },
+  topArt: { flexShrink: ART_FLEX_SHRINK, height: ART_HEIGHT },
   sideArt: { width: '50%' },
   content: { flexShrink: 1 },
   sideContent: { flex: 1 },

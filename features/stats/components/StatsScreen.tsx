@@ -23,7 +23,7 @@ const RANGE_OPTIONS = [7, 30].map((dayCount) => ({
   value: dayCount,
   text: statsStrings.formatDayCount(dayCount),
 }));
-const MIN_BANNER_HEIGHTS = { regular: 140, wide: 300 };
+const MIN_BANNER_HEIGHTS = { regular: 140, wide: 420 };
 
 export function StatsScreen(): ReactElement {
   const router = useRouter();
